@@ -1,0 +1,52 @@
+import { ERROR_STATUS, Refusal, type ErrorCode, type ErrorDetails } from '../errors';
+import { LIFETIME } from '../limits';
+import { createClient, type ApiClient } from './client';
+import { ROUTES, type Operation } from './routes';
+import type { ExportedFile } from './verify-views';
+
+function toRequest(operation: Operation, input: object): { method: string; path: string; body?: string } {
+  const [method, pattern] = ROUTES[operation];
+  const fields = new Map<string, unknown>(Object.entries(input).filter(([, value]) => value !== undefined));
+  const path = pattern.replace(/:(\w+)/g, (_, name: string) => {
+    const value = encodeURIComponent(String(fields.get(name)));
+    fields.delete(name);
+    return value;
+  });
+  if (method !== 'GET') return { method, path, body: JSON.stringify(Object.fromEntries(fields)) };
+  const query = [...fields].map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
+  return { method, path: query ? `${path}?${query}` : path };
+}
+
+async function readAnswer(response: Response): Promise<unknown> {
+  const mediaType = response.headers.get('content-type') ?? '';
+  const name = /filename="([^"]+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1];
+  if (response.ok && name) {
+    return { name, mediaType, bytes: new Uint8Array(await response.arrayBuffer()) } satisfies ExportedFile;
+  }
+  // A proxy's error page, or a hotel's sign-in page, is not an answer of ours.
+  if (!mediaType.includes('json')) throw new Refusal('unavailable');
+  const answer = (await response.json()) as { error?: ErrorDetails & { code: ErrorCode } };
+  if (response.ok) return answer;
+  throw answer.error && answer.error.code in ERROR_STATUS
+    ? new Refusal(answer.error.code, answer.error)
+    : new Refusal('server_error');
+}
+
+export function createHttpClient(baseUrl: string, send: typeof fetch = fetch): ApiClient {
+  return createClient(async (operation, input, token) => {
+    const { method, path, body } = toRequest(operation, input);
+    const headers = {
+      ...(body && { 'content-type': 'application/json' }),
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), LIFETIME.call);
+    try {
+      return await readAnswer(await send(baseUrl + path, { method, headers, body, signal: abort.signal }));
+    } catch (error) {
+      throw error instanceof Refusal ? error : new Refusal(abort.signal.aborted ? 'timeout' : 'offline');
+    } finally {
+      clearTimeout(timer);
+    }
+  });
+}

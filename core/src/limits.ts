@@ -1,0 +1,32 @@
+import { DAY, MINUTE } from './time';
+
+/** Lengths count code points. */
+export const LIMITS = {
+  title: 120,
+  body: 50_000,
+  name: 200,
+  note: 1_000,
+  passkeyLabel: 60,
+  participants: 50,
+  versions: 100,
+  passkeys: 20,
+  imageBytes: 256_000,
+  imageSide: 2_048,
+  requestBytes: 1_000_000,
+  minStrokePoints: 20,
+  pageSize: 50,
+  codeAttempts: 5,
+} as const;
+
+/** In milliseconds. */
+export const LIFETIME = {
+  code: 10 * MINUTE,
+  freshSignIn: 10 * MINUTE,
+  idleCeremony: 60 * MINUTE,
+  idleSignIn: 30 * DAY,
+  link: 14 * DAY,
+  defaultDeadline: 30 * DAY,
+  longestDeadline: 366 * DAY,
+  reminderLead: 3 * DAY,
+  call: 15_000,
+} as const;

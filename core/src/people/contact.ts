@@ -1,0 +1,39 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { Channel } from '../agreement/model';
+import { refuse } from '../errors';
+import { readEmail, splitPastedContact } from './email';
+
+const field = 'contact';
+
+function readPhone(input: string, region: string): string {
+  const typed = splitPastedContact(input)
+    .contact.replace(/\s+/g, ' ')
+    .replace(/^\(?(?:00|\+)/, '+');
+  if (!typed) refuse('required', { field });
+  const defaultCountry = isSupportedCountry(region) ? region : undefined;
+  if (!defaultCountry && /^[\d(][\d\s()./-]*$/.test(typed)) refuse('phone_needs_country', { field });
+  const phone = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
+  if (!phone?.isPossible() || phone.ext) refuse('invalid_phone', { field });
+  return phone.number;
+}
+
+/** The stored form: a lower-case address, or E.164. `region` is the device's, for national numbers. */
+export function readContact(channel: Channel, input: string, region = ''): string {
+  return channel === 'email' ? readEmail(input, field) : readPhone(input, region.toUpperCase());
+}
+
+export function showContact(channel: Channel, contact: string): string {
+  return channel === 'email'
+    ? contact
+    : (parsePhoneNumberFromString(contact)?.formatInternational() ?? contact);
+}
+
+export function maskContact(channel: Channel, contact: string): string {
+  if (channel === 'phone') return `•••• ${contact.slice(-4)}`;
+  return `${[...contact][0]}•••${contact.slice(contact.lastIndexOf('@'))}`;
+}
+
+/** Where countries share a calling code and the number does not tell which it is, all that it could be. */
+export function phoneCountries(contact: string): string[] {
+  return parsePhoneNumberFromString(contact)?.getPossibleCountries() ?? [];
+}

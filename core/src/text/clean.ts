@@ -1,0 +1,43 @@
+import { refuse } from '../errors';
+
+/** NUL, a lone surrogate, a bidi override, or more combining marks in a row than any script needs. */
+const FORBIDDEN = /[\0\p{Cs}\u202D\u202E]|\p{M}{31}/u;
+
+export function countCharacters(text: string): number {
+  return text.length - (text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0);
+}
+
+function withPlainLineEnds(text: string): string {
+  return text.replace(/^\uFEFF+/, '').replace(/\r\n?/g, '\n');
+}
+
+/** NFC, LF line ends and no byte-order mark. */
+export function normalizeText(text: string): string {
+  return withPlainLineEnds(text).normalize('NFC');
+}
+
+function refuseForbidden(text: string, field: string): void {
+  const index = text.search(FORBIDDEN);
+  if (index >= 0) refuse('forbidden_character', { field, line: text.slice(0, index).split('\n').length });
+}
+
+/** Normalizes text of several lines, or refuses it. */
+export function readText(input: string, field: string, limit: number): string {
+  // Checked before as well as after: normalizing a long run of marks takes quadratic time, and can lengthen it.
+  refuseForbidden(withPlainLineEnds(input), field);
+  const text = normalizeText(input);
+  refuseForbidden(text, field);
+  if (countCharacters(text) > limit) refuse('too_long', { field, limit });
+  return text;
+}
+
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cf}\p{Cc}]/u.test(text);
+}
+
+/** A required value of one line, such as a title or a name. */
+export function readLine(input: string, field: string, limit: number): string {
+  const line = readText(input.replace(/[\t-\r \u0085\u2028\u2029]+/g, ' ').trim(), field, limit);
+  if (isBlank(line)) refuse('required', { field });
+  return line;
+}

@@ -1,0 +1,45 @@
+import { refuse } from '../errors';
+import { LANGUAGES, type Language } from '../lang/language';
+import { terms } from '../lang/terms';
+import { LIMITS } from '../limits';
+import { isBlank, readLine, readText } from './clean';
+
+export interface DraftText {
+  title: string;
+  body: string;
+  jurisdiction: string;
+}
+
+function jurisdictionHeading(language: Language): string {
+  return `\n\n# ${terms[language].jurisdiction}\n`;
+}
+
+/** The body as it will be frozen: the jurisdiction note is its last section, so that the hash covers it. */
+export function joinJurisdiction(
+  { body, jurisdiction }: Omit<DraftText, 'title'>,
+  language: Language,
+): string {
+  const note = jurisdiction.trim();
+  return note ? body + jurisdictionHeading(language) + note : body;
+}
+
+/** Gives a frozen version back to the Editor. Joining the parts again gives the same text. */
+export function splitJurisdiction({ title, body }: { title: string; body: string }): DraftText {
+  for (const heading of LANGUAGES.map(jurisdictionHeading)) {
+    const start = body.lastIndexOf(heading);
+    const note = body.slice(start + heading.length);
+    if (start > 0 && note && note === note.trim() && !note.includes('\n')) {
+      return { title, body: body.slice(0, start), jurisdiction: note };
+    }
+  }
+  return { title, body, jurisdiction: '' };
+}
+
+/** The exact title and body that a freeze stores, or a refusal that names the field. */
+export function readDraft(draft: DraftText, language: Language): { title: string; body: string } {
+  const title = readLine(draft.title, 'title', LIMITS.title);
+  if (isBlank(draft.body)) refuse('required', { field: 'body' });
+  const body = readText(draft.body, 'body', LIMITS.body);
+  const jurisdiction = readText(draft.jurisdiction, 'jurisdiction', LIMITS.body);
+  return { title, body: readText(joinJurisdiction({ body, jurisdiction }, language), 'body', LIMITS.body) };
+}
