@@ -1,0 +1,52 @@
+import { zlibSync } from 'fflate';
+import { PAPER } from '../palette';
+
+export const FULL_INK = 15;
+
+/** One byte a pixel, row by row, from 0 for bare paper to `FULL_INK`. */
+export interface InkImage {
+  width: number;
+  height: number;
+  ink: Uint8Array;
+}
+
+const EIGHT_BIT_INDEXED = [8, 3, 0, 0, 0];
+
+function bytesOf(text: string): number[] {
+  return [...text].map((character) => character.charCodeAt(0));
+}
+
+function uint32(value: number): number[] {
+  return [24, 16, 8, 0].map((shift) => (value >>> shift) & 0xff);
+}
+
+function chunk(type: string, data: number[]): number[] {
+  const content = bytesOf(type).concat(data);
+  let crc = ~0;
+  for (const byte of content) {
+    crc ^= byte;
+    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
+  }
+  return uint32(data.length).concat(content, uint32(~crc));
+}
+
+/** The bytes of a PNG whose palette is the ink's colour at each strength, on a transparent ground. */
+export function encodeInkPng({ width, height, ink }: InkImage): number[] {
+  // Each row starts with its filter, and 0 is none.
+  const rows = new Uint8Array((width + 1) * height);
+  for (let row = 0; row < height; row++) {
+    rows.set(ink.subarray(row * width, (row + 1) * width), row * (width + 1) + 1);
+  }
+  const colour = uint32(parseInt(PAPER.ink.slice(1), 16)).slice(1);
+  const opacities = Array.from({ length: FULL_INK + 1 }, (_, strength) => (strength * 255) / FULL_INK);
+  return bytesOf('\x89PNG\r\n\x1a\n').concat(
+    chunk('IHDR', [...uint32(width), ...uint32(height), ...EIGHT_BIT_INDEXED]),
+    chunk(
+      'PLTE',
+      opacities.flatMap((opacity) => (opacity ? colour : [255, 255, 255])),
+    ),
+    chunk('tRNS', opacities),
+    chunk('IDAT', Array.from(zlibSync(rows))),
+    chunk('IEND', []),
+  );
+}

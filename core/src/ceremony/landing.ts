@@ -1,0 +1,37 @@
+import type { Landing } from '../api/views';
+import { isRefusal } from '../errors';
+import type { Language } from '../lang/language';
+import { links } from '../lang/links';
+import { terms } from '../lang/terms';
+
+export const DEAD_LINKS = {
+  link_expired: { icon: 'time', renewable: true },
+  link_replaced: { icon: 'mail-unread', renewable: true },
+  link_revoked: { icon: 'remove-circle', renewable: false },
+  link_corrected: { icon: 'mail-unread', renewable: false },
+  link_disowned: { icon: 'remove-circle', renewable: false },
+  link_under_age: { icon: 'remove-circle', renewable: false },
+  not_found: { icon: 'alert-circle', renewable: false },
+} as const;
+
+export type DeadLink = keyof typeof DEAD_LINKS;
+
+export function deadLinkOf(error: unknown): DeadLink | null {
+  return isRefusal(error) && error.code in DEAD_LINKS ? (error.code as DeadLink) : null;
+}
+
+/** The token in a link's fragment, without the punctuation that a message may have glued to it. */
+export function linkTokenIn(fragment: string): string {
+  return /[\w-]{1,100}/.exec(fragment)?.[0] ?? '';
+}
+
+/** `note` says what a code is still good for, and is null while the invitation stands as it was sent. */
+export function greetingOf(landing: Landing, language: Language): { title: string; note: string | null } {
+  const t = links[language];
+  const { phase, inviteState, role, ownerName } = landing;
+  if (phase !== 'pending' && phase !== 'draft') return { title: t.phase[phase], note: t.codeOpens[phase] };
+  if (inviteState === 'signed' || inviteState === 'declined') {
+    return { title: t.answered[inviteState], note: t.codeOpens[inviteState] };
+  }
+  return { title: t.invites[role](ownerName ?? terms[language].erasedPerson), note: null };
+}

@@ -1,0 +1,71 @@
+import type { CeremonyView } from '../api/ceremony-views';
+import type { ApiClient } from '../api/client';
+import type { Receipt } from '../api/views';
+import { ERROR_STATUS, isRefusal, refuse } from '../errors';
+import { BLANK, type DeviceProblem } from './state';
+import type { CeremonyStore } from './store';
+
+/** The ceremony's side of its talk with the server: who it speaks as, and what each failure leads to. */
+export interface Session {
+  signer(): ApiClient;
+  show(view: CeremonyView): Promise<void>;
+  finish(receipt: Receipt): Promise<void>;
+  /** Asks the server where the ceremony stands. A token that no longer opens it is forgotten. */
+  refresh(): Promise<void>;
+  fail(error: unknown): Promise<void>;
+  /** Runs one thing at a time, and tells whether it went through. A failure leaves the step as it was. */
+  attempt(work: () => Promise<DeviceProblem | void>): Promise<boolean>;
+}
+
+export function endsAccess(error: unknown): boolean {
+  return (
+    isRefusal(error) &&
+    (error.code.startsWith('link_') || ['unauthorized', 'not_found', 'ceremony_expired'].includes(error.code))
+  );
+}
+
+export function createSession(api: ApiClient, { getState, update }: CeremonyStore): Session {
+  const signer = (): ApiClient => api.as(getState().token ?? refuse('ceremony_expired'));
+  const finish = (receipt: Receipt): Promise<void> =>
+    update({ receipt, drawing: BLANK.drawing, confirming: false });
+  const forgetAccess = (): Promise<void> =>
+    update({ token: null, view: null, receipt: null, confirming: false });
+
+  async function show(view: CeremonyView): Promise<void> {
+    await Promise.all([update({ view, receipt: view.receipt }), view.receipt && finish(view.receipt)]);
+  }
+
+  async function refresh(): Promise<void> {
+    try {
+      if (getState().token) await show(await signer().getCeremony());
+    } catch (error) {
+      if (!endsAccess(error)) throw error;
+      await forgetAccess();
+    }
+  }
+
+  async function fail(error: unknown): Promise<void> {
+    if (isRefusal(error) && error.details.receipt) return finish(error.details.receipt);
+    const before = getState().view;
+    if (endsAccess(error)) await forgetAccess();
+    // The agreement may have moved on, or an earlier try may have arrived although its answer did not.
+    else if (isRefusal(error) && [410, 422].includes(ERROR_STATUS[error.code]))
+      await Promise.allSettled([refresh()]);
+    const after = getState().view;
+    if (!after || after.step === before?.step) await update({ problem: error as Error });
+  }
+
+  async function attempt(work: () => Promise<DeviceProblem | void>): Promise<boolean> {
+    if (getState().busy) return false;
+    void update({ busy: true, problem: null });
+    try {
+      await update({ problem: (await work()) ?? null });
+    } catch (error) {
+      await fail(error);
+    }
+    await update({ busy: false });
+    return !getState().problem;
+  }
+
+  return { signer, show, finish, refresh, fail, attempt };
+}

@@ -1,0 +1,58 @@
+import { BLANK, type CeremonyState } from './state';
+
+/** What outlives a reload. Each slot is apart because only `access` is secret, and only `drawing` is large. */
+const KEPT = {
+  code: ['code'],
+  access: ['token', 'reviewed', 'confirming'],
+  drawing: ['drawing'],
+} as const satisfies Record<string, readonly (keyof CeremonyState)[]>;
+
+export type Slot = keyof typeof KEPT;
+const SLOTS = Object.keys(KEPT) as Slot[];
+
+/** Holds one person's ceremony for one agreement. Writing null empties the slot. */
+export interface CeremonyStorage {
+  read(slot: Slot): Promise<string | null>;
+  write(slot: Slot, value: string | null): Promise<void>;
+}
+
+export interface CeremonyStore {
+  getState(): CeremonyState;
+  subscribe(listener: () => void): () => void;
+  /** Shows at once, and settles when the device has kept it. */
+  update(change: Partial<CeremonyState>): Promise<void>;
+  restore(): Promise<void>;
+}
+
+/** Storage that is full or forbidden costs only the ability to resume, so its failures never stop a signature. */
+export function createStore(storage: CeremonyStorage): CeremonyStore {
+  let state = BLANK;
+  const listeners = new Set<() => void>();
+
+  function contentOf(slot: Slot): string | null {
+    const filled = KEPT[slot].filter((key) => state[key] !== BLANK[key]);
+    return filled.length ? JSON.stringify(Object.fromEntries(filled.map((key) => [key, state[key]]))) : null;
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async update(change) {
+      state = { ...state, ...change };
+      listeners.forEach((listener) => listener());
+      const touched = SLOTS.filter((slot) => KEPT[slot].some((key) => key in change));
+      await Promise.allSettled(touched.map((slot) => storage.write(slot, contentOf(slot))));
+    },
+    async restore() {
+      await Promise.allSettled(
+        SLOTS.map(async (slot) => {
+          const kept = JSON.parse((await storage.read(slot)) ?? '{}') as Partial<CeremonyState>;
+          state = { ...state, ...kept };
+        }),
+      );
+    },
+  };
+}
