@@ -134,14 +134,21 @@ export interface Assertion {
   signature: string;
 }
 
-/** What the rules need to know of a signature. */
+/** What the rules and a receipt need to know of a signature. */
 export interface SignatureMark {
   id: string;
   participantId: string;
   versionNumber: number;
   versionSha256: string;
+  role: SigningRole;
+  factors: Factor[];
+  skips: Skip[];
   signedAt: Instant;
   voidedAt: Instant | null;
+  /** The chain's head and the sealing certificate when it was made. */
+  headSeq: number;
+  headHash: string;
+  sealFingerprint: string;
 }
 
 /** Values with a salt are null, as is the salt, once erased. The image is stored beside it. */
@@ -149,9 +156,6 @@ export interface Signature extends SignatureMark {
   agreementId: string;
   versionId: string;
   rosterSha256: string;
-  role: SigningRole;
-  factors: Factor[];
-  skips: Skip[];
   surface: Surface;
   consent: string;
   nonce: string;
@@ -165,10 +169,6 @@ export interface Signature extends SignatureMark {
   userAgent: string | null;
   userAgentSalt: string | null;
   ipHash: string;
-  /** The chain's head and the sealing certificate when it was made, for the receipt. */
-  headSeq: number;
-  headHash: string;
-  sealFingerprint: string;
 }
 
 /** All that the rules read. Once an agreement has been sent, its current version is always a sent one. */

@@ -1,0 +1,68 @@
+import { refuse, type ErrorCode } from '../errors';
+import type { AccountCaller, AgreementState, Caller, Participant, Role } from './model';
+import { sealedRoster } from './progress';
+
+/** What a caller is to an agreement. Owner is a permission, so the owner may have a row and a role as well. */
+export interface Standing {
+  isOwner: boolean;
+  row: Participant | null;
+  role: Role | null;
+}
+
+export function belongsTo(row: Participant, account: { userId: string; email: string | null }): boolean {
+  if (row.erasedAt) return false;
+  return row.channel === 'email' ? row.contact === account.email : row.userId === account.userId;
+}
+
+export function isOwnersRow({ agreement, owner }: AgreementState, row: Participant): boolean {
+  return belongsTo(row, { userId: agreement.ownerId, email: owner.email });
+}
+
+export function hasAccess(row: Participant): boolean {
+  return (
+    !row.removedAt &&
+    !row.erasedAt &&
+    !row.bar &&
+    row.inviteState !== 'not_sent' &&
+    row.inviteState !== 'revoked'
+  );
+}
+
+export function isLive(row: Participant): boolean {
+  return hasAccess(row) && (row.inviteState === 'sent' || row.inviteState === 'opened');
+}
+
+/** The role that was sent, which a revision does not change until it is frozen. */
+export function sentRole(state: AgreementState, row: Participant): Role {
+  return sealedRoster(state).find(({ id }) => id === row.id)?.role ?? 'viewer';
+}
+
+/** Why a link, code or ceremony from that epoch no longer lets anyone in. */
+export function lostAccess(row: Participant, accessEpoch: number): ErrorCode | null {
+  if (hasAccess(row) && row.accessEpoch === accessEpoch) return null;
+  if (row.bar) return row.bar === 'wrong_contact' ? 'link_disowned' : 'link_under_age';
+  return row.removedAt || row.erasedAt || row.inviteState === 'revoked' ? 'link_revoked' : 'link_corrected';
+}
+
+/** The fields that kill a row's links, codes and ceremonies. */
+export function withoutAccess(row: Participant): Partial<Participant> {
+  return { linkEpoch: row.linkEpoch + 1, accessEpoch: row.accessEpoch + 1 };
+}
+
+export function rowOf({ participants }: AgreementState, account: AccountCaller): Participant | null {
+  return participants.find((row) => belongsTo(row, account) && hasAccess(row)) ?? null;
+}
+
+/** Someone without access learns no more than a stranger does. */
+export function standingOf(state: AgreementState, caller: Caller): Standing {
+  if (caller.kind === 'guest') {
+    const row = state.participants.find(({ id }) => id === caller.participantId);
+    if (!row || lostAccess(row, caller.accessEpoch)) refuse('not_found');
+    if (!row.declaredName) refuse('eligibility_needed');
+    return { isOwner: false, row, role: sentRole(state, row) };
+  }
+  const isOwner = state.agreement.ownerId === caller.userId;
+  const row = rowOf(state, caller);
+  if (!isOwner && !row) refuse('not_found');
+  return { isOwner, row, role: row && sentRole(state, row) };
+}

@@ -1,0 +1,80 @@
+import { belongsTo, hasAccess, withoutAccess } from './access';
+import type { Change } from './change';
+import type { ErasedPart } from './events';
+import { voidSignatures } from './freeze';
+import { cancel } from './lifecycle';
+import type { AccountCaller, AgreementState, Participant, RosterEntry, Signature } from './model';
+import { phaseOf, sealedRoster, statusOf } from './progress';
+
+const DETAILS: ErasedPart[] = ['name', 'contact', 'declared_name', 'user_agent', 'notes'];
+
+/** Takes a deleted account out of an agreement. `eraseDeparted` then removes what is known of the person. */
+export function depart(change: Change, account: AccountCaller): void {
+  if (change.state.agreement.ownerId === account.userId) {
+    if (['pending', 'revising'].includes(phaseOf(change.state.agreement, change.now)))
+      cancel(change, account);
+    change.set({ owner: { ...change.state.owner, legalName: null, email: null } });
+    change.log('owner_erased', {});
+  }
+  const open = ['draft', 'pending'].includes(statusOf(change.state.agreement, change.now));
+  for (const row of change.state.participants.filter((participant) => belongsTo(participant, account))) {
+    change.setParticipant(row.id, { erasedAt: change.now, userId: null, ...withoutAccess(row) });
+    if (!open) continue;
+    change.setParticipant(row.id, { inviteState: 'declined' });
+    voidSignatures(change, ({ participantId }) => participantId === row.id);
+    if (hasAccess(row) && row.role !== 'viewer') change.tellOwner('someone_left', row.id);
+  }
+}
+
+export function awaitsErasure(row: Participant): boolean {
+  return row.erasedAt !== null && row.contact !== null;
+}
+
+export function rosterWithout(roster: RosterEntry[], participantId: string): RosterEntry[] {
+  return roster.map((entry) =>
+    entry.id === participantId ? { ...entry, name: null, nameSalt: null } : entry,
+  );
+}
+
+/** What a `person_erased` event clears in that person's stored signatures. */
+export function erasedSignatureFields(parts: ErasedPart[]): Partial<Signature> & { drawnImagePng?: null } {
+  return {
+    contact: null,
+    contactSalt: null,
+    declaredName: null,
+    declaredNameSalt: null,
+    userAgent: null,
+    userAgentSalt: null,
+    ...(parts.includes('assertion') && { assertion: null }),
+    ...(parts.includes('image') && { drawnImagePng: null }),
+  };
+}
+
+/**
+ * In a completed agreement, call this only once the sealed files exist: they are made from these names.
+ * The store applies each `person_erased` event to signatures and earlier rosters.
+ */
+export function eraseDeparted(change: Change): void {
+  const parts: ErasedPart[] =
+    change.state.agreement.status === 'completed' ? DETAILS : [...DETAILS, 'image', 'assertion'];
+  for (const { id } of change.state.participants.filter(awaitsErasure)) {
+    const { version } = change.state;
+    change.setParticipant(id, {
+      name: null,
+      nameSalt: null,
+      contact: null,
+      contactSalt: null,
+      declaredName: null,
+      language: null,
+      declineNotes: [],
+    });
+    if (version?.roster) change.set({ version: { ...version, roster: rosterWithout(version.roster, id) } });
+    change.log('person_erased', { participantId: id, parts });
+  }
+}
+
+/** An agreement stays while its owner or any signer or witness remains, guests included. */
+export function nobodyRemains(state: AgreementState): boolean {
+  const erased = (id: string): boolean => state.participants.some((row) => row.id === id && row.erasedAt);
+  return state.owner.email === null && sealedRoster(state).every(({ id }) => erased(id));
+}

@@ -1,0 +1,76 @@
+import type { QuotaUse } from '../quotas';
+import { hasAccess, isLive, isOwnersRow, withoutAccess } from './access';
+import type { Change } from './change';
+import { allowOn } from './guards';
+import { recipientOf, type Message, type MessageKind } from './messages';
+import type { Caller, DeliveryFailure, Participant } from './model';
+import { countingSignature, inTurn } from './progress';
+
+export function canBeInvited(row: Participant): boolean {
+  return !row.removedAt && !row.erasedAt && !row.bar && row.inviteState !== 'revoked';
+}
+
+export function newLinkUse(row: Participant): QuotaUse {
+  return { quota: 'resends', subject: `${row.id} ${row.contact}` };
+}
+
+function sendFreshLinks(
+  change: Change,
+  rows: Participant[],
+  kindFor: (row: Participant) => MessageKind,
+): void {
+  for (const row of rows) {
+    change.setParticipant(row.id, { inviteState: 'sent', linkEpoch: row.linkEpoch + 1 });
+    change.tell(row.id, kindFor(row));
+  }
+  change.quotaUses.push({
+    quota: 'invitations',
+    subject: change.state.agreement.ownerId,
+    count: rows.length,
+  });
+}
+
+export function invite(change: Change, rows: Participant[]): void {
+  if (rows.length === 0) return;
+  sendFreshLinks(change, rows, (row) => (row.inviteState === 'not_sent' ? 'invitation' : 'new_version'));
+  change.log('invitations_sent', { participantIds: rows.map(({ id }) => id) });
+}
+
+/** Those whose turn it is and who can take it. */
+export function liveInTurn(change: Change): string[] {
+  return inTurn(change.state)
+    .map(({ id }) => id)
+    .filter((id) => isLive(change.participant(id)));
+}
+
+/** The owner is left out, being the cause of the news or told as owner. */
+export function tellThoseWhoSigned(change: Change, kind: MessageKind, aboutId: string): void {
+  const { state } = change;
+  for (const row of state.participants) {
+    if (hasAccess(row) && countingSignature(state, row.id) && !isOwnersRow(state, row))
+      change.tell(row.id, kind, aboutId);
+  }
+}
+
+export function resend(change: Change, caller: Caller, participantId: string): void {
+  const row = allowOn(change, caller, 'resend', participantId);
+  change.quotaUses.push(newLinkUse(row));
+  sendFreshLinks(change, [row], () => 'invitation');
+  change.log('invitation_resent', { participantId });
+}
+
+/** A revoked signer or witness stays on the roster: only a signature completes an agreement. */
+export function revoke(change: Change, caller: Caller, participantId: string): void {
+  const row = allowOn(change, caller, 'revoke', participantId);
+  change.setParticipant(row.id, { inviteState: 'revoked', ...withoutAccess(row) });
+  change.log('invitation_revoked', { participantId });
+  if (hasAccess(row)) change.tell(row.id, 'revoked');
+}
+
+export function recordDeliveryFailure(change: Change, message: Message, cause: DeliveryFailure): void {
+  const row = recipientOf(change.state, message)?.participant;
+  if (!row || !hasAccess(row) || row.deliveryFailure === cause) return;
+  change.setParticipant(row.id, { deliveryFailure: cause });
+  change.log('delivery_failed', { participantId: row.id, cause });
+  if (!isOwnersRow(change.state, row)) change.tellOwner('not_delivered', row.id);
+}

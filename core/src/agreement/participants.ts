@@ -1,0 +1,159 @@
+import type { Input } from '../api/requests';
+import { refuse } from '../errors';
+import { LIMITS } from '../limits';
+import { readContact } from '../people/contact';
+import { readLine } from '../text/clean';
+import { hasAccess, withoutAccess } from './access';
+import type { Change } from './change';
+import type { ParticipantFacts } from './events';
+import { allow, allowOn, ownersRow } from './guards';
+import { invite, tellThoseWhoSigned } from './invitations';
+import type { Caller, Channel, Participant, Role } from './model';
+import { currentRows, draftRoster } from './roster';
+
+/** What a row knows of whoever is behind a contact that has not been written to yet: nothing. */
+const UNREACHED = {
+  userId: null,
+  inviteState: 'not_sent',
+  bar: null,
+  declaredName: null,
+  language: null,
+  deliveryFailure: null,
+  codePassedAt: null,
+} as const;
+
+function factsOf(change: Change, row: Participant): ParticipantFacts {
+  const { id: participantId, role, order, channel } = row;
+  return {
+    participantId,
+    role,
+    order,
+    channel,
+    nameCommitment: change.commit(row.name, row.nameSalt),
+    contactCommitment: change.commit(row.contact, row.contactSalt),
+  };
+}
+
+function requireFreeContact(change: Change, channel: Channel, contact: string): void {
+  const phoneRefusal = channel === 'phone' && change.context.phoneRefusal(contact);
+  if (phoneRefusal) refuse(phoneRefusal, { field: 'contact' });
+  const holder = currentRows(change.state).find((row) => row.contact === contact);
+  if (holder) refuse('duplicate_contact', { field: 'contact', name: holder.name ?? undefined });
+}
+
+/** A viewer holds nobody up, and so has no place in the order. */
+function orderFor(role: Role, order: number | null): number | null {
+  return role === 'viewer' ? null : order;
+}
+
+export function addParticipant(change: Change, caller: Caller, input: Input<'addParticipant'>): string {
+  const { role, channel, id = change.context.newId() } = input;
+  const { phase, state } = allow(change, caller, role === 'viewer' ? 'add_viewer' : 'add_participant');
+  const name = readLine(input.name, 'name', LIMITS.name);
+  const contact = readContact(channel, input.contact, input.region);
+  const earlier = state.participants.find((row) => row.id === id);
+  // The same request again, as after a time-out.
+  if (
+    earlier &&
+    !earlier.removedAt &&
+    earlier.contact === contact &&
+    earlier.name === name &&
+    earlier.role === role
+  )
+    return id;
+  requireFreeContact(change, channel, contact);
+  if (earlier) refuse('invalid_input', { field: 'id' });
+  if (currentRows(state).length >= LIMITS.participants)
+    refuse('too_many_participants', { limit: LIMITS.participants });
+
+  const row: Participant = {
+    ...UNREACHED,
+    id,
+    agreementId: state.agreement.id,
+    addedSeq: state.agreement.headSeq + 1,
+    name,
+    nameSalt: change.newSalt(),
+    role,
+    channel,
+    contact,
+    contactSalt: change.newSalt(),
+    order: orderFor(role, input.order ?? null),
+    declineNotes: [],
+    linkEpoch: 0,
+    accessEpoch: 0,
+    linkSentAt: null,
+    removedAt: null,
+    erasedAt: null,
+  };
+  change.set({ participants: [...state.participants, row] });
+  change.log('participant_added', factsOf(change, row));
+  if (phase === 'pending') invite(change, [row]);
+  return id;
+}
+
+function editDetails(change: Change, caller: Caller, input: Input<'updateParticipant'>): void {
+  const row = ownersRow(change, caller, input.participantId);
+  const name = input.name === undefined ? row.name : readLine(input.name, 'name', LIMITS.name);
+  const role = input.role ?? row.role;
+  const order = orderFor(role, input.order === undefined ? row.order : input.order);
+  if (name === row.name && role === row.role && order === row.order) return;
+  allowOn(change, caller, 'edit', row.id);
+  // Disclosing one salt must not open the commitments to earlier names.
+  const nameSalt = name === row.name ? row.nameSalt : change.newSalt();
+  change.log(
+    'participant_updated',
+    factsOf(change, change.setParticipant(row.id, { name, nameSalt, role, order })),
+  );
+}
+
+function correctContact(change: Change, caller: Caller, input: Input<'updateParticipant'>): void {
+  const row = ownersRow(change, caller, input.participantId);
+  const channel = input.channel ?? row.channel;
+  if (channel === row.channel && input.contact === undefined) return;
+  const contact = readContact(channel, input.contact ?? '', input.region);
+  if (contact === row.contact) return;
+  allowOn(change, caller, 'correct_contact', row.id);
+  requireFreeContact(change, channel, contact);
+
+  const corrected = change.setParticipant(row.id, {
+    ...UNREACHED,
+    ...withoutAccess(row),
+    channel,
+    contact,
+    contactSalt: change.newSalt(),
+  });
+  change.log(row.linkSentAt ? 'contact_corrected' : 'participant_updated', factsOf(change, corrected));
+  if (row.linkSentAt) tellThoseWhoSigned(change, 'contact_corrected', row.id);
+  if (change.state.agreement.status === 'pending') invite(change, [corrected]);
+}
+
+/** Fields that are given as they already stand are no change, so a retry is harmless. */
+export function updateParticipant(change: Change, caller: Caller, input: Input<'updateParticipant'>): void {
+  editDetails(change, caller, input);
+  correctContact(change, caller, input);
+}
+
+/** Someone who was ever invited leaves the roster but stays in the record. */
+export function removeParticipant(change: Change, caller: Caller, participantId: string): void {
+  const row = allowOn(change, caller, 'remove', participantId);
+  if (row.linkSentAt || row.erasedAt)
+    change.setParticipant(row.id, { removedAt: change.now, ...withoutAccess(row) });
+  else change.set({ participants: change.state.participants.filter(({ id }) => id !== row.id) });
+  change.log('participant_removed', { participantId });
+  if (hasAccess(row)) change.tell(row.id, 'removed');
+}
+
+export function setOrder(change: Change, caller: Caller, { steps }: Input<'setOrder'>): void {
+  allow(change, caller, 'add_participant');
+  const roster = draftRoster(change.state);
+  const orders = roster.map(({ id }) => ({
+    participantId: id,
+    order: steps && steps.findIndex((step) => step.includes(id)) + 1,
+  }));
+  if (steps && (steps.flat().length !== roster.length || orders.some(({ order }) => order === 0))) {
+    refuse('order_incomplete', { field: 'steps' });
+  }
+  if (orders.every(({ order }, index) => order === roster[index]?.order)) return;
+  for (const { participantId, order } of orders) change.setParticipant(participantId, { order });
+  change.log('order_changed', { orders });
+}

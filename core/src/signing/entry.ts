@@ -1,0 +1,115 @@
+import { readEligibility } from '../accounts/eligibility';
+import { isLive, rowOf } from '../agreement/access';
+import type { Change, RuleContext } from '../agreement/change';
+import type { CeremonyStep } from '../agreement/events';
+import { AGREEMENT_GUARDS, situationOf, type Moment } from '../agreement/guards';
+import { followLink, inviteeOf, type Invitee } from '../agreement/links';
+import type { AccountCaller, AgreementState, Ceremony, GuestCaller, Link } from '../agreement/model';
+import { yetToSign } from '../agreement/progress';
+import { bar, markOpened } from '../agreement/responses';
+import type { Input } from '../api/requests';
+import { refuse } from '../errors';
+import { LIFETIME } from '../limits';
+import { later, type Instant } from '../time';
+import { refuseSigning } from './steps';
+
+// How a ceremony begins and ends. What lies between is in steps.ts and sign.ts.
+
+/** A link opens a ceremony in any status, since a guest needs one to read. An account needs one only to sign. */
+function whoStarts(moment: Moment, from: Link | AccountCaller): Invitee {
+  if (!('kind' in from)) return followLink(moment, from);
+  const situation = situationOf(moment, from);
+  const row = situation.row ?? refuse('role_forbids');
+  refuseSigning(moment, row.id, AGREEMENT_GUARDS.sign(situation));
+  return inviteeOf(moment, { participantId: row.id, accessEpoch: row.accessEpoch });
+}
+
+export function startCeremony(
+  context: RuleContext,
+  state: AgreementState,
+  from: Link | AccountCaller,
+  { surface, language }: Input<'startCeremony'>,
+): { ceremony: Ceremony; invitee: Invitee } {
+  const invitee = whoStarts({ state, now: context.now }, from);
+  const ceremony: Ceremony = {
+    id: context.newId(),
+    agreementId: state.agreement.id,
+    participantId: invitee.row.id,
+    versionId: state.version?.id ?? refuse('no_version'),
+    linkId: 'kind' in from ? null : from.id,
+    round: state.agreement.round,
+    accessEpoch: invitee.row.accessEpoch,
+    surface,
+    language: language ?? invitee.row.language ?? state.owner.language,
+    nonce: context.randomHex(32),
+    factors: [],
+    skips: [],
+    assertion: null,
+    lastActiveAt: context.now,
+    abandonedAt: null,
+  };
+  return { ceremony, invitee };
+}
+
+export function requireActive(ceremony: Ceremony, now: Instant): void {
+  if (later(ceremony.lastActiveAt, LIFETIME.idleCeremony) <= now) refuse('ceremony_expired');
+}
+
+export function guestOf({ participantId, accessEpoch }: Ceremony): GuestCaller {
+  return { kind: 'guest', participantId, accessEpoch };
+}
+
+/** Only what may end in a signature is logged step by step. Coming back to read is not an attempt to sign. */
+function isAttemptToSign({ state, phase, row }: Invitee): boolean {
+  return phase === 'pending' && yetToSign(state).some(({ id }) => id === row.id);
+}
+
+/** Follows a correct code. `accountName` is the legal name of the row's account, whose eligibility then stands. */
+export function passCode(change: Change, ceremony: Ceremony, accountName: string | null): Ceremony {
+  const invitee = inviteeOf(change, ceremony);
+  const { row } = invitee;
+  if (ceremony.abandonedAt) refuse('ceremony_ended');
+  change.setParticipant(row.id, {
+    codePassedAt: change.now,
+    language: ceremony.language,
+    declaredName: row.declaredName ?? accountName,
+    deliveryFailure: null,
+  });
+  markOpened(change, row.id);
+  if (isAttemptToSign(invitee))
+    change.log('code_passed', { ceremonyId: ceremony.id, channel: row.channel }, row.id);
+  return { ...ceremony, factors: ['otp'] };
+}
+
+/** False means under 18: the change must be stored, and the call then refused. The birth date is never kept. */
+export function declareEligibility(
+  change: Change,
+  ceremony: Ceremony,
+  answers: Input<'declareEligibility'>,
+): boolean {
+  const { row } = inviteeOf(change, ceremony);
+  const eligibility = readEligibility(answers, change.now);
+  if (!eligibility && isLive(row)) bar(change, row, 'cannot_sign');
+  if (eligibility && !row.declaredName) {
+    change.setParticipant(row.id, { declaredName: eligibility.legalName });
+    change.log('eligibility_declared', { participantId: row.id }, row.id);
+  }
+  return eligibility !== null;
+}
+
+/** A signed-in person who passed a phone row's code says that the number is theirs. */
+export function claimInvitation(change: Change, ceremony: Ceremony, account: AccountCaller): void {
+  const { row } = inviteeOf(change, ceremony);
+  const own = rowOf(change.state, account);
+  if (own?.id === row.id) return;
+  if (own || row.channel !== 'phone' || row.userId) refuse('not_claimable');
+  change.setParticipant(row.id, { userId: account.userId });
+  change.log('account_joined', { participantId: row.id }, row.id);
+}
+
+export function abandon(change: Change, ceremony: Ceremony, step: CeremonyStep | undefined): Ceremony {
+  if (ceremony.abandonedAt || !isAttemptToSign(inviteeOf(change, ceremony))) return ceremony;
+  const reached = ceremony.factors.includes('otp') ? (step ?? 'drawn') : 'otp';
+  change.log('ceremony_abandoned', { ceremonyId: ceremony.id, step: reached }, ceremony.participantId);
+  return { ...ceremony, abandonedAt: change.now };
+}

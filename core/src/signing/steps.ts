@@ -1,0 +1,112 @@
+import type { Change } from '../agreement/change';
+import { AGREEMENT_GUARDS, type Moment } from '../agreement/guards';
+import { inviteeOf } from '../agreement/links';
+import type { Assertion, Ceremony, Skip } from '../agreement/model';
+import { sealedRoster } from '../agreement/progress';
+import { refuse, type ErrorCode } from '../errors';
+import type { StatementSource } from '../evidence/hashes';
+import { terms } from '../lang/terms';
+import { receiptOf } from '../views/receipt';
+
+/** A ceremony, with whether the invited person's account has a passkey now. */
+export interface Attempt {
+  ceremony: Ceremony;
+  hasPasskey: boolean;
+}
+
+export type FactorStep = 'passkey' | 'device_auth' | 'drawn';
+
+function passkeySettled({ factors, skips }: Ceremony): boolean {
+  return factors.includes('passkey') || skips.some(({ step }) => step === 'passkey');
+}
+
+export function nextFactor({ ceremony, hasPasskey }: Attempt): FactorStep {
+  if (hasPasskey && !passkeySettled(ceremony)) return 'passkey';
+  return ceremony.surface === 'app' && !ceremony.factors.includes('device_auth') ? 'device_auth' : 'drawn';
+}
+
+/** In a browser, its own authentication is the passkey's user verification, and goes where the passkey goes. */
+function passkeySkips({ surface }: Ceremony, reason: Skip['reason']): Skip[] {
+  const passkey: Skip = { step: 'passkey', reason };
+  return surface === 'web' ? [passkey, { step: 'browser_auth', reason: 'unavailable' }] : [passkey];
+}
+
+/** The skips that need no call: the next step logs them. */
+export function impliedSkips({ ceremony, hasPasskey }: Attempt): Skip[] {
+  return hasPasskey || passkeySettled(ceremony) ? [] : passkeySkips(ceremony, 'not_registered');
+}
+
+export function logSkips(change: Change, ceremony: Ceremony, skips: Skip[]): Ceremony {
+  for (const skip of skips)
+    change.log('step_skipped', { ceremonyId: ceremony.id, ...skip }, ceremony.participantId);
+  return { ...ceremony, skips: [...ceremony.skips, ...skips] };
+}
+
+/** Why this ceremony cannot sign now. */
+export function signingRefusal(moment: Moment, ceremony: Ceremony): ErrorCode | null {
+  const invitee = inviteeOf(moment, ceremony);
+  const ended = ceremony.abandonedAt || ceremony.round !== moment.state.agreement.round;
+  return (
+    AGREEMENT_GUARDS.sign(invitee) ??
+    (ended ? 'ceremony_ended' : null) ??
+    (invitee.row.declaredName ? null : 'eligibility_needed')
+  );
+}
+
+/** "Already signed" carries the receipt, so that a retry after a time-out ends well. */
+export function refuseSigning(moment: Moment, participantId: string, reason: ErrorCode | null): void {
+  if (reason) refuse(reason, { receipt: receiptOf(moment, participantId) ?? undefined });
+}
+
+export function requireCanSign(moment: Moment, ceremony: Ceremony): void {
+  refuseSigning(moment, ceremony.participantId, signingRefusal(moment, ceremony));
+}
+
+export function statementFor(
+  { state }: Moment,
+  { participantId, language, nonce }: Ceremony,
+): StatementSource {
+  const role = sealedRoster(state).find(({ id }) => id === participantId)?.role;
+  if (!role || !state.version?.rosterSha256) refuse('role_forbids');
+  const { sha256: versionSha256, rosterSha256 } = state.version;
+  return { versionSha256, rosterSha256, participantId, role, consent: terms[language].consent[role], nonce };
+}
+
+/** The statement that the passkey is to sign, if that is the next step. */
+export function passkeyStatement(moment: Moment, attempt: Attempt): StatementSource {
+  requireCanSign(moment, attempt.ceremony);
+  if (nextFactor(attempt) !== 'passkey') refuse('step_out_of_order');
+  return statementFor(moment, attempt.ceremony);
+}
+
+// Each step gives the ceremony as it stands afterwards. Repeating one that is done changes nothing.
+
+/** Takes an assertion that has been checked against `passkeyStatement`. */
+export function passPasskey(change: Change, attempt: Attempt, assertion: Assertion): Ceremony {
+  const { ceremony } = attempt;
+  if (ceremony.assertion) return ceremony;
+  passkeyStatement(change, attempt);
+  change.log('passkey_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
+  if (ceremony.surface === 'web')
+    change.log('browser_auth_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
+  return { ...ceremony, assertion, factors: [...ceremony.factors, 'passkey'] };
+}
+
+export function skipPasskey(change: Change, attempt: Attempt): Ceremony {
+  const { ceremony } = attempt;
+  requireCanSign(change, ceremony);
+  if (nextFactor(attempt) !== 'passkey') return logSkips(change, ceremony, impliedSkips(attempt));
+  if (ceremony.surface === 'app') refuse('passkey_required');
+  return logSkips(change, ceremony, passkeySkips(ceremony, 'unusable_in_browser'));
+}
+
+export function reportDeviceAuth(change: Change, attempt: Attempt): Ceremony {
+  requireCanSign(change, attempt.ceremony);
+  if (attempt.ceremony.surface === 'web') refuse('step_out_of_order');
+  const next = nextFactor(attempt);
+  if (next === 'passkey') refuse('passkey_required');
+  if (next === 'drawn') return attempt.ceremony;
+  const ceremony = logSkips(change, attempt.ceremony, impliedSkips(attempt));
+  change.log('device_auth_reported', { ceremonyId: ceremony.id }, ceremony.participantId);
+  return { ...ceremony, factors: [...ceremony.factors, 'device_auth'] };
+}

@@ -1,0 +1,51 @@
+import type { AgreementEvent } from '../agreement/events';
+import { allow, type Moment, type Situation } from '../agreement/guards';
+import type { Caller, Signature } from '../agreement/model';
+import { sealedRoster } from '../agreement/progress';
+import type { History, SignatureView } from '../api/views';
+
+/** Only the owner knows of people who were never invited, or of names changed in a revision under way. */
+function knownPeople({ state, isOwner }: Situation): History['people'] {
+  const roster = isOwner ? [] : sealedRoster(state);
+  const known = state.participants.filter((row) => isOwner || row.linkSentAt);
+  return Object.fromEntries(
+    known.map((row) => [row.id, row.erasedAt ? null : (roster.find(({ id }) => id === row.id) ?? row).name]),
+  );
+}
+
+export function historyView(moment: Moment, caller: Caller, events: AgreementEvent[]): History {
+  const at = allow(moment, caller, 'read_history');
+  const notes = at.state.participants.flatMap((row) => row.declineNotes).filter(({ text }) => text);
+  return {
+    items: events,
+    people: knownPeople(at),
+    notes: Object.fromEntries(notes.map(({ seq, text }) => [seq, text])),
+  };
+}
+
+export function signatureViews(
+  moment: Moment,
+  caller: Caller,
+  signatures: (Signature & Pick<SignatureView, 'drawnImagePng'>)[],
+): SignatureView[] {
+  const people = knownPeople(allow(moment, caller, 'read_history'));
+  return signatures.map((signature) => {
+    const { id, participantId, role, versionNumber, versionSha256, factors, skips, signedAt, drawnImagePng } =
+      signature;
+    const name = people[participantId] ?? null;
+    return {
+      id,
+      participantId,
+      name,
+      declaredName: name && signature.declaredName,
+      role,
+      versionNumber,
+      versionSha256,
+      factors,
+      skips,
+      signedAt,
+      voided: signature.voidedAt !== null,
+      drawnImagePng,
+    };
+  });
+}

@@ -1,0 +1,100 @@
+import { belongsTo, isLive } from '../agreement/access';
+import { PARTICIPANT_GUARDS, situationOf, type Moment, type Situation } from '../agreement/guards';
+import { canBeInvited } from '../agreement/invitations';
+import type { Caller, Participant } from '../agreement/model';
+import { countingSignature, inTurn, sealedRoster } from '../agreement/progress';
+import { currentRows, draftRoster } from '../agreement/roster';
+import type { ParticipantAction, ParticipantLabel, ParticipantView } from '../api/views';
+import { refuse } from '../errors';
+import { LIFETIME } from '../limits';
+import { maskContact } from '../people/contact';
+import { later } from '../time';
+
+/** A row as this caller knows it, with where it stands. */
+export interface Place {
+  row: Participant;
+  theirTurn: boolean;
+  label: ParticipantLabel;
+}
+
+function isEditing({ isOwner, state }: Situation): boolean {
+  return isOwner && state.agreement.status === 'draft';
+}
+
+/** The owner of a draft sees the rows being edited. Everyone else sees the roster that was sent. */
+function visibleRows(at: Situation): Participant[] {
+  const { state } = at;
+  if (isEditing(at))
+    return [...draftRoster(state), ...currentRows(state).filter(({ role }) => role === 'viewer')];
+  const parties = sealedRoster(state).flatMap(({ id, name, role, order }) => {
+    const row = state.participants.find((participant) => participant.id === id);
+    return row ? { ...row, name, role, order } : [];
+  });
+  const viewers = currentRows(state).filter(
+    (row) => row.linkSentAt && !parties.some(({ id }) => id === row.id),
+  );
+  return [...parties, ...viewers.map((row) => ({ ...row, role: 'viewer' as const, order: null }))];
+}
+
+function voidedVersion({ state }: Situation, { id }: Participant): number | null {
+  const numbers = state.signatures
+    .filter(({ participantId }) => participantId === id)
+    .map(({ versionNumber }) => versionNumber);
+  return numbers.length === 0 || countingSignature(state, id) ? null : Math.max(...numbers);
+}
+
+function labelOf(at: Situation, row: Participant, theirTurn: boolean): ParticipantLabel {
+  if (row.erasedAt && row.inviteState !== 'signed') return 'erased';
+  if (!isLive(row)) return row.bar ?? row.inviteState;
+  if (row.deliveryFailure) return 'not_delivered';
+  if (at.phase !== 'pending') return row.inviteState;
+  if (row.role !== 'viewer' && !theirTurn) return 'waiting';
+  if (row.linkSentAt && later(row.linkSentAt, LIFETIME.link) <= at.now) return 'link_expired';
+  return theirTurn && voidedVersion(at, row) ? 'must_sign_again' : row.inviteState;
+}
+
+export function placesOf(at: Situation): Place[] {
+  const turn = new Set(at.phase === 'pending' ? inTurn(at.state).map(({ id }) => id) : []);
+  return visibleRows(at).map((row) => ({
+    row,
+    theirTurn: turn.has(row.id),
+    label: labelOf(at, row, turn.has(row.id)),
+  }));
+}
+
+export function viewPlace(at: Situation, caller: Caller, { row, theirTurn, label }: Place): ParticipantView {
+  const { id, role, channel, order, inviteState, deliveryFailure } = row;
+  const isYou =
+    caller.kind === 'account' ? belongsTo(row, caller) && !row.removedAt : id === caller.participantId;
+  const seesPeople = at.isOwner || at.role !== 'viewer';
+  const contact = row.erasedAt ? null : row.contact;
+  const othersContact = seesPeople && contact ? maskContact(channel, contact) : null;
+  const actions = Object.keys(PARTICIPANT_GUARDS) as ParticipantAction[];
+  return {
+    id,
+    name: row.erasedAt ? null : row.name,
+    role,
+    channel,
+    contact: at.isOwner || isYou ? contact : othersContact,
+    order,
+    inviteState,
+    label,
+    isYou,
+    theirTurn,
+    signedAt: countingSignature(at.state, id)?.signedAt ?? null,
+    voidedVersion: voidedVersion(at, row),
+    declineNote: (seesPeople && label === 'declined' && row.declineNotes.at(-1)?.text) || null,
+    deliveryFailure,
+    willBeInvited: isEditing(at) && canBeInvited(row),
+    actions: actions.filter((action) => !PARTICIPANT_GUARDS[action](at, row)),
+  };
+}
+
+export function participantView(moment: Moment, caller: Caller, participantId: string): ParticipantView {
+  const at = situationOf(moment, caller);
+  return viewPlace(
+    at,
+    caller,
+    placesOf(at).find(({ row }) => row.id === participantId) ?? refuse('not_found'),
+  );
+}
