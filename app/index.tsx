@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import { createHttpClient } from '@handfast/core/api/http-client';
+import { registerRootComponent } from 'expo';
+import { device } from '@/device/device';
+import { serverAddress } from '@/device/server-address';
+import { Root } from '@/root';
+
+const services = { ...device, api: createHttpClient(serverAddress()) };
+
+registerRootComponent(() => <Root services={services} />);

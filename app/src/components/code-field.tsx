@@ -1,0 +1,91 @@
+import { CODE_LENGTH, codeDigits } from '@handfast/core/people/one-time-code';
+import type { Instant } from '@handfast/core/time';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useWords } from '@/contexts/preferences';
+import { common } from '@/lang/common';
+import { layout, space } from '@/theme';
+import { FieldError, useFieldBox } from './field';
+import { Text } from './text';
+
+function Box({ digit, active, invalid }: { digit?: string; active: boolean; invalid: boolean }): ReactNode {
+  return (
+    <View aria-hidden style={[useFieldBox(active, invalid), styles.box]}>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {digit}
+      </Text>
+    </View>
+  );
+}
+
+interface CodeFieldProps {
+  value: string;
+  onChange(digits: string): void;
+  /** Called when the sixth digit arrives. */
+  onComplete(code: string): void;
+  error?: string | null;
+}
+
+/** One real input lies over the six boxes, so that autofill, paste and screen readers meet an ordinary field. */
+export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  const take = (text: string): void => {
+    const digits = codeDigits(text);
+    const pastedAfterTyping = digits.length === value.length + CODE_LENGTH;
+    const code = pastedAfterTyping ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH);
+    onChange(code);
+    if (code.length === CODE_LENGTH && code !== value) onComplete(code);
+  };
+  const cursor = Math.min(value.length, CODE_LENGTH - 1);
+  return (
+    <View style={layout.stack}>
+      <View style={styles.boxes}>
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <Box
+            key={index}
+            digit={value[index]}
+            active={focused && index === cursor}
+            invalid={Boolean(error)}
+          />
+        ))}
+        <TextInput
+          aria-label={useWords(common).code}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={take}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <FieldError error={error} center />
+    </View>
+  );
+}
+
+export function CodeCountdown({ expiresAt }: { expiresAt: Instant }): ReactNode {
+  const words = useWords(common);
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1_000);
+    return () => clearInterval(timer);
+  }, []);
+  const seconds = Math.floor((Date.parse(expiresAt) - now) / 1_000);
+  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return (
+    <Text variant="label" color="muted" center>
+      {seconds > 0 ? words.validFor(time) : words.codeExpired}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: space.sm, width: '100%', maxWidth: 380, alignSelf: 'center' },
+  box: { flex: 1, minHeight: 60, paddingHorizontal: 0, alignItems: 'center', justifyContent: 'center' },
+  // iOS sends no touch, and so offers no Paste, to a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+});

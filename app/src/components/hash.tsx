@@ -1,0 +1,16 @@
+import { hashGroups } from '@handfast/core/evidence/show-hash';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Text } from './text';
+
+/** Room for four groups, so that a hash takes two even lines wherever they fit. */
+const LINE_WIDTH = 300;
+
+export function Hash({ value }: { value: string }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Text variant="mono" selectable style={{ maxWidth: LINE_WIDTH * fontScale }}>
+      {hashGroups(value).join(' ')}
+    </Text>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Phase } from '@handfast/core/agreement/model';
+import type { ParticipantLabel } from '@handfast/core/api/views';
+import { terms } from '@handfast/core/lang/terms';
+import type { Tone } from '@handfast/core/palette';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useWords } from '@/contexts/preferences';
+import { TONES, layout, radius, space } from '@/theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Look {
+  tone: Tone;
+  icon: IconName;
+}
+
+export function Pill({ label, tone, icon, large }: Look & { label: string; large?: boolean }): ReactNode {
+  const { ink, tint } = TONES[tone];
+  return (
+    <View style={[styles.pill, large && styles.large, { backgroundColor: useColors()[tint] }]}>
+      <Icon name={icon} size={large ? 20 : 14} color={ink} />
+      <Text variant={large ? 'heading' : 'captionStrong'} color={ink} style={layout.shrink}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const PHASE_LOOKS: Record<Phase, Look> = {
+  draft: { tone: 'neutral', icon: 'document-text' },
+  revising: { tone: 'warning', icon: 'pause-circle' },
+  pending: { tone: 'primary', icon: 'time' },
+  completed: { tone: 'success', icon: 'checkmark-circle' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+  expired: { tone: 'warning', icon: 'hourglass' },
+};
+
+export function PhasePill({ phase }: { phase: Phase }): ReactNode {
+  return <Pill label={useWords(terms).phase[phase]} {...PHASE_LOOKS[phase]} />;
+}
+
+export const LABEL_LOOKS: Record<ParticipantLabel, Look> = {
+  not_sent: { tone: 'neutral', icon: 'ellipse-outline' },
+  sent: { tone: 'neutral', icon: 'paper-plane' },
+  opened: { tone: 'primary', icon: 'mail-open' },
+  signed: { tone: 'success', icon: 'checkmark-circle' },
+  declined: { tone: 'danger', icon: 'close-circle' },
+  revoked: { tone: 'danger', icon: 'ban' },
+  waiting: { tone: 'neutral', icon: 'time' },
+  not_delivered: { tone: 'danger', icon: 'alert-circle' },
+  link_expired: { tone: 'warning', icon: 'hourglass' },
+  wrong_contact: { tone: 'danger', icon: 'help-circle' },
+  cannot_sign: { tone: 'danger', icon: 'remove-circle' },
+  must_sign_again: { tone: 'warning', icon: 'refresh-circle' },
+  erased: { tone: 'danger', icon: 'person-remove' },
+};
+
+export function ParticipantPill({ label }: { label: ParticipantLabel }): ReactNode {
+  return <Pill label={useWords(terms).label[label]} {...LABEL_LOOKS[label]} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    borderRadius: radius.round,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
+  large: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,99 @@
+import { isRefusal } from '@handfast/core/errors';
+import { explain } from '@handfast/core/lang/errors';
+import type { Tone } from '@handfast/core/palette';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useOnline } from '@/contexts/connection';
+import { useColors, useLanguage, useWords } from '@/contexts/preferences';
+import { common } from '@/lang/common';
+import { space } from '@/theme';
+import { Button } from './button';
+import { Disc } from './disc';
+import type { IconName } from './icon';
+import { Notice, Problem } from './notice';
+import { Heading, Text } from './text';
+import { useAnnounce } from './use-announce';
+
+interface HeroProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** 1 on a screen whose header has no title. */
+  level?: number;
+  focus?: boolean;
+  children?: ReactNode;
+}
+
+/** An icon in a disc over a centred title: the top of a step or a result. */
+export function Hero({ icon, tone, title, message, level, focus, children }: HeroProps): ReactNode {
+  return (
+    <View style={styles.hero}>
+      <Disc icon={icon} tone={tone} />
+      <Heading center level={level} focus={focus} style={styles.words}>
+        {title}
+      </Heading>
+      {message ? (
+        <Text color="muted" center style={styles.words}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function EmptyState(props: HeroProps): ReactNode {
+  return (
+    <View style={styles.middle}>
+      <Hero {...props} />
+    </View>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <View style={styles.middle}>
+      <ActivityIndicator size="large" aria-label={useWords(common).loading} color={useColors().primary} />
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const message = explain(error, useLanguage());
+  const { retry } = useWords(common);
+  useAnnounce(message);
+  return (
+    <View style={[styles.middle, styles.hero]}>
+      <Disc icon={isRefusal(error, 'offline') ? 'cloud-offline' : 'alert-circle'} tone="warning" />
+      <Text role="alert" center>
+        {message}
+      </Text>
+      <Button kind="tinted" icon="refresh" label={retry} onPress={onRetry} />
+    </View>
+  );
+}
+
+interface Reading {
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** Stands in for data that a query does not have: a spinner, or the failure with Retry. */
+export function Pending({ query }: { query: Reading }): ReactNode {
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
+}
+
+/** Goes above cached data: says that the device is offline, or why the data could not be refreshed. */
+export function StaleBanner({ query }: { query: Reading }): ReactNode {
+  const words = useWords(common);
+  if (useOnline()) return <Problem error={query.error} onRetry={query.refetch} />;
+  const action = { label: words.retry, onPress: query.refetch };
+  return <Notice alert tone="warning" icon="cloud-offline" message={words.offline} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.md },
+  words: { maxWidth: '100%' },
+  middle: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+});

@@ -1,0 +1,87 @@
+import type { ApiClient, Outputs } from '@handfast/core/api/client';
+import type { UserView } from '@handfast/core/api/views';
+import { isRefusal } from '@handfast/core/errors';
+import type { QueryClient } from '@tanstack/react-query';
+import { compartment, readJson, type Compartment } from '@/device/store';
+import { createCache, restoreCache } from '@/queries/cache';
+import { observe } from '@/queries/observe';
+import type { Services } from './services';
+
+type SignIn = Outputs['signIn'];
+
+export interface Account extends SignIn {
+  /** This account's own part of the device's storage. It outlives a 401, and sign-out wipes it. */
+  storage: Compartment;
+}
+
+export interface SignInState {
+  account: Account | null;
+  /** Carries the sign-in's bearer, if there is one. */
+  api: ApiClient;
+  cache: QueryClient;
+  /** Why the last sign-in ended, if it did while the app was open. */
+  ended: 'expired' | 'signed_out' | 'deleted' | null;
+}
+
+export interface SignInActions {
+  start(signIn: SignIn): Promise<void>;
+  updateUser(user: UserView): Promise<void>;
+  end(reason: NonNullable<SignInState['ended']>): Promise<void>;
+}
+
+const KEY = 'sign-in';
+
+/** Each account gets a cache and a storage compartment of its own, so that none can see another's. */
+export function createSignInStore(
+  { api, secrets, storage, files }: Services,
+  onChange: (state: SignInState) => void,
+): SignInActions & { restore(): Promise<void> } {
+  let state: SignInState = { account: null, api, cache: createCache(), ended: null };
+  let cacheStorage: Compartment | undefined;
+  const publish = (change: Partial<SignInState>): void => onChange((state = { ...state, ...change }));
+  const keep = ({ token, user }: SignIn): Promise<void> =>
+    secrets.setItem(KEY, JSON.stringify({ token, user }));
+
+  const end: SignInActions['end'] = async (reason) => {
+    const { account } = state;
+    publish({ account: null, api, cache: createCache(), ended: reason });
+    await Promise.all([
+      secrets.removeItem(KEY),
+      cacheStorage?.wipe(),
+      files.clear(),
+      reason !== 'expired' && account?.storage.wipe(),
+    ]);
+  };
+
+  async function open({ token, user }: SignIn): Promise<void> {
+    const watched = observe(api, (call) => {
+      if (isRefusal(call.error, 'unauthorized') && call.token === state.account?.token) void end('expired');
+    });
+    cacheStorage = compartment(storage, `cache/${user.id}/`);
+    publish({
+      account: { token, user, storage: compartment(storage, `account/${user.id}/`) },
+      api: watched.as(token),
+      cache: await restoreCache(cacheStorage),
+      ended: null,
+    });
+  }
+
+  return {
+    end,
+    async restore() {
+      // The keystore can lose its key, as when the screen lock is reset. Signing in again mends that.
+      const kept = await readJson<SignIn>(secrets, KEY).catch(() => null);
+      return kept ? open(kept) : publish({});
+    },
+    async start(signIn) {
+      await keep(signIn);
+      await open(signIn);
+    },
+    async updateUser(user) {
+      if (state.account?.user.id !== user.id) return;
+      const account = { ...state.account, user };
+      publish({ account });
+      await keep(account);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+
+export function serverAddress(): string {
+  const address: unknown = Constants.expoConfig?.extra?.publicUrl;
+  if (typeof address !== 'string') throw new Error('Set PUBLIC_URL when building the app for a phone.');
+  return address;
+}

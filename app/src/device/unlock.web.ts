@@ -1,0 +1,2 @@
+// A browser cannot ask for the device's lock, other than through a passkey.
+export const unlock = null;

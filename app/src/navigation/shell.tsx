@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { hide } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastProvider } from '@/components/toast';
+import { useColors, usePreferences } from '@/contexts/preferences';
+import { dressFrame } from './frame';
+import { Stack } from './stack';
+
+export function Shell(): ReactNode {
+  const preferences = usePreferences();
+  const { background } = useColors();
+  const base = preferences.scheme === 'dark' ? DarkTheme : DefaultTheme;
+  useEffect(() => dressFrame(preferences), [preferences]);
+  useEffect(() => void hide(), []);
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background } }}>
+        <StatusBar style={base.dark ? 'light' : 'dark'} />
+        <ToastProvider>
+          <Stack />
+        </ToastProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,38 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { NativeTabs } from 'expo-router/unstable-native-tabs';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useColors, useWords } from '@/contexts/preferences';
+import { common } from '@/lang/common';
+import { font } from '@/theme';
+import { AboveTabBar } from './insets';
+import { TABS } from './tab-list';
+
+const { Trigger } = NativeTabs;
+
+export function Tabs(): ReactNode {
+  const colors = useColors();
+  const words = useWords(common);
+  return (
+    <AboveTabBar value={Platform.OS === 'android'}>
+      <NativeTabs
+        backgroundColor={colors.card}
+        indicatorColor={colors.primaryTint}
+        iconColor={{ default: colors.muted, selected: colors.primary }}
+        labelStyle={{
+          default: { fontFamily: font.semibold, color: colors.muted },
+          selected: { fontFamily: font.semibold, color: colors.primary },
+        }}
+        labelVisibilityMode="labeled"
+        disableTransparentOnScrollEdge
+      >
+        {TABS.map(({ name, word, icon }) => (
+          <Trigger key={name} name={name} disableAutomaticContentInsets={Platform.OS === 'ios'}>
+            <Trigger.Icon src={<Trigger.VectorIcon family={Ionicons} name={icon} />} />
+            <Trigger.Label>{words.tabs[word]}</Trigger.Label>
+          </Trigger>
+        ))}
+      </NativeTabs>
+    </AboveTabBar>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ApiClient } from '@handfast/core/api/client';
+import type { AgreementView } from '@handfast/core/api/views';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
+import { useSession } from '@/contexts/session';
+import { isTransient } from './transient';
+
+const REFRESH_EVERY = 5_000;
+
+/** Whatever else is read about an agreement extends this key, and is then kept and refreshed with it. */
+export function agreementKey(agreementId: string, ...rest: unknown[]): unknown[] {
+  return ['agreement', agreementId, ...rest];
+}
+
+/** With `live`, it refreshes by itself while its screen is in front and the agreement is open. */
+export function useAgreement(agreementId: string, { live = false } = {}): UseQueryResult<AgreementView> {
+  const { api } = useSession();
+  const inFront = useIsFocused();
+  return useQuery({
+    queryKey: agreementKey(agreementId),
+    queryFn: () => api.getAgreement({ agreementId }),
+    refetchInterval: ({ state }) => live && inFront && !state.data?.closedAt && REFRESH_EVERY,
+  });
+}
+
+/** Reads an agreement again, and the lists, after something has changed it. */
+export function useRefreshAgreement(): (agreementId: string) => Promise<void> {
+  const { cache } = useSession();
+  return useCallback(
+    (agreementId) => {
+      void cache.invalidateQueries({ queryKey: ['agreements'] });
+      return cache.invalidateQueries({ queryKey: agreementKey(agreementId) });
+    },
+    [cache],
+  );
+}
+
+/** A change to an agreement. It stays pending until the screen can show its result. */
+export function useAgreementChange<Result, Variables = void>(
+  agreementId: string,
+  change: (api: ApiClient, variables: Variables) => Promise<Result>,
+  onDone?: (result: Result) => void,
+): UseMutationResult<Result, Error, Variables> {
+  const { api } = useSession();
+  const refresh = useRefreshAgreement();
+  return useMutation({
+    mutationFn: (variables) => change(api, variables),
+    async onSuccess(result) {
+      await refresh(agreementId);
+      onDone?.(result);
+    },
+    onError(error) {
+      // A refusal often means that the agreement has moved on since it was read.
+      if (!isTransient(error)) void refresh(agreementId);
+    },
+  });
+}
