@@ -1,0 +1,82 @@
+import type { AgreementEvent, ErasedPart, EventOf } from '../agreement/events';
+import type { Agreement, Version } from '../agreement/model';
+import { commitTo, type Sha256 } from '../evidence/hashes';
+import type { Instant } from '../time';
+import type { Opening } from './evidence';
+
+/** What the events alone say. Everything else is held against this. */
+export interface Ledger {
+  agreement: Pick<Agreement, 'status' | 'expiresAt'> & Partial<Agreement>;
+  currentNumber: number;
+  versions: Map<number, Pick<Version, 'sha256' | 'frozenAt' | 'sentAt' | 'rosterSha256'>>;
+  signatures: Map<string, { event: EventOf<'signed'>; voidedAt: Instant | null }>;
+  erased: Map<string, ErasedPart[]>;
+}
+
+function amend<T extends object>(entry: T | undefined, fields: Partial<T>): void {
+  if (entry) Object.assign(entry, fields);
+}
+
+function enter(ledger: Ledger, event: AgreementEvent): unknown {
+  const { agreement, versions, signatures, erased } = ledger;
+  const { type, payload, at } = event;
+  switch (type) {
+    case 'agreement_created':
+      return amend(agreement, { verificationCode: payload.verificationCode, createdAt: at });
+    case 'version_frozen':
+      ledger.currentNumber = payload.number;
+      return versions.set(payload.number, {
+        sha256: payload.sha256,
+        frozenAt: at,
+        sentAt: null,
+        rosterSha256: null,
+      });
+    case 'version_sent':
+      amend(versions.get(payload.number), { sentAt: at, rosterSha256: payload.rosterSha256 });
+      agreement.firstSentAt ??= at;
+      return amend(agreement, { status: 'pending', expiresAt: payload.expiresAt });
+    case 'signing_resumed':
+      return amend(agreement, { status: 'pending', expiresAt: payload.expiresAt });
+    case 'revision_started':
+      return amend(agreement, { status: 'draft', expiresAt: null });
+    case 'agreement_completed':
+      return amend(agreement, { status: 'completed', closedAt: at });
+    case 'agreement_cancelled':
+      return amend(agreement, { status: 'cancelled', closedAt: at });
+    case 'agreement_expired':
+      return amend(agreement, { status: 'expired', closedAt: agreement.expiresAt });
+    case 'signed':
+      return signatures.set(payload.signatureId, { event, voidedAt: null });
+    case 'signature_voided':
+      return amend(signatures.get(payload.signatureId), { voidedAt: at });
+    case 'person_erased':
+      return erased.set(payload.participantId, payload.parts);
+  }
+}
+
+export function replay(events: AgreementEvent[]): Ledger {
+  const ledger: Ledger = {
+    agreement: { status: 'draft', expiresAt: null, firstSentAt: null, closedAt: null },
+    currentNumber: 0,
+    versions: new Map(),
+    signatures: new Map(),
+    erased: new Map(),
+  };
+  for (const event of events) enter(ledger, event);
+  return ledger;
+}
+
+export function wasErased({ erased }: Ledger, participantId: string, part: ErasedPart): boolean {
+  return erased.get(participantId)?.includes(part) ?? false;
+}
+
+/** A personal value opens its commitment, unless an event says that it was erased or the format withholds it. */
+export function opens(
+  sha256: Sha256,
+  opening: Opening | undefined,
+  commitment: string,
+  mayBe: { erased: boolean; withheld?: boolean },
+): boolean {
+  if (opening === undefined) return mayBe.withheld ?? false;
+  return opening === null ? mayBe.erased : commitTo(sha256, opening.value, opening.salt) === commitment;
+}

@@ -1,0 +1,45 @@
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import { MOST_PACKAGE_BYTES, NotCheckable, type PackageFiles } from './package-files';
+
+const MOST_FILES = 10_000;
+const CHUNK_BYTES = 16_384;
+
+/** Reads only the zip's directory. Two files of one name would let other tools show the one that was not checked. */
+function statedSize(zip: Uint8Array): number {
+  const names = new Set<string>();
+  let total = 0;
+  unzipSync(zip, {
+    filter({ name, size, originalSize, compression }) {
+      if (names.has(name)) throw new NotCheckable('not_a_package');
+      names.add(name);
+      total += compression ? originalSize : size;
+      if (total > MOST_PACKAGE_BYTES || names.size > MOST_FILES) throw new NotCheckable('too_large');
+      return false;
+    },
+  });
+  return total;
+}
+
+/** A directory can understate. This inflates a little at a time, keeps nothing, and stops at the first excess. */
+function requireSize(zip: Uint8Array, stated: number): void {
+  let total = 0;
+  const stream = new Unzip((file) => {
+    file.ondata = (error, chunk) => {
+      if (error || (total += chunk.length) > stated) throw new NotCheckable('not_a_package');
+    };
+    file.start();
+  });
+  stream.register(UnzipInflate);
+  for (let at = 0; at < zip.length; at += CHUNK_BYTES) {
+    stream.push(zip.subarray(at, at + CHUNK_BYTES), at + CHUNK_BYTES >= zip.length);
+  }
+}
+
+export function unpack(zip: Uint8Array): PackageFiles {
+  try {
+    requireSize(zip, statedSize(zip));
+    return new Map(Object.entries(unzipSync(zip, { filter: ({ name }) => !name.endsWith('/') })));
+  } catch (error) {
+    throw error instanceof NotCheckable ? error : new NotCheckable('not_a_package');
+  }
+}
