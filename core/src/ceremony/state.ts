@@ -2,6 +2,7 @@ import { CEREMONY_STEPS, type CeremonyStep } from '../agreement/events';
 import type { Surface } from '../agreement/model';
 import type { CeremonyView, CodeSent } from '../api/ceremony-views';
 import type { Receipt, VersionView } from '../api/views';
+import type { Tone } from '../palette';
 import type { Drawing } from './drawing';
 
 /** What the device, and not the server, said no to. */
@@ -54,6 +55,17 @@ export function isStep(stage: Stage): stage is CeremonyStep {
   return CEREMONY_STEPS.some((step) => step === stage);
 }
 
-export function stepsOn(surface: Surface): CeremonyStep[] {
-  return CEREMONY_STEPS.filter((step) => surface === 'app' || step !== 'device_auth');
+/** The current step's number, and a tone for each step: passed, skipped or current, and null for those ahead. */
+export function progressOf(
+  state: CeremonyState,
+  surface: Surface,
+): { number: number; bars: (Tone | null)[] } {
+  const steps = CEREMONY_STEPS.filter((step) => surface === 'app' || step !== 'device_auth');
+  const stage = stageOf(state);
+  const current = isStep(stage) ? steps.indexOf(stage) : 0;
+  const bars = steps.map((step, index) => {
+    if (index >= current) return index === current ? 'primary' : null;
+    return state.view?.skips.some((skip) => skip.step === step) ? 'neutral' : 'success';
+  });
+  return { number: current + 1, bars };
 }

@@ -1,6 +1,7 @@
 import type { Factor } from '../agreement/model';
 import type { CeremonyView } from '../api/ceremony-views';
 import type { Receipt } from '../api/views';
+import { isRefusal } from '../errors';
 import { explain } from '../lang/errors';
 import type { Language } from '../lang/language';
 import { signing } from '../lang/signing';
@@ -37,4 +38,22 @@ export function layersOf({ factors, skips }: CeremonyView | Receipt, language: L
 
 export function explainProblem(problem: Problem, language: Language): string {
   return typeof problem === 'string' ? signing[language].problems[problem] : explain(problem, language);
+}
+
+/** Whether the same press may well work the next time. */
+export function worthRetrying(problem: Problem | null): boolean {
+  return isRefusal(problem, 'offline', 'timeout', 'server_error', 'unavailable');
+}
+
+export function codeIsDead(problem: Problem | null): boolean {
+  return (
+    isRefusal(problem) &&
+    (problem.details.attemptsLeft === 0 || ['code_expired', 'code_exhausted'].includes(problem.code))
+  );
+}
+
+/** Tells why the count of steps has jumped. */
+export function passkeySkipNote({ skips }: CeremonyView, language: Language): string | null {
+  const skip = skips.find(({ step }) => step === 'passkey');
+  return skip ? signing[language].passkeySkipped(terms[language].skipReason[skip.reason]) : null;
 }

@@ -8,6 +8,11 @@ export const links = catalogue(
       witness: (owner: string) => `${owner} invites you to sign as a witness`,
       viewer: (owner: string) => `${owner} invites you to read an agreement`,
     },
+    yourRole: {
+      signer: 'You read the whole text before you decide.',
+      witness: 'A witness signs without becoming a party.',
+      viewer: 'You can follow it, and have nothing to sign.',
+    },
     answered: { signed: 'You have signed this agreement', declined: 'You declined this agreement' },
     phase: {
       revising: 'This agreement is being revised',
@@ -70,6 +75,11 @@ export const links = catalogue(
       signer: (owner) => `${owner} vous invite à signer`,
       witness: (owner) => `${owner} vous invite à signer comme témoin`,
       viewer: (owner) => `${owner} vous invite à lire un accord`,
+    },
+    yourRole: {
+      signer: 'Vous lisez tout le texte avant de décider.',
+      witness: 'Un témoin signe sans devenir partie.',
+      viewer: 'Vous pouvez le suivre, sans rien signer.',
     },
     answered: { signed: 'Vous avez signé cet accord', declined: 'Vous avez refusé cet accord' },
     phase: {

@@ -1,0 +1,81 @@
+import type { CeremonyView } from '@handfast/core/api/ceremony-views';
+import { stageOf } from '@handfast/core/ceremony/state';
+import { explain } from '@handfast/core/lang/errors';
+import { Refusal } from '@handfast/core/errors';
+import { signing } from '@handfast/core/lang/signing';
+import type { VNode } from 'preact';
+import { useMemo, useState } from 'preact/hooks';
+import { api } from '../services';
+import { Button } from '../ui/Button';
+import { Hero } from '../ui/Heading';
+import { useLanguage } from '../ui/language';
+import { Pending } from '../ui/Pending';
+import { ConfirmStep } from './ConfirmStep';
+import { Done } from './Done';
+import { DrawStep } from './DrawStep';
+import { PasskeyStep } from './PasskeyStep';
+import { Review } from './Review';
+import type { StepProps } from './step-props';
+import { StepHeader } from './StepHeader';
+import { useAgreement } from './use-agreement';
+
+interface Props extends StepProps {
+  token: string;
+  view: CeremonyView;
+  onDisowned: () => void;
+}
+
+/** What a guest sees once their code and their eligibility have passed. */
+export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
+  const { flow, state } = step;
+  const language = useLanguage();
+  const t = signing[language];
+  const reader = useMemo(() => api.as(token), [token]);
+  const stage = stageOf(state);
+  const { value: agreement, error, reload } = useAgreement(reader, view.agreementId, step);
+  const [rereading, setRereading] = useState(false);
+
+  if (!agreement?.currentVersion) return <Pending error={error} onRetry={reload} />;
+  if (state.receipt && !rereading) {
+    return (
+      <Done reader={reader} agreement={agreement} receipt={state.receipt} onRead={() => setRereading(true)} />
+    );
+  }
+  if (stage === 'review' || stage === 'done') {
+    return (
+      <Review
+        {...step}
+        key={agreement.currentVersion.id}
+        reader={reader}
+        agreement={agreement}
+        version={agreement.currentVersion}
+        onDeclined={reload}
+        onDisowned={onDisowned}
+        onReceipt={() => setRereading(false)}
+      />
+    );
+  }
+  if (view.blocked) {
+    return (
+      <>
+        <Hero
+          icon="alert-circle"
+          tone="warning"
+          title={t.blockedTitle}
+          text={explain(new Refusal(view.blocked), language)}
+        />
+        <div class="actions">
+          <Button onPress={flow.backToReview}>{t.backToAgreement}</Button>
+        </div>
+      </>
+    );
+  }
+  return (
+    <>
+      <StepHeader {...step} />
+      {stage === 'passkey' && <PasskeyStep {...step} />}
+      {stage === 'drawn' && <DrawStep {...step} view={view} />}
+      {stage === 'confirm' && <ConfirmStep {...step} view={view} agreement={agreement} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ApiClient } from '@handfast/core/api/client';
+import type { AgreementView, Receipt } from '@handfast/core/api/views';
+import { standingOf } from '@handfast/core/ceremony/standing';
+import { showVerificationCode } from '@handfast/core/evidence/verification-code';
+import { showDate } from '@handfast/core/lang/dates';
+import { review } from '@handfast/core/lang/review';
+import { signing } from '@handfast/core/lang/signing';
+import type { VNode } from 'preact';
+import { useCallback } from 'preact/hooks';
+import { guest } from '../lang/guest';
+import { Button } from '../ui/Button';
+import { Fact, HashFact } from '../ui/Fact';
+import { Hero } from '../ui/Heading';
+import { Icon } from '../ui/Icon';
+import { pageAddress, useLanguage } from '../ui/language';
+import { useLoaded } from '../ui/use-loaded';
+import { Downloads } from './Downloads';
+import { Layers } from './Layers';
+
+interface Props {
+  reader: ApiClient;
+  agreement: AgreementView;
+  receipt: Receipt;
+  onRead: () => void;
+}
+
+export function Done({ reader, agreement, receipt, onRead }: Props): VNode {
+  const language = useLanguage();
+  const t = signing[language];
+  const { agreementId, verificationCode, chainHead } = receipt;
+  const signatures = useLoaded(
+    useCallback(() => reader.listSignatures({ agreementId }), [reader, agreementId]),
+  );
+  const image = signatures.value?.items.find(({ id }) => id === receipt.signatureId)?.drawnImagePng;
+  const title = (receipt.role === 'witness' ? t.witnessedTitle : t.signedTitle)(receipt.versionNumber);
+  return (
+    <>
+      <Hero
+        icon="checkmark-circle"
+        tone="success"
+        title={title}
+        text={standingOf(agreement, language)?.text}
+      />
+      <div class="card facts">
+        {image && <img class="signature" src={`data:image/png;base64,${image}`} alt={t.yourSignature} />}
+        <dl class="facts">
+          <Fact label={t.agreement}>{receipt.title}</Fact>
+          <Fact label={t.signedAt}>{showDate(receipt.signedAt, 'full', language)}</Fact>
+          <HashFact label={review[language].hash} hash={receipt.versionSha256} />
+          <Fact label={t.verificationCode}>
+            <a class="mono reach" href={pageAddress(`/v/${verificationCode}`)}>
+              {showVerificationCode(verificationCode)}
+            </a>
+          </Fact>
+        </dl>
+      </div>
+      <Layers of={receipt} />
+      <details class="card">
+        <summary class="row">
+          <Icon name="shield-checkmark" tone="primary" />
+          <strong class="grow">{t.proof}</strong>
+          <Icon name="chevron-down" tone="neutral" />
+        </summary>
+        <dl class="facts">
+          <HashFact label={t.chainHead(chainHead.seq)} hash={chainHead.hash} />
+          <HashFact label={t.sealFingerprint} hash={receipt.sealFingerprint} />
+        </dl>
+      </details>
+      <Button look="tinted" icon="reader-outline" onPress={onRead}>
+        {guest[language].readAgreement}
+      </Button>
+      <div class="actions">
+        {agreement.status === 'completed' && <Downloads reader={reader} agreement={agreement} />}
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { CeremonyFlow } from '@handfast/core/ceremony/flow-types';
+import { deadLinkOf, type DeadLink } from '@handfast/core/ceremony/landing';
+import { endsAccess } from '@handfast/core/ceremony/session';
+import { explainProblem } from '@handfast/core/ceremony/summary';
+import { isRefusal } from '@handfast/core/errors';
+import type { VNode } from 'preact';
+import { useCallback, useLayoutEffect, useState } from 'preact/hooks';
+import { api } from '../services';
+import { useLanguage } from '../ui/language';
+import { Pending } from '../ui/Pending';
+import { useLoaded } from '../ui/use-loaded';
+import { Admitted } from './Admitted';
+import { CodeStep } from './CodeStep';
+import { DeadLinkPage } from './DeadLinkPage';
+import { Eligibility } from './Eligibility';
+import { LandingPage } from './LandingPage';
+
+/** Takes a guest from their link to the point where they may read. */
+export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFlow }): VNode {
+  const language = useLanguage();
+  const [state, setState] = useState(flow.getState);
+  const [disowned, setDisowned] = useState(false);
+  const {
+    value: landing,
+    error,
+    reload,
+  } = useLoaded(useCallback(() => api.readLink({ linkToken }), [linkToken]));
+  const { ready, code, token, view, problem } = state;
+
+  useLayoutEffect(() => {
+    void flow.resume();
+    return flow.subscribe(() => setState(flow.getState()));
+  }, [flow]);
+
+  // Only the link itself can say why access has ended.
+  useLayoutEffect(() => {
+    if (endsAccess(problem)) void reload();
+  }, [problem, reload]);
+
+  const step = { flow, state, fault: problem && explainProblem(problem, language) };
+  const onDisowned = (): void => setDisowned(true);
+  const deadPage = (why: DeadLink): VNode => <DeadLinkPage key={why} why={why} linkToken={linkToken} />;
+  const dead = deadLinkOf(error);
+
+  if (disowned) return deadPage('link_disowned');
+  if (isRefusal(problem, 'under_age')) return deadPage('link_under_age');
+  if (!ready) return <Pending error={problem} onRetry={() => Promise.all([flow.resume(), reload()])} />;
+  // A ceremony under way may outlast the link that began it.
+  if (token && view && view.step !== 'eligibility') {
+    return <Admitted {...step} token={token} view={view} onDisowned={onDisowned} />;
+  }
+  if (dead) return deadPage(dead);
+  if (code) return <CodeStep key={code.ceremonyId} {...step} code={code} />;
+  if (!landing) return <Pending error={error} onRetry={reload} />;
+  if (view) return <Eligibility {...step} signs={landing.role !== 'viewer'} />;
+  return (
+    <LandingPage
+      {...step}
+      landing={landing}
+      onDisown={() => api.disownLink({ linkToken }).then(onDisowned)}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ApiClient } from '@handfast/core/api/client';
+import type { AgreementView, VersionView } from '@handfast/core/api/views';
+import { standingOf, yourRow } from '@handfast/core/ceremony/standing';
+import { versionJson } from '@handfast/core/evidence/hashes';
+import { review } from '@handfast/core/lang/review';
+import { terms } from '@handfast/core/lang/terms';
+import type { VNode } from 'preact';
+import { useCallback } from 'preact/hooks';
+import { guest } from '../lang/guest';
+import { sha256 } from '../services';
+import { Button } from '../ui/Button';
+import { Title } from '../ui/Heading';
+import { useLanguage } from '../ui/language';
+import { Notice } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
+import { useLoaded } from '../ui/use-loaded';
+import { Downloads } from './Downloads';
+import { Parties } from './Parties';
+import { Decline, NotMe } from './Refusals';
+import { SignBar } from './SignBar';
+import type { StepProps } from './step-props';
+import { VersionCard } from './VersionCard';
+import { VersionText } from './VersionText';
+
+interface Props extends StepProps {
+  reader: ApiClient;
+  agreement: AgreementView;
+  version: VersionView;
+  onDeclined: () => Promise<void>;
+  onDisowned: () => void;
+  onReceipt: () => void;
+}
+
+export function Review({
+  flow,
+  state,
+  fault,
+  reader,
+  agreement,
+  version,
+  onDeclined,
+  onDisowned,
+  onReceipt,
+}: Props): VNode {
+  const language = useLanguage();
+  const { id: agreementId, actions } = agreement;
+  const content = versionJson(version);
+  const hash = useLoaded(useCallback(() => sha256(content), [content]));
+  if (!hash.value) return <Pending error={hash.error} onRetry={hash.reload} />;
+
+  const refusals = (actions.includes('decline') || actions.includes('disown')) && (
+    <div class="spread">
+      {actions.includes('decline') && (
+        <Decline onDecline={(note) => reader.decline({ agreementId, note }).then(onDeclined)} />
+      )}
+      {actions.includes('disown') && (
+        <NotMe onDisown={() => reader.disown({ agreementId }).then(onDisowned)} />
+      )}
+    </div>
+  );
+
+  return (
+    <>
+      <Title text={version.title} />
+      <Notice {...standingOf(agreement, language)} />
+      <VersionCard version={version} computed={hash.value} />
+      <VersionText
+        reader={reader}
+        version={version}
+        signedVersion={yourRow(agreement)?.voidedVersion ?? null}
+      />
+      <Parties agreement={agreement} />
+      <p class="hint">{terms[language].disclaimer}</p>
+      {actions.includes('sign') && !state.receipt ? (
+        <SignBar
+          end={review[language].end(version.number)}
+          intact={hash.value === version.sha256}
+          busy={state.busy}
+          fault={fault}
+          onSign={() => flow.begin(version)}
+        >
+          {refusals}
+        </SignBar>
+      ) : (
+        <div class="actions">
+          <Notice text={fault} />
+          <Downloads reader={reader} agreement={agreement} />
+          {state.receipt && (
+            <Button look="plain" onPress={onReceipt}>
+              {guest[language].backToReceipt}
+            </Button>
+          )}
+          {refusals}
+        </div>
+      )}
+    </>
+  );
+}

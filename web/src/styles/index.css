@@ -1,0 +1,11 @@
+@import '@fontsource-variable/montserrat/index.css';
+@import '@fontsource/noto-serif/400.css';
+@import '@fontsource/jetbrains-mono/latin-600.css';
+@import './base.css';
+@import './layout.css';
+@import './buttons.css';
+@import './forms.css';
+@import './cards.css';
+@import './review.css';
+@import './ceremony.css';
+@import './scanner.css';

@@ -1,0 +1,32 @@
+/** The Ionicons that the build draws into each page. */
+export const ICON_NAMES = [
+  'alert-circle',
+  'arrow-undo-outline',
+  'chatbox-ellipses-outline',
+  'checkmark-circle',
+  'chevron-down',
+  'close',
+  'close-circle',
+  'create',
+  'create-outline',
+  'document-text',
+  'download-outline',
+  'eye',
+  'finger-print-outline',
+  'flash-outline',
+  'information-circle',
+  'key-outline',
+  'lock-closed',
+  'lock-closed-outline',
+  'mail-outline',
+  'mail-unread',
+  'person',
+  'reader-outline',
+  'remove-circle',
+  'scan-outline',
+  'shield-checkmark',
+  'time',
+  'trash-outline',
+] as const;
+
+export type IconName = (typeof ICON_NAMES)[number] | 'mark';
