@@ -78,7 +78,7 @@ export const AGREEMENT_GUARDS: Record<AgreementAction, (at: Situation) => Reason
   disown: (at) => (at.isOwner ? 'role_forbids' : whileLive(at)),
   read_history: asOwnerOrParty,
   export_pdf: onceFrozen,
-  export_evidence: (at) => asOwnerOrParty(at) ?? onceFrozen(at),
+  export_evidence: (at) => asOwnerOrParty(at) ?? (at.phase === 'draft' ? 'not_sent_yet' : null),
 };
 
 export const PARTICIPANT_GUARDS: Record<ParticipantAction, (at: Situation, row: Participant) => Reason> = {

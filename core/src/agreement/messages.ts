@@ -1,4 +1,7 @@
+import type { Instant } from '../time';
+import { isLive } from './access';
 import type { AgreementState, Participant } from './model';
+import { statusOf } from './progress';
 
 /** These carry a link, minted when they are delivered. */
 const LINK_KINDS = ['invitation', 'new_version', 'new_link', 'your_turn', 'reminder', 'completed'] as const;
@@ -43,4 +46,14 @@ export function recipientOf(
   // A receipt is owed whatever happened since, and a row that has signed keeps its contact.
   if (participant.linkEpoch !== to.linkEpoch && kind !== 'receipt') return null;
   return { channel: participant.channel, contact: participant.contact, participant };
+}
+
+/** A call to sign that waited in the queue while the agreement closed, or while its reader answered. */
+export function isOutdated(state: AgreementState, { kind, to }: Message, now: Instant): boolean {
+  const status = statusOf(state.agreement, now);
+  if (kind === 'invitation' || kind === 'new_version') return status === 'cancelled' || status === 'expired';
+  if (kind !== 'your_turn' && kind !== 'reminder') return false;
+  return (
+    status !== 'pending' || !state.participants.some((row) => row.id === to?.participantId && isLive(row))
+  );
 }

@@ -78,7 +78,7 @@ export function passCode(change: Change, ceremony: Ceremony, accountName: string
   markOpened(change, row.id);
   if (isAttemptToSign(invitee))
     change.log('code_passed', { ceremonyId: ceremony.id, channel: row.channel }, row.id);
-  return { ...ceremony, factors: ['otp'] };
+  return { ...ceremony, factors: ['otp'], lastActiveAt: change.now };
 }
 
 /** False means under 18: the change must be stored, and the call then refused. The birth date is never kept. */

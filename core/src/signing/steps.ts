@@ -79,12 +79,11 @@ export function passkeyStatement(moment: Moment, attempt: Attempt): StatementSou
   return statementFor(moment, attempt.ceremony);
 }
 
-// Each step gives the ceremony as it stands afterwards. Repeating one that is done changes nothing.
+// Each step gives the ceremony as it stands afterwards.
 
 /** Takes an assertion that has been checked against `passkeyStatement`. */
 export function passPasskey(change: Change, attempt: Attempt, assertion: Assertion): Ceremony {
   const { ceremony } = attempt;
-  if (ceremony.assertion) return ceremony;
   passkeyStatement(change, attempt);
   change.log('passkey_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
   if (ceremony.surface === 'web')

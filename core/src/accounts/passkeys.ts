@@ -1,0 +1,43 @@
+import type { PasskeyCreationOptions, PasskeyRequestOptions } from '../api/ceremony-views';
+import type { UserView } from '../api/views';
+import { MINUTE } from '../time';
+
+/** ES256, EdDSA and RS256 by their COSE numbers: the ones that the evidence checker can verify. */
+export const PASSKEY_ALGORITHMS = [-7, -8, -257];
+
+const timeout = 2 * MINUTE;
+
+interface Prompt {
+  rpId: string;
+  /** Base64url. */
+  challenge: string;
+  registered: { credentialId: string }[];
+}
+
+function descriptors({ registered }: Prompt): PasskeyRequestOptions['allowCredentials'] {
+  return registered.map(({ credentialId }) => ({ id: credentialId, type: 'public-key' }));
+}
+
+export function creationOptions(prompt: Prompt, user: UserView): PasskeyCreationOptions {
+  return {
+    challenge: prompt.challenge,
+    rp: { id: prompt.rpId, name: 'Handfast' },
+    // A UUID's 32 hex digits are valid base64url as they stand.
+    user: { id: user.id.replaceAll('-', ''), name: user.email, displayName: user.legalName ?? user.email },
+    pubKeyCredParams: PASSKEY_ALGORITHMS.map((alg) => ({ type: 'public-key', alg })),
+    excludeCredentials: descriptors(prompt),
+    authenticatorSelection: { residentKey: 'preferred', userVerification: 'required' },
+    attestation: 'none',
+    timeout,
+  };
+}
+
+export function requestOptions(prompt: Prompt): PasskeyRequestOptions {
+  return {
+    challenge: prompt.challenge,
+    rpId: prompt.rpId,
+    allowCredentials: descriptors(prompt),
+    userVerification: 'required',
+    timeout,
+  };
+}

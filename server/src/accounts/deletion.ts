@@ -1,0 +1,75 @@
+import { requireFreshSignIn } from '@handfast/core/accounts/codes';
+import type { Change } from '@handfast/core/agreement/change';
+import { awaitsErasure, depart, eraseDeparted, nobodyRemains } from '@handfast/core/agreement/erasure';
+import type { AccountCaller } from '@handfast/core/agreement/model';
+import { eq } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { invitedAs } from '../agreements/list';
+import { saveChange } from '../agreements/save';
+import { beginChange, lockAgreement } from '../agreements/store';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { agreements, participants, passkeys, sealedFiles, sessions, users } from '../db/schema';
+import type { Handlers } from '../http/handler';
+import { lockAccount } from './sessions';
+
+/** Unlike any other change, erasure goes ahead under a broken seal. The seal then stays broken. */
+async function erase(
+  context: Context,
+  tx: Db,
+  agreementId: string,
+  first?: (change: Change) => void,
+): Promise<void> {
+  const stored = await lockAgreement(tx, agreementId);
+  if (!stored) return;
+  const change = beginChange(context, stored.state);
+  first?.(change);
+  if (nobodyRemains(change.state))
+    return void (await tx.delete(agreements).where(eq(agreements.id, agreementId)));
+  if (change.state.participants.some(awaitsErasure)) {
+    const filesToCome =
+      change.state.agreement.status === 'completed' &&
+      !(await tx.$count(sealedFiles, eq(sealedFiles.agreementId, agreementId)));
+    if (!filesToCome) eraseDeparted(change);
+  }
+  await saveChange(context, tx, stored, change, 'keep_broken');
+}
+
+/** Erases whoever deleted their account between an agreement's completion and the sealing of its files. */
+export function finishErasure(context: Context, agreementId: string): Promise<void> {
+  return context.transaction((tx) => erase(context, tx, agreementId));
+}
+
+/** In one fixed order, so that two deletions never wait for each other. */
+async function agreementsOf(tx: Db, account: AccountCaller): Promise<string[]> {
+  const rows = await union(
+    tx.select({ id: agreements.id }).from(agreements).where(eq(agreements.ownerId, account.userId)),
+    tx.select({ id: participants.agreementId }).from(participants).where(invitedAs(account)),
+  );
+  return rows.map(({ id }) => id).sort();
+}
+
+export const deletionHandlers = {
+  async deleteMe(context, { caller }) {
+    requireFreshSignIn(caller.session.confirmedAt, context.now());
+    const { userId } = caller;
+    await context.transaction(async (tx) => {
+      await lockAccount(tx, caller);
+      for (const id of await agreementsOf(tx, caller))
+        await erase(context, tx, id, (change) => depart(change, caller));
+      await tx.delete(sessions).where(eq(sessions.userId, userId));
+      await tx.delete(passkeys).where(eq(passkeys.userId, userId));
+      await tx
+        .update(users)
+        .set({
+          email: null,
+          legalName: null,
+          birthDate: null,
+          eligibilityConfirmedAt: null,
+          deletionRequestedAt: context.now(),
+        })
+        .where(eq(users.id, userId));
+    });
+    return {};
+  },
+} satisfies Partial<Handlers>;

@@ -1,0 +1,58 @@
+import type { AccountCaller } from '@handfast/core/agreement/model';
+import type { UserView } from '@handfast/core/api/views';
+import { refuse } from '@handfast/core/errors';
+import { LIFETIME } from '@handfast/core/limits';
+import { later, MINUTE } from '@handfast/core/time';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { prepared, type Db } from '../db/database';
+import { sessions, users } from '../db/schema';
+import { sha256 } from '../secrets';
+
+type Session = typeof sessions.$inferSelect;
+
+export interface Account extends AccountCaller {
+  user: UserView;
+  session: Session;
+}
+
+/** Noting every use would make each read a write. */
+const NOTE_USE_EVERY = 10 * MINUTE;
+
+const findSession = prepared((db) =>
+  db
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
+
+/** A deleted account has no address, and is nobody. */
+export function userView(row: typeof users.$inferSelect | undefined): UserView {
+  if (!row?.email) refuse('unauthorized');
+  const { deletionRequestedAt, ...user } = row;
+  return { ...user, email: row.email };
+}
+
+export async function updateSession(db: Db, { tokenHash }: Session, fields: Partial<Session>): Promise<void> {
+  await db.update(sessions).set(fields).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function resumeSession(context: Context, token: string | null): Promise<Account> {
+  const [found] = token ? await findSession(context.db).execute({ tokenHash: sha256(token) }) : [];
+  const now = context.now();
+  if (!found || later(found.session.lastUsedAt, LIFETIME.idleSignIn) <= now) refuse('unauthorized');
+  const { session } = found;
+  if (later(session.lastUsedAt, NOTE_USE_EVERY) <= now)
+    await updateSession(context.db, session, { lastUsedAt: now });
+  const user = userView(found.user);
+  return { kind: 'account', userId: user.id, email: user.email, user, session };
+}
+
+/** Takes turns with the account's deletion, so that nothing is added behind it. */
+export async function lockAccount(tx: Db, { userId }: AccountCaller): Promise<void> {
+  const open = and(eq(users.id, userId), isNull(users.deletionRequestedAt));
+  const found = await tx.select({ id: users.id }).from(users).where(open).for('no key update');
+  if (found.length === 0) refuse('unauthorized');
+}

@@ -1,0 +1,80 @@
+import { allow, type Moment } from '@handfast/core/agreement/guards';
+import type { Caller, Version } from '@handfast/core/agreement/model';
+import type { VersionListing } from '@handfast/core/api/views';
+import { diffVersions } from '@handfast/core/diff/diff-versions';
+import { historyView, signatureViews } from '@handfast/core/views/history';
+import { listVersions, previousReadable, readVersion, versionView } from '@handfast/core/views/versions';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { signatures, versions } from '../db/schema';
+import type { Handlers } from '../http/handler';
+import { readEvents } from './event-log';
+import { readMoment } from './store';
+
+async function listings(db: Db, moment: Moment, caller: Caller): Promise<VersionListing[]> {
+  const { number, sha256, title, frozenAt, sentAt } = versions;
+  const rows = await db
+    .select({ number, sha256, title, frozenAt, sentAt })
+    .from(versions)
+    .where(eq(versions.agreementId, moment.state.agreement.id))
+    .orderBy(number);
+  return listVersions(moment, caller, rows);
+}
+
+async function numbered(db: Db, moment: Moment, caller: Caller, number: number): Promise<Version> {
+  const [row] = await db
+    .select()
+    .from(versions)
+    .where(and(eq(versions.agreementId, moment.state.agreement.id), eq(versions.number, number)));
+  return readVersion(moment, caller, row);
+}
+
+/** Refuses before anything large is fetched. */
+async function historyOf(context: Context, caller: Caller, agreementId: string): Promise<Moment> {
+  const moment = await readMoment(context, agreementId);
+  allow(moment, caller, 'read_history');
+  return moment;
+}
+
+export const readingHandlers = {
+  async listVersions(context, { caller, input }) {
+    return { items: await listings(context.db, await readMoment(context, input.agreementId), caller) };
+  },
+
+  async getVersion(context, { caller, input }) {
+    return versionView(
+      await numbered(context.db, await readMoment(context, input.agreementId), caller, input.number),
+    );
+  },
+
+  async getDiff(context, { caller, input }) {
+    const { db } = context;
+    const moment = await historyOf(context, caller, input.agreementId);
+    const to = await numbered(db, moment, caller, input.number);
+    const from = input.from ?? previousReadable(await listings(db, moment, caller), to.number);
+    return { diff: from ? diffVersions(await numbered(db, moment, caller, from), to) : null };
+  },
+
+  async getHistory(context, { caller, input: { agreementId } }) {
+    return historyView(
+      await historyOf(context, caller, agreementId),
+      caller,
+      await readEvents(context.db, agreementId),
+    );
+  },
+
+  async listSignatures(context, { caller, input: { agreementId } }) {
+    const moment = await historyOf(context, caller, agreementId);
+    const rows = await context.db
+      .select()
+      .from(signatures)
+      .where(eq(signatures.agreementId, agreementId))
+      .orderBy(signatures.headSeq);
+    const encoded = rows.map((row) => ({
+      ...row,
+      drawnImagePng: row.drawnImagePng?.toString('base64') ?? null,
+    }));
+    return { items: signatureViews(moment, caller, encoded) };
+  },
+} satisfies Partial<Handlers>;

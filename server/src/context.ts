@@ -1,0 +1,26 @@
+import type { Instant } from '@handfast/core/time';
+import type { Logger } from 'pino';
+import type { Database } from './db/database';
+import type { Seal } from './evidence/seal';
+import type { Mailer } from './messages/smtp';
+import type { SmsSender } from './messages/sms';
+import type { PdfRenderer } from './pdf/renderer';
+import type { Settings } from './settings';
+
+/** What an entry point hands in. */
+export interface Services {
+  settings: Settings;
+  now(): Instant;
+  logger: Logger;
+  mail: Mailer;
+  /** Null where there is no gateway. */
+  sms: SmsSender | null;
+  pdf: PdfRenderer;
+  /** Origins, beside the public one, from which the app's browser build is served. */
+  appOrigins: string[];
+  paths: { migrations: string; web: string; app: string };
+}
+
+export interface Context extends Services, Database {
+  seal: Seal;
+}

@@ -1,0 +1,34 @@
+import { refuse } from '@handfast/core/errors';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import type { Context } from '../context';
+import { apiRouter } from './api';
+import { appLinksRouter } from './app-links';
+import { pagesRouter } from './pages';
+import { neverCache, securityHeaders } from './protections';
+import { sendRefusal } from './refusals';
+import { logRequests } from './request-log';
+
+export function createApp(context: Context): Express {
+  const { settings, appOrigins } = context;
+  return express()
+    .set('trust proxy', settings.trustProxy)
+    .set('etag', false)
+    .use(logRequests(context.logger))
+    .use(securityHeaders(settings.publicUrl))
+    .use(
+      cors({
+        origin: appOrigins.length > 0 && appOrigins,
+        exposedHeaders: ['Content-Disposition'],
+        maxAge: 600,
+      }),
+    )
+    .use(compression({ threshold: '8kb' }))
+    .use(pagesRouter(context.paths))
+    .use('/.well-known', appLinksRouter(settings))
+    .use(neverCache)
+    .use(apiRouter(context))
+    .use(() => refuse('not_found'))
+    .use(sendRefusal);
+}

@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+import { Router, static as serveFiles } from 'express';
+import servePrecompressed from 'express-static-gzip';
+import type { Services } from '../context';
+import { MARK_PATH, markPng } from '../messages/mark';
+
+const PAGES: Record<string, string[]> = {
+  '/index.html': ['/'],
+  '/sign.html': ['/s', '/guest'],
+  '/verify.html': ['/v{/:code}'],
+  '/notices.html': ['/help', '/terms', '/privacy'],
+};
+
+/** For files named by their content. */
+const FOREVER = { maxAge: '1y', immutable: true };
+
+/** The guest pages and the app's browser build. None holds anything private: that comes from the API. */
+export function pagesRouter(paths: Services['paths']): Router {
+  const router = Router();
+  const servePage = servePrecompressed(paths.web, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    index: false,
+  });
+  for (const [file, routes] of Object.entries(PAGES)) {
+    router.get(routes, (request, response, next) => {
+      request.url = file;
+      servePage(request, response, next);
+    });
+  }
+  router.use(
+    '/assets',
+    servePrecompressed(join(paths.web, 'assets'), {
+      enableBrotli: true,
+      orderPreference: ['br'],
+      index: false,
+      serveStatic: FOREVER,
+    }),
+  );
+
+  for (const folder of ['_expo', 'assets'])
+    router.use(`/app/${folder}`, serveFiles(join(paths.app, folder), FOREVER));
+  router.use('/app', serveFiles(paths.app, { index: false, redirect: false }));
+  // Any address in the app that is not a file's is one of its screens.
+  router.get(/^\/app(\/[^.]*)?$/, (_request, response) =>
+    response.sendFile('index.html', { root: paths.app }),
+  );
+
+  router.get(MARK_PATH, async (_request, response) => {
+    response.set({
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+      'Cache-Control': 'public, max-age=604800',
+    });
+    response.type('png').send(await markPng());
+  });
+  return router;
+}

@@ -1,0 +1,160 @@
+import type { CodePurpose } from '@handfast/core/accounts/codes';
+import { sentRole } from '@handfast/core/agreement/access';
+import type { Moment } from '@handfast/core/agreement/guards';
+import type { Message } from '@handfast/core/agreement/messages';
+import type { Participant, SignatureMark } from '@handfast/core/agreement/model';
+import { inTurn, sealedRoster, statusOf, yetToSign } from '@handfast/core/agreement/progress';
+import type { ExportedFile } from '@handfast/core/api/verify-views';
+import { showVerificationCode, verifyUrl } from '@handfast/core/evidence/verification-code';
+import { showDate } from '@handfast/core/lang/dates';
+import { catalogue, type Language } from '@handfast/core/lang/language';
+import { terms } from '@handfast/core/lang/terms';
+import type { Fact, LabelledLink, Letter } from './letter';
+import { wordingEn } from './wording.en';
+import { wordingFr } from './wording.fr';
+
+const wording = catalogue(wordingEn, wordingFr);
+
+interface Occasion extends Moment {
+  message: Message;
+  /** The reader's row; null when the reader is the owner. */
+  row: Participant | null;
+  link: string | null;
+  attachments: ExportedFile[];
+  publicUrl: string;
+}
+
+function privacyLink(publicUrl: string, language: Language): LabelledLink {
+  return { label: wording[language].privacy, url: `${publicUrl}/privacy` };
+}
+
+export function codeLetter(
+  publicUrl: string,
+  purpose: CodePurpose,
+  code: string,
+  language: Language,
+): Letter {
+  const { advice, notYou, [purpose]: words } = wording[language].code;
+  return {
+    language,
+    subject: words.line(code),
+    heading: words.heading,
+    paragraphs: [advice],
+    code,
+    facts: [],
+    footnotes: [notYou],
+    privacy: privacyLink(publicUrl, language),
+    attachments: [],
+    // The last line binds the code to our domain, so that a phone offers to fill it in there and nowhere else.
+    sms: `${words.line(code)}. ${advice}\n\n@${new URL(publicUrl).hostname} #${code}`,
+  };
+}
+
+/** With these a party holds proof against the operator too. */
+function receiptFacts(signature: SignatureMark, language: Language): Fact[] {
+  const { fact } = wording[language];
+  const { factor, skipReason } = terms[language];
+  const skipped = signature.skips
+    .map(({ step, reason }) => `${factor[step]} (${skipReason[reason]})`)
+    .join(', ');
+  return [
+    { label: fact.signed, value: showDate(signature.signedAt, 'full', language, 'UTC') },
+    { label: fact.factors, value: signature.factors.map((passed) => factor[passed]).join(', ') },
+    ...(skipped ? [{ label: fact.skipped, value: skipped }] : []),
+    { label: fact.versionHash, value: signature.versionSha256, mono: true },
+    { label: fact.chainHead(signature.headSeq), value: signature.headHash, mono: true },
+    { label: fact.seal, value: signature.sealFingerprint, mono: true },
+  ];
+}
+
+function agreementFacts({ state, now, message: { kind }, link }: Occasion, language: Language): Fact[] {
+  const { fact } = wording[language];
+  const { agreement, owner, version } = state;
+  const deadline = link && statusOf(agreement, now) === 'pending' && agreement.expiresAt;
+  return [
+    { label: fact.agreement, value: agreement.title },
+    kind === 'invitation' && owner.legalName && { label: fact.from, value: owner.legalName },
+    deadline && { label: fact.deadline, value: showDate(deadline, 'full', language, 'UTC') },
+    (kind === 'completed' || kind === 'receipt') && {
+      label: fact.code,
+      value: showVerificationCode(agreement.verificationCode),
+      mono: true,
+    },
+    kind === 'completed' && version && { label: fact.versionHash, value: version.sha256, mono: true },
+  ].flatMap((shown) => shown || []);
+}
+
+function turnOf({ state, now, row }: Occasion): 'now' | 'later' | 'none' {
+  const isReader = ({ id }: { id: string }): boolean => id === row?.id;
+  if (statusOf(state.agreement, now) !== 'pending' || !yetToSign(state).some(isReader)) return 'none';
+  return inTurn(state).some(isReader) ? 'now' : 'later';
+}
+
+function actionOf(occasion: Occasion, language: Language): LabelledLink | undefined {
+  const {
+    state: { agreement },
+    message: { kind },
+    row,
+    link,
+    publicUrl,
+  } = occasion;
+  const { action } = wording[language];
+  if (link && agreement.status === 'completed') return { label: action.copy, url: link };
+  if (link) return { label: turnOf(occasion) === 'now' ? action.sign : action.read, url: link };
+  if (kind === 'receipt')
+    return { label: action.verify, url: verifyUrl(publicUrl, agreement.verificationCode) };
+  return row ? undefined : { label: action.open, url: `${publicUrl}/app/agreements/${agreement.id}` };
+}
+
+export function messageLetter(occasion: Occasion): Letter {
+  const {
+    state,
+    message: { kind, aboutId },
+    row,
+    link,
+    attachments,
+    publicUrl,
+  } = occasion;
+  const language = row?.language ?? state.owner.language;
+  const words = wording[language];
+  const { erasedPerson, deliveryFailure } = terms[language];
+  const about = state.participants.find(({ id }) => id === aboutId);
+  const signature = state.signatures.find(({ id }) => id === aboutId);
+
+  const [subject, ...paragraphs] = words.kinds[kind]({
+    owner: state.owner.legalName ?? erasedPerson,
+    title: state.agreement.title,
+    person: (sealedRoster(state).find(({ id }) => id === aboutId) ?? about)?.name ?? erasedPerson,
+    role: signature?.role ?? (row ? sentRole(state, row) : 'viewer'),
+    version: signature?.versionNumber ?? state.version?.number ?? 0,
+  });
+  const mustWait = link && turnOf(occasion) === 'later' ? [words.mustWait] : [];
+  if (kind === 'not_delivered' && about?.deliveryFailure)
+    paragraphs.unshift(deliveryFailure[about.channel][about.deliveryFailure]);
+  if (attachments.length > 0)
+    paragraphs.push(attachments.length > 1 ? words.bothAttached : words.pdfAttached);
+
+  const proof = signature ? receiptFacts(signature, language) : [];
+  const action = actionOf(occasion, language);
+  const privacy = privacyLink(publicUrl, language);
+  const smsLinks = [action, kind === 'invitation' && privacy].flatMap((shown) =>
+    shown ? `${shown.label}: ${shown.url}` : [],
+  );
+  return {
+    language,
+    subject,
+    action,
+    privacy,
+    attachments,
+    paragraphs: [...paragraphs, ...mustWait],
+    quote: kind === 'someone_declined' ? about?.declineNotes.at(-1)?.text || undefined : undefined,
+    facts: [...agreementFacts(occasion, language), ...proof],
+    footnotes: link ? [words.linkAdvice] : [],
+    sms: [
+      `Handfast: ${subject}.`,
+      ...mustWait,
+      ...proof.map(({ label, value }) => `${label}: ${value}`),
+      ...smsLinks,
+    ].join('\n'),
+  };
+}

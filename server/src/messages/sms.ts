@@ -1,0 +1,31 @@
+import { faultOf } from '../log';
+import { Undelivered } from './undelivered';
+
+export interface SmsSender {
+  /** Rejects with `Undelivered`. */
+  send(to: string, text: string): Promise<void>;
+}
+
+const TIMEOUT = 10_000;
+/** The characters of GSM 03.38's basic set that we rely on. Any other needs UCS-2, or arrives as "?". */
+const GSM = /^[A-Za-z\d\n !"#$%&'()*+,\-./:;<=>?@_£èéùìòÇÉàäöñüÄÖÑÜß]*$/;
+
+/** Speaks Kannel's `sendsms`. */
+export function createSmsSender(gatewayUrl: string): SmsSender {
+  return {
+    async send(to, text) {
+      const url = new URL(gatewayUrl);
+      const query = { to, text, charset: 'UTF-8', coding: GSM.test(text) ? '0' : '2' };
+      for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
+      const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT), redirect: 'error' }).catch(
+        (error: unknown) => {
+          throw new Undelivered('unreachable', faultOf(error).code ?? 'fetch');
+        },
+      );
+      await response.body?.cancel();
+      if (response.ok) return;
+      const passing = response.status >= 500 || response.status === 408 || response.status === 429;
+      throw new Undelivered(passing ? 'unreachable' : 'refused', `HTTP ${response.status}`);
+    },
+  };
+}

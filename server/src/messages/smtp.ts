@@ -1,0 +1,74 @@
+import type { ExportedFile } from '@handfast/core/api/verify-views';
+import { createTransport } from 'nodemailer';
+import { isLoopback, type Settings } from '../settings';
+import { Undelivered } from './undelivered';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments: ExportedFile[];
+}
+
+export interface Mailer {
+  /** Rejects with `Undelivered`. */
+  send(mail: Mail): Promise<void>;
+  close(): void;
+}
+
+/** Short enough that a code which cannot be sent is reported before the app gives up waiting. */
+const TIMEOUT = 10_000;
+
+/** A 5xx to our login or our sender is the operator's to mend, and says nothing about the recipient. */
+function undelivered({
+  code = '',
+  command,
+  responseCode = 0,
+}: {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}): never {
+  const final = responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+  throw new Undelivered(final ? 'refused' : 'unreachable', `${code} ${responseCode}`);
+}
+
+export function createMailer({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const { protocol, hostname, port, username, password } = new URL(smtpUrl);
+  const local = isLoopback(hostname);
+  const transport = createTransport({
+    pool: true,
+    // More than the queue runs at once, so that a code never waits behind it.
+    maxConnections: 16,
+    // The queue does the retrying.
+    maxRequeues: 1,
+    host: hostname.replace(/^\[|\]$/g, ''),
+    port: Number(port) || undefined,
+    secure: protocol === 'smtps:',
+    requireTLS: !local,
+    ignoreTLS: local,
+    auth: username ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : undefined,
+    connectionTimeout: TIMEOUT,
+    greetingTimeout: TIMEOUT,
+    socketTimeout: TIMEOUT,
+  });
+  return {
+    async send({ to, attachments, ...content }) {
+      await transport
+        .sendMail({
+          ...content,
+          from: mailFrom,
+          to: { name: '', address: to },
+          headers: { 'Auto-Submitted': 'auto-generated' },
+          attachments: attachments.map(({ name, mediaType, bytes }) => ({
+            filename: name,
+            contentType: mediaType,
+            content: Buffer.from(bytes),
+          })),
+        })
+        .catch(undelivered);
+    },
+    close: () => transport.close(),
+  };
+}

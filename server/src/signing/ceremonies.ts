@@ -1,0 +1,100 @@
+import type { Change } from '@handfast/core/agreement/change';
+import type { Moment } from '@handfast/core/agreement/guards';
+import type { Ceremony } from '@handfast/core/agreement/model';
+import { refuse } from '@handfast/core/errors';
+import { requireActive } from '@handfast/core/signing/entry';
+import type { Attempt } from '@handfast/core/signing/steps';
+import { later } from '@handfast/core/time';
+import { eq, or, sql } from 'drizzle-orm';
+import { changeAgreement, changedFields } from '../agreements/save';
+import type { Context } from '../context';
+import { prepared, type Db } from '../db/database';
+import { ceremonies, passkeys, users } from '../db/schema';
+import { sha256 } from '../secrets';
+
+/** With what the invited person's account, if there is one, brings to it. */
+export interface AccountAttempt extends Attempt {
+  accountName: string | null;
+  passkeys: (typeof passkeys.$inferSelect)[];
+}
+
+/** Tells a ceremony's token from a sign-in's without a look-up. */
+export const CEREMONY_TOKEN_PREFIX = 'ceremony.';
+const NOTE_ACTIVITY_EVERY = 10_000;
+
+const byToken = prepared((db) =>
+  db
+    .select()
+    .from(ceremonies)
+    .where(eq(ceremonies.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('ceremony_by_token'),
+);
+const byId = prepared((db) =>
+  db
+    .select()
+    .from(ceremonies)
+    .where(eq(ceremonies.id, sql.placeholder('id')))
+    .prepare('ceremony_by_id'),
+);
+const accountOfRow = prepared((db) =>
+  db
+    .select({ legalName: users.legalName, passkey: passkeys })
+    .from(users)
+    .leftJoin(passkeys, eq(passkeys.userId, users.id))
+    .where(or(eq(users.email, sql.placeholder('contact')), eq(users.id, sql.placeholder('userId'))))
+    .prepare('account_of_row'),
+);
+
+export function isCeremonyToken(token: string | null): token is `${typeof CEREMONY_TOKEN_PREFIX}${string}` {
+  return token?.startsWith(CEREMONY_TOKEN_PREFIX) ?? false;
+}
+
+/** A ceremony that is no longer stored was cleared away for its age. */
+export async function findCeremony(db: Db, id: string): Promise<Ceremony> {
+  const [ceremony] = await byId(db).execute({ id });
+  return ceremony ?? refuse('ceremony_expired');
+}
+
+export async function saveCeremony(
+  db: Db,
+  before: Ceremony,
+  after: Ceremony & { tokenHash?: string | null },
+): Promise<void> {
+  const fields = changedFields(before, after);
+  if (fields) await db.update(ceremonies).set(fields).where(eq(ceremonies.id, before.id));
+}
+
+export async function resumeCeremony(context: Context, token: string | null): Promise<Ceremony> {
+  if (!isCeremonyToken(token)) refuse('unauthorized');
+  const [ceremony] = await byToken(context.db).execute({ tokenHash: sha256(token) });
+  if (!ceremony) refuse('ceremony_expired');
+  const now = context.now();
+  requireActive(ceremony, now);
+  if (later(ceremony.lastActiveAt, NOTE_ACTIVITY_EVERY) <= now)
+    await saveCeremony(context.db, ceremony, { ...ceremony, lastActiveAt: now });
+  return ceremony;
+}
+
+export async function attemptOf(db: Db, { state }: Moment, ceremony: Ceremony): Promise<AccountAttempt> {
+  const { contact, userId } =
+    state.participants.find(({ id }) => id === ceremony.participantId) ?? refuse('not_found');
+  const rows = await accountOfRow(db).execute({ contact, userId });
+  const registered = rows.flatMap(({ passkey }) => passkey ?? []);
+  return {
+    ceremony,
+    accountName: rows[0]?.legalName ?? null,
+    passkeys: registered,
+    hasPasskey: registered.length > 0,
+  };
+}
+
+/** The agreement's lock guards its ceremonies too, so the ceremony is read again under it. */
+export function duringCeremony<T>(
+  context: Context,
+  { id, agreementId }: Ceremony,
+  apply: (change: Change, attempt: AccountAttempt, tx: Db) => T | Promise<T>,
+): Promise<T> {
+  return changeAgreement(context, agreementId, async (change, tx) =>
+    apply(change, await attemptOf(tx, change, await findCeremony(tx, id)), tx),
+  );
+}

@@ -1,0 +1,127 @@
+import { inviteeOf, type Invitee } from '@handfast/core/agreement/links';
+import type { AccountCaller, Ceremony, Link } from '@handfast/core/agreement/model';
+import { isRefusal, refuse } from '@handfast/core/errors';
+import * as rules from '@handfast/core/signing/entry';
+import { maskContact } from '@handfast/core/people/contact';
+import { ceremonyView } from '@handfast/core/views/ceremony';
+import { sendCode, useCode, type CodeAddress } from '../accounts/codes';
+import { changeAgreement } from '../agreements/save';
+import { readMoment, ruleContext } from '../agreements/store';
+import type { Context } from '../context';
+import { ceremonies } from '../db/schema';
+import { authenticate } from '../http/bearer';
+import type { Call, Handlers } from '../http/handler';
+import { findLink } from '../participants/links';
+import { mintToken } from '../secrets';
+import {
+  CEREMONY_TOKEN_PREFIX,
+  duringCeremony,
+  findCeremony,
+  isCeremonyToken,
+  resumeCeremony,
+  saveCeremony,
+} from './ceremonies';
+
+function codeAddress(ceremony: Ceremony, { row, contact }: Invitee): CodeAddress {
+  return {
+    purpose: 'signing',
+    holder: `${row.agreementId} ${row.id}`,
+    ceremonyId: ceremony.id,
+    channel: row.channel,
+    contact,
+  };
+}
+
+/** A link is its own invitation, whoever happens to be signed in. */
+async function whoAsks(
+  context: Context,
+  { caller, input }: Call<'startCeremony'>,
+): Promise<[string, Link | AccountCaller]> {
+  if (input.linkToken !== undefined) {
+    const link = await findLink(context, input.linkToken);
+    return [link.agreementId, link];
+  }
+  return [
+    input.agreementId ?? refuse('required', { field: 'linkToken' }),
+    await authenticate.eligible(context, caller),
+  ];
+}
+
+/** Until its code has passed a ceremony has no token, and its id stands for it. */
+async function toAbandon(context: Context, { caller, input }: Call<'abandon'>): Promise<Ceremony> {
+  if (isCeremonyToken(caller) || !input.ceremonyId) return resumeCeremony(context, caller);
+  const ceremony = await findCeremony(context.db, input.ceremonyId);
+  rules.requireActive(ceremony, context.now());
+  return ceremony.factors.length === 0 ? ceremony : refuse('unauthorized');
+}
+
+export const entryHandlers = {
+  async startCeremony(context, call) {
+    const [agreementId, from] = await whoAsks(context, call);
+    const { state } = await readMoment(context, agreementId);
+    const { ceremony, invitee } = rules.startCeremony(ruleContext(context), state, from, call.input);
+    const to = codeAddress(ceremony, invitee);
+    const expiresAt = await sendCode(context, to, ceremony.language, call.ip);
+    await context.db.insert(ceremonies).values(ceremony);
+    context.pdf.warm();
+    return {
+      ceremonyId: ceremony.id,
+      channel: to.channel,
+      maskedContact: maskContact(to.channel, to.contact),
+      expiresAt,
+    };
+  },
+
+  async passCode(context, { input }) {
+    const outcome = await duringCeremony(
+      context,
+      await findCeremony(context.db, input.ceremonyId),
+      async (change, attempt, tx) => {
+        const miss = await useCode(
+          context,
+          tx,
+          codeAddress(attempt.ceremony, inviteeOf(change, attempt.ceremony)),
+          input.code,
+        );
+        if (miss) return miss;
+        const ceremony = rules.passCode(change, attempt.ceremony, attempt.accountName);
+        const { token, tokenHash } = mintToken(CEREMONY_TOKEN_PREFIX);
+        await saveCeremony(tx, attempt.ceremony, { ...ceremony, tokenHash });
+        return {
+          token,
+          agreementId: ceremony.agreementId,
+          ceremony: ceremonyView(change, { ...attempt, ceremony }),
+        };
+      },
+    );
+    if (isRefusal(outcome)) throw outcome;
+    return outcome;
+  },
+
+  async declareEligibility(context, { caller, input }) {
+    const view = await duringCeremony(context, caller, (change, attempt) =>
+      rules.declareEligibility(change, attempt.ceremony, input) ? ceremonyView(change, attempt) : null,
+    );
+    return view ?? refuse('under_age', { field: 'birthDate' });
+  },
+
+  async claimInvitation(context, { caller, input }) {
+    const ceremony = await resumeCeremony(
+      context,
+      isCeremonyToken(input.ceremonyToken)
+        ? input.ceremonyToken
+        : refuse('invalid_input', { field: 'ceremonyToken' }),
+    );
+    await changeAgreement(context, ceremony.agreementId, (change) =>
+      rules.claimInvitation(change, ceremony, caller),
+    );
+    return { agreementId: ceremony.agreementId };
+  },
+
+  async abandon(context, call) {
+    await duringCeremony(context, await toAbandon(context, call), (change, { ceremony }, tx) =>
+      saveCeremony(tx, ceremony, rules.abandon(change, ceremony, call.input.step)),
+    );
+    return {};
+  },
+} satisfies Partial<Handlers>;
