@@ -1,15 +1,9 @@
-import { createPrivateKey, sign, verify, X509Certificate, type KeyObject } from 'node:crypto';
+import { createPrivateKey, sign, X509Certificate } from 'node:crypto';
 import type { Agreement } from '@handfast/core/agreement/model';
+import type { Certificate } from '@handfast/core/checker/check-package';
 import { headJson } from '@handfast/core/evidence/hashes';
-import { sha256 } from '../secrets';
 import type { Settings } from '../settings';
-
-export interface SealCertificate {
-  /** Lower-case hex SHA-256 of the certificate's DER. */
-  fingerprint: string;
-  pem: string;
-  publicKey: KeyObject;
-}
+import { readCertificate } from './certificate';
 
 export interface HeadSeal {
   sealSignature: string;
@@ -19,27 +13,24 @@ export interface HeadSeal {
 type Head = Pick<Agreement, 'id' | 'headSeq' | 'headHash'>;
 
 export interface Seal {
-  certificate: SealCertificate;
+  certificate: Certificate & { pem: string };
   /** The current certificate and the earlier ones, by fingerprint. */
-  trusted: ReadonlyMap<string, SealCertificate>;
+  trusted: ReadonlyMap<string, Certificate>;
   /** ECDSA P-256 with SHA-256, in DER. */
-  sign(data: string | Uint8Array): Buffer;
+  sign(data: string): Buffer;
   sealHead(head: Head): HeadSeal;
   holds(head: Head, seal: HeadSeal): boolean;
 }
 
-function readCertificate(pem: string): SealCertificate {
-  const { raw, publicKey } = new X509Certificate(pem);
-  return { fingerprint: sha256(raw), pem, publicKey };
-}
-
-function headBytes({ id, headSeq, headHash }: Head): Buffer {
-  return Buffer.from(headJson(id, { seq: headSeq, hash: headHash }));
+function headText({ id, headSeq, headHash }: Head): string {
+  return headJson(id, { seq: headSeq, hash: headHash });
 }
 
 export function createSeal({ keyPem, certificatePem, oldCertificatePems }: Settings['seal']): Seal {
   const key = createPrivateKey(keyPem);
-  const certificate = readCertificate(certificatePem);
+  // Written anew, since it goes into every package and the operator's file may hold the key as well.
+  const pem = new X509Certificate(certificatePem).toString();
+  const certificate = { ...readCertificate(pem), pem };
   const trusted = new Map(
     [certificate, ...oldCertificatePems.map(readCertificate)].map((one) => [one.fingerprint, one]),
   );
@@ -49,15 +40,10 @@ export function createSeal({ keyPem, certificatePem, oldCertificatePems }: Setti
     trusted,
     sign: signData,
     sealHead: (head) => ({
-      sealSignature: signData(headBytes(head)).toString('base64'),
+      sealSignature: signData(headText(head)).toString('base64'),
       sealFingerprint: certificate.fingerprint,
     }),
-    holds(head, { sealSignature, sealFingerprint }) {
-      const sealer = trusted.get(sealFingerprint);
-      return (
-        sealer !== undefined &&
-        verify('sha256', headBytes(head), sealer.publicKey, Buffer.from(sealSignature, 'base64'))
-      );
-    },
+    holds: (head, { sealSignature, sealFingerprint }) =>
+      trusted.get(sealFingerprint)?.signed(headText(head), sealSignature) ?? false,
   };
 }

@@ -1,0 +1,34 @@
+import type { Evidence, SignatureEvidence } from '@handfast/core/checker/evidence';
+
+/**
+ * What a package may hold: the text of sent versions, the names of the current roster and, once the agreement
+ * is completed, that roster's contacts. Everyone else stays a commitment that nobody can open.
+ */
+export function disclose(evidence: Evidence): Evidence {
+  const { agreement, versions, signatures } = evidence;
+  const current = agreement.rosters.at(-1);
+  const wasSent = (number: number): boolean =>
+    agreement.rosters.some(({ versionNumber }) => versionNumber === number);
+
+  function discloseSignature({
+    declaredName,
+    contact,
+    userAgent,
+    ...rest
+  }: SignatureEvidence): SignatureEvidence {
+    if (!current?.entries.some(({ id }) => id === rest.statement.participantId)) return rest;
+    return { ...rest, declaredName, ...(agreement.status === 'completed' && { contact, userAgent }) };
+  }
+
+  const rosters = agreement.rosters.map((roster) =>
+    roster === current ? roster : { ...roster, names: undefined },
+  );
+  return {
+    ...evidence,
+    agreement: { ...agreement, rosters },
+    versions: versions.map((version) =>
+      wasSent(version.number) ? version : { number: version.number, sha256: version.sha256 },
+    ),
+    signatures: signatures.map(discloseSignature),
+  };
+}

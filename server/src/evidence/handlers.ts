@@ -1,0 +1,67 @@
+import { allow, type Situation } from '@handfast/core/agreement/guards';
+import type { ExportedFile, ExportKind } from '@handfast/core/api/verify-views';
+import { verifyRecord } from '@handfast/core/checker/verify-record';
+import { refuse } from '@handfast/core/errors';
+import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { readMoment } from '../agreements/store';
+import type { Context } from '../context';
+import type { Handlers } from '../http/handler';
+import { limitVerifyMisses } from '../quotas';
+import { completedFiles } from './completed-files';
+import { findExport, recordExport } from './export-records';
+import { asFile, makePdf, openEdition } from './make-files';
+import { makePackage } from './package';
+import { readRecord, toolsFor } from './records';
+
+const codeIn = (typed: string): string => readVerificationCode(typed) ?? refuse('no_document');
+
+/** Made afresh, in the caller's language. Null if the agreement is completed, even if only since it was read. */
+async function exportUnfinished(
+  context: Context,
+  at: Situation,
+  kind: ExportKind,
+): Promise<ExportedFile | null> {
+  if (at.phase === 'completed') return null;
+  const language = (!at.isOwner && at.row?.language) || at.state.owner.language;
+  const edition = await openEdition(context, at.state.agreement, language);
+  const { agreement } = edition.record;
+  if (agreement.status === 'completed') return null;
+  const pdf = await makePdf(context, edition);
+  const bytes = kind === 'pdf' ? pdf : await makePackage(edition, pdf, context.seal);
+  const subject = { agreement, version: edition.version, now: edition.madeAt };
+  // The PDF inside a package is a true copy too.
+  await recordExport(context, subject, 'pdf', pdf);
+  if (kind === 'evidence') await recordExport(context, subject, kind, bytes);
+  return asFile(agreement, kind, bytes);
+}
+
+async function exportCompleted(
+  context: Context,
+  agreementId: string,
+  kind: ExportKind,
+): Promise<ExportedFile> {
+  const [files, { state, now }] = await Promise.all([
+    completedFiles(context, agreementId),
+    readMoment(context, agreementId),
+  ]);
+  await recordExport(context, { ...state, now }, kind, files[kind].bytes);
+  return files[kind];
+}
+
+export const evidenceHandlers = {
+  verify: (context, { input, ip }) =>
+    limitVerifyMisses(context, ip, async () => {
+      const record = await readRecord(context.db, codeIn(input.code));
+      return verifyRecord(record, context.now(), toolsFor(record, context.seal));
+    }),
+
+  checkCopy: (context, { input, ip }) =>
+    limitVerifyMisses(context, ip, async () => ({
+      file: await findExport(context, codeIn(input.code), input.sha256),
+    })),
+
+  async exportFile(context, { caller, input: { agreementId, kind } }) {
+    const at = allow(await readMoment(context, agreementId), caller, `export_${kind}`);
+    return (await exportUnfinished(context, at, kind)) ?? exportCompleted(context, agreementId, kind);
+  },
+} satisfies Partial<Handlers>;

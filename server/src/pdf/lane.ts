@@ -1,0 +1,85 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import type { WorkerReply, WorkerRequest } from './content';
+
+export interface WorkerOptions {
+  /** The built or source `worker` module, and the Node arguments that it needs. */
+  path: string;
+  execArgv: string[];
+  /** Milliseconds after which a render is given up, and an unused process is ended. */
+  timeout?: number;
+  idleTimeout?: number;
+}
+
+export interface Lane {
+  warm(): void;
+  run(request: WorkerRequest): Promise<Uint8Array>;
+  /** The request under way and those behind it. */
+  waiting: Set<WorkerRequest>;
+  /** Finishes what was asked for, then ends the process. */
+  stop(): Promise<void>;
+}
+
+/** One child process and its queue. The process starts when needed, and again after it has ended for any reason. */
+export function createLane({ path, execArgv, timeout = 60_000, idleTimeout = 300_000 }: WorkerOptions): Lane {
+  const waiting = new Set<WorkerRequest>();
+  let child: ChildProcess | null = null;
+  let deliver: ((reply: WorkerReply) => void) | undefined;
+  let timer: NodeJS.Timeout | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function end(failure: string): void {
+    child?.kill('SIGKILL');
+    child = null;
+    deliver?.({ failure });
+  }
+
+  function start(): ChildProcess {
+    const started = fork(path, {
+      execArgv,
+      // It needs none of the server's settings. Without this, glibc keeps a heap for each of Typst's threads.
+      env: { MALLOC_ARENA_MAX: '2' },
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    return started
+      .on('message', (reply: WorkerReply) => child === started && deliver?.(reply))
+      .on('error', (error) => child === started && end(error.message))
+      .on('exit', (code, signal) => child === started && end(`its process ended with ${signal ?? code}`));
+  }
+
+  function endAfter(milliseconds: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => end('it took too long'), milliseconds).unref();
+  }
+
+  async function render(request: WorkerRequest): Promise<Uint8Array> {
+    const reply = await new Promise<WorkerReply>((resolve) => {
+      deliver = resolve;
+      endAfter(timeout);
+      (child ??= start()).send(request);
+    }).finally(() => waiting.delete(request));
+    endAfter(idleTimeout);
+    if ('failure' in reply) throw new Error(`The PDF was not made: ${reply.failure}`);
+    return reply.pdf;
+  }
+
+  return {
+    waiting,
+    warm() {
+      if (waiting.size > 0) return;
+      child ??= start();
+      endAfter(idleTimeout);
+    },
+    run(request) {
+      waiting.add(request);
+      const result = queue.then(() => render(request));
+      queue = Promise.allSettled([result]);
+      return result;
+    },
+    async stop() {
+      await queue;
+      clearTimeout(timer);
+      end('the server stopped');
+    },
+  };
+}

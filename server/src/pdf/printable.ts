@@ -1,0 +1,54 @@
+import type { Face } from './fonts';
+import { breakAtSpaces, joinBreakably, LONGEST_WORD } from './line-breaks';
+
+/** Joiners, direction marks and variation selectors: they shape their neighbours and need no glyph. */
+const SHAPING = /[\u00AD\u061C\u200B-\u200F\u202A-\u202C\u2060\u2066-\u2069]|\p{Variation_Selector}/gu;
+/** PDF/A refuses these, or they would leave no trace on the page. */
+const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Default_Ignorable_Code_Point}]/u;
+/** What the shaper keeps together, and so takes from one font: a character with its marks, or a whole emoji. */
+const CLUSTER =
+  /\p{RI}{2}|[^](?:\u200D\p{Extended_Pictographic}|\p{M}|\p{Grapheme_Extend}|\p{Emoji_Modifier}|\u200D)*/gu;
+const PLAIN = /^[ -~\n]+$/;
+
+function spellOut(character: string): string {
+  const hex = character.codePointAt(0)?.toString(16) ?? '';
+  return `[U+${hex.toUpperCase().padStart(4, '0')}]\u200B`;
+}
+
+export interface Printer {
+  /** The text as it can be set: what no font draws is spelt out as its code point, and long runs can break. */
+  printable(text: string): string;
+  /** The families that the texts so far need, in the order in which to try them. */
+  families(): string[];
+}
+
+export function createPrinter(faces: Face[]): Printer {
+  const used = new Set(faces.slice(0, 1));
+
+  function isDrawn(cluster: string): boolean {
+    const visible = cluster.replace(SHAPING, '');
+    if (!visible || PLAIN.test(visible)) return true;
+    const face = UNPRINTABLE.test(visible) ? undefined : faces.find((candidate) => candidate.covers(visible));
+    if (face) used.add(face);
+    return Boolean(face);
+  }
+
+  function printCluster(cluster: string): string {
+    if (isDrawn(cluster)) return cluster;
+    return [...cluster].map((part, index) => (index === 0 && isDrawn(part) ? part : spellOut(part))).join('');
+  }
+
+  function printRun(run: string): string {
+    if (run.length <= LONGEST_WORD && PLAIN.test(run)) return run;
+    return joinBreakably((run.match(CLUSTER) ?? []).map(printCluster));
+  }
+
+  return {
+    printable: (text) =>
+      breakAtSpaces(text.replaceAll('\t', '    ').replace(/[\u2028\u2029]/g, '\n')).replace(
+        /[^ \n]+/g,
+        printRun,
+      ),
+    families: () => faces.filter((face) => used.has(face)).map(({ family }) => family),
+  };
+}

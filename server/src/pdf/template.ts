@@ -1,0 +1,136 @@
+/** Typst source. All text comes in as JSON strings, so nothing that a person wrote is ever read as markup. */
+export const TEMPLATE = `
+#let words = json(bytes(sys.inputs.content))
+#let (language, title, made, url, fonts, colors, mark, qr) = json(bytes(sys.inputs.setup))
+#let color(name) = rgb(colors.at(name))
+#let sans = text.with(font: fonts.sans)
+#let mono = text.with(font: fonts.mono, features: (calt: 0))
+#let muted = text.with(fill: color("muted"))
+#let strong = text.with(weight: 600)
+#let written(it) = {
+  // Arabic looks small beside Latin of the same size.
+  set text(dir: rtl, size: 1.12em) if it.direction == "rtl"
+  par(it.text)
+}
+#let written-heading(it, level) = {
+  set text(dir: rtl) if it.direction == "rtl"
+  heading(level: level, it.text)
+}
+#let pill(tone, label) = box(
+  fill: color(tone + "Tint"), radius: 9pt, inset: (x: 8pt, y: 5pt),
+  sans(size: 8pt, weight: 600, fill: color(tone), label),
+)
+#let rule = line(length: 100%, stroke: 0.6pt + color("line"))
+
+#set document(title: title, author: "Handfast", date: datetime(..made))
+#set text(font: fonts.serif, fallback: false, size: 10.5pt, fill: color("text"), lang: language, hyphenate: false)
+#set par(leading: 0.8em, spacing: 1em, linebreaks: "simple")
+#pdf.attach(
+  "version.json", bytes(sys.inputs.version),
+  relationship: "source", mime-type: "application/json", description: words.footer.hashLabel,
+)
+
+#let masthead = grid(
+  columns: (auto, 1fr, auto), column-gutter: 6pt, align: horizon,
+  image(bytes(mark), width: 18pt, alt: "Handfast"),
+  sans(size: 11pt, weight: 600, "Handfast"),
+  pill(if words.status.completed { "success" } else { "warning" }, words.status.text),
+)
+#let colophon = {
+  set text(font: fonts.sans, size: 7.5pt)
+  rule
+  v(7pt, weak: true)
+  grid(
+    columns: (auto, 1fr, auto), column-gutter: 11pt, align: (top, horizon, bottom),
+    image(bytes(qr), width: 19mm, alt: url),
+    stack(
+      spacing: 5.5pt,
+      muted(words.footer.codeLabel) + h(5pt) + mono(size: 9.5pt, weight: 600, words.footer.code),
+      text(fill: color("primary"), url),
+      10pt,
+      muted(words.footer.hashLabel),
+      mono(words.footer.hash),
+    ),
+    pad(bottom: 4pt, context muted[#words.footer.page #here().page() #words.footer.of #counter(page).final().first()]),
+  )
+}
+#set page(
+  paper: "a4", margin: (x: 22mm, top: 30mm, bottom: 40mm),
+  header: masthead, header-ascent: 10mm, footer: colophon, footer-descent: 7mm,
+)
+
+#show heading: set text(font: fonts.sans, weight: 600, size: 10.5pt)
+#show heading: set block(above: 18pt, below: 10pt)
+#show heading.where(level: 1): set text(size: 21pt)
+#show heading.where(level: 1): set par(leading: 0.55em)
+#show heading.where(level: 2): set text(size: 13pt)
+#show heading.where(level: 3): set text(size: 11.5pt)
+
+#written-heading(words.title, 1)
+#block(above: 12pt, below: 24pt, sans(size: 9pt, muted(words.subtitle)))
+
+#{
+  // A heading has its own space, and a gap under it would let it end a page.
+  let under-heading = false
+  for it in words.blocks {
+    if it.text.trim() == "" {
+      if not under-heading { v(6pt) }
+    } else {
+      under-heading = it.level > 0
+      if under-heading { written-heading(it, it.level + 1) } else { written(it) }
+    }
+  }
+}
+
+#set text(font: fonts.sans, size: 8.5pt)
+#set par(leading: 0.65em, spacing: 0.8em)
+#set align(left)
+#block(above: 22pt, grid(
+  columns: (1fr, auto, 1fr), column-gutter: 8pt, align: horizon, rule, muted(size: 7.5pt, words.endOfText), rule,
+))
+
+#let signature(it) = block(
+  width: 100%, stroke: 0.6pt + color("line"), radius: 10pt, inset: 12pt, breakable: false,
+  {
+    strong(size: 8pt, fill: color("primary"), it.role)
+    block(height: 52pt, width: 100%, above: 6pt, below: 4pt, if it.drawing != none {
+      image("/" + str(it.drawing.index) + ".png", width: 100%, height: 100%, fit: "contain", alt: it.drawing.alt)
+    })
+    rule
+    strong(size: 10pt, written(it.name))
+    par(muted(size: 8pt, it.note))
+  },
+)
+#if words.signatures.blocks.len() > 0 {
+  heading(level: 2, words.signatures.heading)
+  let long-name = words.signatures.blocks.any(it => it.name.text.clusters().len() > 18)
+  let across = if long-name or words.signatures.blocks.len() in (1, 2, 4) { 2 } else { 3 }
+  grid(columns: (1fr,) * across, gutter: 10pt, ..words.signatures.blocks.map(signature))
+}
+#block(above: 14pt, par(muted(size: 7.5pt, words.disclaimer)))
+
+#pagebreak()
+#heading(level: 1, words.certificate.heading)
+#block(above: 12pt, par(text(size: 9pt, words.certificate.intro)))
+#show heading.where(level: 2): set text(size: 10.5pt)
+#for section in words.certificate.sections {
+  block(above: 13pt, breakable: section.facts.any(fact => fact.lines.len() > 5), {
+    block(
+      fill: color("card"), radius: 7pt, inset: (x: 9pt, y: 7pt), below: 2pt, sticky: true,
+      grid(
+        columns: (1fr, auto), column-gutter: 8pt, align: horizon,
+        written-heading(section.heading, 2),
+        if section.tag != none { strong(fill: color("primary"), section.tag) },
+      ),
+    )
+    grid(
+      columns: (128pt, 1fr), inset: (left: 9pt, y: 5pt),
+      stroke: (_, y) => if y > 0 { (top: 0.4pt + color("line")) },
+      ..section.facts.map(fact => {
+        let lines = fact.lines.map(written).join()
+        (par(muted(fact.label)), if fact.at("mono", default: false) { mono(size: 7.7pt, lines) } else { lines })
+      }).flatten(),
+    )
+  })
+}
+`;

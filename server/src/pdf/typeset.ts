@@ -1,0 +1,49 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MARK, palette } from '@handfast/core/palette';
+import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import QRCode from 'qrcode';
+import type { PdfJob } from './content';
+import { facesFor, FONT_FILES, MONO, SANS } from './fonts';
+import { createPrinter } from './printable';
+import { TEMPLATE } from './template';
+
+/** Typst's root. Nothing is written there: the drawings are mapped into it from memory. */
+const workspace = join(tmpdir(), 'handfast-pdf');
+const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontPaths: FONT_FILES }] });
+
+const strokes = [MARK.posts, MARK.stroke].map(
+  ({ path, color, width }) => `<path d="${path}" stroke="${color}" stroke-width="${width}"/>`,
+);
+const mark = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARK.size} ${MARK.size}" fill="none" stroke-linecap="round">
+  <rect width="100%" height="100%" rx="${MARK.cornerRadius}" fill="${MARK.ground}"/>${strokes.join('')}</svg>`;
+
+/** A tagged PDF/A-3a file, not yet sealed. */
+export async function typeset(job: PdfJob): Promise<Uint8Array> {
+  const printer = createPrinter(facesFor(job.versionJson));
+  const content = JSON.stringify(job.content, (_, value: unknown) =>
+    typeof value === 'string' ? printer.printable(value) : value,
+  );
+  const serif = printer.families();
+  const [year, month, day, hour, minute, second] = job.madeAt.split(/\D/).map(Number);
+  const setup = JSON.stringify({
+    language: job.language,
+    title: printer.printable(job.content.title.text),
+    made: { year, month, day, hour, minute, second },
+    url: job.verifyUrl,
+    fonts: { serif, sans: [SANS.family, ...serif], mono: MONO.family },
+    colors: palette.light,
+    mark,
+    qr: await QRCode.toString(job.verifyUrl, { type: 'svg', margin: 0 }),
+  });
+  try {
+    job.images.forEach((png, index) => compiler.mapShadow(join(workspace, `${index}.png`), Buffer.from(png)));
+    return compiler.pdf(
+      { mainFileContent: TEMPLATE, inputs: { content, setup, version: job.versionJson } },
+      { pdfStandard: 'a-3a', pdfTags: true },
+    );
+  } finally {
+    compiler.resetShadow();
+    compiler.evictCache(0);
+  }
+}
