@@ -38,7 +38,7 @@ export async function bundle(entry: string): Promise<Bundle> {
     write: false,
     format: 'esm',
     charset: 'utf8',
-    target: ['chrome100', 'firefox100', 'safari15.4'],
+    target: ['chrome108', 'firefox113', 'safari16.4'],
     loader: { '.woff2': 'file', '.woff': 'file', '.wasm': 'file' },
     plugins: [trimMonospace],
   });

@@ -5,6 +5,7 @@ import { haptics } from './haptics';
 import { locale } from './locale';
 import { network } from './network';
 import { passkeys } from './passkeys';
+import { print } from './print';
 import { secrets } from './secrets';
 import { storage } from './storage';
 import { unlock } from './unlock';
@@ -18,6 +19,7 @@ export const device = {
   locale,
   network,
   passkeys,
+  print,
   secrets,
   storage,
   unlock,

@@ -45,12 +45,13 @@ function toLine(spans: DiffSpan[], end: DiffSpan['change'], midLine: boolean): D
   return { level, direction: block.direction, spans: shown };
 }
 
-/** Lays a diff out in the same lines and headings as the text itself. */
-export function diffLines(body: DiffSpan[]): DiffLine[] {
+/** Lays out a text, or a diff of it, in the same lines and headings. */
+export function diffLines(body: string | DiffSpan[]): DiffLine[] {
+  const spans: DiffSpan[] = typeof body === 'string' ? [{ change: 'same', text: body }] : body;
   const lines: DiffLine[] = [];
   let open: DiffSpan[] = [];
   let midLine = false;
-  for (const { change, text } of body) {
+  for (const { change, text } of spans) {
     for (const [index, part] of text.split('\n').entries()) {
       if (index > 0) {
         lines.push(toLine(open, change, midLine));

@@ -29,10 +29,6 @@ export function extendStroke(stroke: Stroke, point: Point): Stroke {
   return last && Math.hypot(point[0] - last[0], point[1] - last[1]) < 1 ? stroke : [...stroke, point];
 }
 
-export function undoStroke(drawing: Drawing): Drawing {
-  return drawing.slice(0, -1);
-}
-
 export function countPoints(drawing: Drawing): number {
   return drawing.reduce((count, stroke) => count + stroke.length, 0);
 }

@@ -4,7 +4,8 @@ import type { ApiClient } from '../api/client';
 import type { Input } from '../api/requests';
 import type { VersionView } from '../api/views';
 import type { Language } from '../lang/language';
-import type { Drawing } from './drawing';
+import type { Stroke } from './drawing';
+import type { Deflate } from './ink-png';
 import type { CeremonyStorage, CeremonyStore } from './store';
 
 export type PasskeyAnswer = Input<'assertPasskey'>['credential'];
@@ -17,10 +18,11 @@ export interface CeremonyServices {
   language(): Language;
   now(): number;
   sha256(text: string): Promise<string>;
+  deflate: Deflate;
   /** Gives null, or fails, when no passkey was used. */
   getPasskey(options: PasskeyRequestOptions): Promise<PasskeyAnswer | null>;
   /** Null where the device cannot be asked, as in a browser. */
-  unlock: (() => Promise<'passed' | 'cancelled' | 'no_lock'>) | null;
+  unlock: (() => Promise<'passed' | 'refused' | 'no_lock'>) | null;
 }
 
 /** Nothing here rejects: what goes wrong becomes the state's `problem`, and the answer is false. */
@@ -36,7 +38,9 @@ export interface CeremonyFlow extends Pick<CeremonyStore, 'getState' | 'subscrib
   presentPasskey(): Promise<boolean>;
   skipPasskey(): Promise<boolean>;
   unlock(): Promise<boolean>;
-  draw(drawing: Drawing): void;
+  addStroke(stroke: Stroke): void;
+  undo(): void;
+  clear(): void;
   finishDrawing(): Promise<boolean>;
   backToDrawing(): void;
   sign(): Promise<boolean>;

@@ -82,10 +82,12 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
       attempt(async () => {
         const outcome = await services.unlock?.();
         if (outcome === 'passed') return show(await signer().reportDeviceAuth());
-        return outcome === 'cancelled' ? 'unlock_cancelled' : 'no_lock';
+        return outcome === 'refused' ? 'unlock_cancelled' : 'no_lock';
       }),
 
-    draw: (drawing) => void update({ drawing, problem: null }),
+    addStroke: (stroke) => void update({ drawing: [...getState().drawing, stroke], problem: null }),
+    undo: () => void update({ drawing: getState().drawing.slice(0, -1) }),
+    clear: () => void update({ drawing: BLANK.drawing, problem: null }),
 
     finishDrawing: () =>
       attempt(async () => {
@@ -103,7 +105,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
           versionId: reviewed.id,
           versionSha256: reviewed.sha256,
           factors: [...view.factors, 'drawn'],
-          drawnImagePng: signaturePng(drawing),
+          drawnImagePng: await signaturePng(drawing, services.deflate),
           strokePoints: countPoints(drawing),
         });
         await finish(receipt);

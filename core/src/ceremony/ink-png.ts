@@ -1,4 +1,3 @@
-import { zlibSync } from 'fflate';
 import { PAPER } from '../palette';
 
 export const FULL_INK = 15;
@@ -9,6 +8,9 @@ export interface InkImage {
   height: number;
   ink: Uint8Array;
 }
+
+/** Compresses to the zlib format. It is handed in because browsers have one built in, and phones do not. */
+export type Deflate = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | Promise<Uint8Array>;
 
 const EIGHT_BIT_INDEXED = [8, 3, 0, 0, 0];
 
@@ -31,7 +33,7 @@ function chunk(type: string, data: number[]): number[] {
 }
 
 /** The bytes of a PNG whose palette is the ink's colour at each strength, on a transparent ground. */
-export function encodeInkPng({ width, height, ink }: InkImage): number[] {
+export async function encodeInkPng({ width, height, ink }: InkImage, deflate: Deflate): Promise<number[]> {
   // Each row starts with its filter, and 0 is none.
   const rows = new Uint8Array((width + 1) * height);
   for (let row = 0; row < height; row++) {
@@ -46,7 +48,7 @@ export function encodeInkPng({ width, height, ink }: InkImage): number[] {
       opacities.flatMap((opacity) => (opacity ? colour : [255, 255, 255])),
     ),
     chunk('tRNS', opacities),
-    chunk('IDAT', Array.from(zlibSync(rows))),
+    chunk('IDAT', Array.from(await deflate(rows))),
     chunk('IEND', []),
   );
 }

@@ -1,5 +1,5 @@
 import { curvesOf, PAD, type Curve, type Drawing, type Point } from './drawing';
-import { encodeInkPng, FULL_INK, type InkImage } from './ink-png';
+import { encodeInkPng, FULL_INK, type Deflate, type InkImage } from './ink-png';
 
 const PIXELS_PER_UNIT = 2;
 const MARGIN = 12;
@@ -35,7 +35,7 @@ function extent(drawing: Drawing, axis: 0 | 1): { start: number; pixels: number 
  * A drawing as a base64 PNG, cropped to its ink. It is painted from the strokes and never read back from the
  * screen, so neither the theme, the pixel ratio nor a browser that scrambles canvases can change it.
  */
-export function signaturePng(drawing: Drawing): string {
+export async function signaturePng(drawing: Drawing, deflate: Deflate): Promise<string> {
   const [across, down] = [extent(drawing, 0), extent(drawing, 1)];
   const image = {
     width: across.pixels,
@@ -47,5 +47,5 @@ export function signaturePng(drawing: Drawing): string {
     (y - down.start) * PIXELS_PER_UNIT,
   ];
   for (const curve of drawing.flatMap((stroke) => curvesOf(stroke.map(toPixels)))) trace(image, curve);
-  return btoa(Array.from(encodeInkPng(image), (byte) => String.fromCharCode(byte)).join(''));
+  return btoa(Array.from(await encodeInkPng(image, deflate), (byte) => String.fromCharCode(byte)).join(''));
 }

@@ -24,7 +24,10 @@ export interface Layer {
 }
 
 /** Each layer of a signature in the ceremony's order, whether passed or skipped. The drawing is always one. */
-export function layersOf({ factors, skips }: CeremonyView | Receipt, language: Language): Layer[] {
+export function layersOf(
+  { factors, skips }: Pick<Receipt, 'factors' | 'skips'>,
+  language: Language,
+): Layer[] {
   const t = signing[language];
   return (Object.keys(ICONS) as (keyof typeof ICONS)[]).flatMap((layer) => {
     const skip = skips.find(({ step }) => step === layer);
@@ -38,11 +41,6 @@ export function layersOf({ factors, skips }: CeremonyView | Receipt, language: L
 
 export function explainProblem(problem: Problem, language: Language): string {
   return typeof problem === 'string' ? signing[language].problems[problem] : explain(problem, language);
-}
-
-/** Whether the same press may well work the next time. */
-export function worthRetrying(problem: Problem | null): boolean {
-  return isRefusal(problem, 'offline', 'timeout', 'server_error', 'unavailable');
 }
 
 export function codeIsDead(problem: Problem | null): boolean {

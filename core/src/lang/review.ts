@@ -7,6 +7,8 @@ export const review = catalogue(
     frozen: (date: string) => `Frozen ${date}`,
     hash: 'Version hash (SHA-256)',
     hashMatches: 'This device recomputed the hash from the text below, and it matches.',
+    hashDiffers:
+      'The text on this device does not give this version’s hash, so it cannot be signed. Tell the owner.',
     parties: 'Parties',
     you: 'you',
     progress: (signed: number, required: number) => `${signed} of ${required} signed`,
@@ -50,6 +52,8 @@ export const review = catalogue(
     frozen: (date) => `Figée le ${date}`,
     hash: 'Empreinte de la version (SHA-256)',
     hashMatches: 'Cet appareil a recalculé l’empreinte à partir du texte ci-dessous, et elle correspond.',
+    hashDiffers:
+      'Le texte affiché ne donne pas l’empreinte de cette version, et ne peut donc pas être signé. Prévenez le propriétaire.',
     parties: 'Parties',
     you: 'vous',
     progress: (signed, required) => `${signed} ${signed > 1 ? 'signatures' : 'signature'} sur ${required}`,

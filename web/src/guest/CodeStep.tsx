@@ -3,7 +3,8 @@ import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import { isRefusal } from '@handfast/core/errors';
 import { CODE_LENGTH, codeDigits } from '@handfast/core/people/one-time-code';
-import { codeIsDead, worthRetrying } from '@handfast/core/ceremony/summary';
+import { isTransient } from '@handfast/core/api/transient';
+import { codeIsDead } from '@handfast/core/ceremony/summary';
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { guest } from '../lang/guest';
@@ -70,7 +71,7 @@ export function CodeStep({
         />
       </div>
       <Notice text={fault} />
-      {worthRetrying(state.problem) && digits.length === CODE_LENGTH && (
+      {isTransient(state.problem) && digits.length === CODE_LENGTH && (
         <Button onPress={() => flow.enterCode(digits)}>{t.retry}</Button>
       )}
       {!codeIsDead(state.problem) && <Countdown deadline={code.deadline} />}

@@ -1,7 +1,7 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import type { AgreementView } from '@handfast/core/api/views';
 import { nameAndRole, partiesOf, yourRow } from '@handfast/core/ceremony/standing';
-import { worthRetrying } from '@handfast/core/ceremony/summary';
+import { isTransient } from '@handfast/core/api/transient';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -45,7 +45,7 @@ export function ConfirmStep({ flow, state, fault, view, agreement }: Props): VNo
       <div class="actions in-line">
         <Notice text={fault} />
         <Button busy={busy} onPress={flow.sign}>
-          {worthRetrying(problem) ? t.retry : t.confirm}
+          {isTransient(problem) ? t.retry : t.confirm}
         </Button>
         <Button look="plain" disabled={busy} onPress={flow.backToDrawing}>
           {t.redraw}

@@ -1,5 +1,4 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-import { undoStroke } from '@handfast/core/ceremony/drawing';
 import { passkeySkipNote } from '@handfast/core/ceremony/summary';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -13,7 +12,7 @@ import type { StepProps } from './step-props';
 export function DrawStep({ flow, state, fault, view }: StepProps & { view: CeremonyView }): VNode {
   const language = useLanguage();
   const t = signing[language];
-  const { drawing } = state;
+
   return (
     <>
       <div class="hero">
@@ -22,12 +21,12 @@ export function DrawStep({ flow, state, fault, view }: StepProps & { view: Cerem
           {view.declaredName}
         </p>
       </div>
-      <Pad drawing={drawing} onChange={flow.draw} />
+      <Pad drawing={state.drawing} onStroke={flow.addStroke} />
       <div class="spread">
-        <Button look="plain" icon="arrow-undo-outline" onPress={() => flow.draw(undoStroke(drawing))}>
+        <Button look="plain" icon="arrow-undo-outline" onPress={flow.undo}>
           {t.undo}
         </Button>
-        <Button look="plain" icon="trash-outline" onPress={() => flow.draw([])}>
+        <Button look="plain" icon="trash-outline" onPress={flow.clear}>
           {t.clear}
         </Button>
       </div>

@@ -1,11 +1,10 @@
-import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import type { Receipt } from '@handfast/core/api/views';
 import { layersOf } from '@handfast/core/ceremony/summary';
 import type { VNode } from 'preact';
 import { Icon } from '../ui/Icon';
 import { useLanguage } from '../ui/language';
 
-export function Layers({ of }: { of: CeremonyView | Receipt }): VNode {
+export function Layers({ of }: { of: Pick<Receipt, 'factors' | 'skips'> }): VNode {
   return (
     <ul class="card rows">
       {layersOf(of, useLanguage()).map(({ icon, name, outcome, passed }) => (

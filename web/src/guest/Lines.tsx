@@ -28,7 +28,7 @@ function marked({ change, text }: DiffSpan): ComponentChild {
 export function Lines({ body }: { body: string | DiffSpan[] }): VNode {
   return useMemo(() => {
     let depth = 1;
-    const lines = diffLines(typeof body === 'string' ? [{ change: 'same', text: body }] : body);
+    const lines = diffLines(body);
     return (
       <article class="text" translate={false}>
         {lines.map(({ level, direction, spans }) => {

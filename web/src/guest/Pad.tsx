@@ -6,6 +6,7 @@ import {
   strokePath,
   type Drawing,
   type Point,
+  type Stroke,
 } from '@handfast/core/ceremony/drawing';
 import { pressKey, RESTING_PEN, type Pen } from '@handfast/core/ceremony/keyboard-pen';
 import { signing } from '@handfast/core/lang/signing';
@@ -22,13 +23,7 @@ function placeOf({ clientX, clientY, currentTarget }: PointerEvent): Point {
   return padPoint(clientX - left, clientY - top, width);
 }
 
-export function Pad({
-  drawing,
-  onChange,
-}: {
-  drawing: Drawing;
-  onChange: (drawing: Drawing) => void;
-}): VNode {
+export function Pad({ drawing, onStroke }: { drawing: Drawing; onStroke: (stroke: Stroke) => void }): VNode {
   const t = useWords(signing);
   const [pen, setPen] = useState(RESTING_PEN);
   const finger = useRef<number | null>(null);
@@ -36,7 +31,7 @@ export function Pad({
   const down = pen.stroke.length > 0;
 
   function move(next: Pen): void {
-    if (down && !next.stroke.length) onChange([...drawing, pen.stroke]);
+    if (down && !next.stroke.length) onStroke(pen.stroke);
     setPen(next);
   }
 

@@ -1,8 +1,6 @@
 import type { VersionView } from '@handfast/core/api/views';
-import { Refusal } from '@handfast/core/errors';
 import { shortHash } from '@handfast/core/evidence/show-hash';
 import { showDate } from '@handfast/core/lang/dates';
-import { explain } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import type { VNode } from 'preact';
 import { HashFact } from '../ui/Fact';
@@ -36,7 +34,7 @@ export function VersionCard({ version, computed }: { version: VersionView; compu
           {intact && <p class="hint">{t.hashMatches}</p>}
         </div>
       </details>
-      <Notice text={!intact && explain(new Refusal('hash_mismatch'), language)} />
+      <Notice text={!intact && t.hashDiffers} />
     </>
   );
 }

@@ -16,6 +16,11 @@ function toBase64Url(bytes: ArrayBuffer): string {
     .replace(/=/g, '');
 }
 
+async function deflate(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  const stream = new Blob([bytes]).stream().pipeThrough(new CompressionStream('deflate'));
+  return new Uint8Array(await new Response(stream).arrayBuffer());
+}
+
 async function getPasskey(options: PasskeyRequestOptions): Promise<PasskeyAnswer> {
   const publicKey = {
     ...options,
@@ -59,6 +64,7 @@ export function browserCeremony(linkToken: string): CeremonyFlow {
     language: chosenLanguage,
     now: Date.now,
     sha256,
+    deflate,
     getPasskey,
     unlock: null,
   });

@@ -1,0 +1,63 @@
+import { catalogue } from '@handfast/core/lang/language';
+
+/** What Review, the ceremony and a link say in the app alone. The rest is shared with the guest pages, in core. */
+export const ceremonyWords = catalogue(
+  {
+    review: 'Review',
+    superseded: (current: number) => `This is an earlier version. The current one is version ${current}.`,
+    openCurrent: 'Open it',
+    print: 'Print a reading copy',
+    printFailed: 'The reading copy could not be printed.',
+    readingCopy: 'Reading copy. This is not the sealed record, and it carries no signatures.',
+    verifyAt: 'Check its status at',
+    newCodeTitle: 'You need a new code',
+    drawingKept: 'What you drew is kept.',
+    lostPasskey: 'Lost it? Remove it in Account',
+    unlockTitle: 'Unlock your device',
+    unlockText: 'Use your face, your fingerprint or your passcode. It never leaves this device.',
+    unlock: 'Unlock',
+    unlockReason: 'Unlock to sign this agreement',
+    copyReceipt: 'Copy the receipt',
+    receiptCopied: 'Receipt copied',
+    openCaseFile: 'Open case file',
+    signIn: 'Sign in to continue',
+    useBrowser: 'Continue in the browser',
+    browserNeedsNoAccount: 'In the browser you need no account.',
+    someoneElses: (contact: string, own: string) =>
+      `This invitation went to ${contact}, and you are signed in as ${own}. It opens in the browser, with its own code.`,
+    claimTitle: 'Is this number yours?',
+    claimText: (contact: string) =>
+      `If ${contact} is your own number, this agreement joins your account and you can sign it here.`,
+    claim: 'Yes, it is mine',
+    notMine: 'No, continue in the browser',
+  },
+  {
+    review: 'Lecture',
+    superseded: (current) => `Ceci est une version antérieure. La version actuelle est la ${current}.`,
+    openCurrent: 'L’ouvrir',
+    print: 'Imprimer une copie de lecture',
+    printFailed: 'La copie de lecture n’a pas pu être imprimée.',
+    readingCopy: 'Copie de lecture. Ce n’est pas le document scellé, et elle ne porte aucune signature.',
+    verifyAt: 'Vérifiez son statut sur',
+    newCodeTitle: 'Il vous faut un nouveau code',
+    drawingKept: 'Votre tracé est conservé.',
+    lostPasskey: 'Perdue\u00a0? Supprimez-la dans Compte',
+    unlockTitle: 'Déverrouillez votre appareil',
+    unlockText: 'Utilisez votre visage, votre empreinte ou votre code. Ils ne quittent jamais cet appareil.',
+    unlock: 'Déverrouiller',
+    unlockReason: 'Déverrouillez pour signer cet accord',
+    copyReceipt: 'Copier le reçu',
+    receiptCopied: 'Reçu copié',
+    openCaseFile: 'Ouvrir le dossier',
+    signIn: 'Se connecter pour continuer',
+    useBrowser: 'Continuer dans le navigateur',
+    browserNeedsNoAccount: 'Dans le navigateur, aucun compte n’est nécessaire.',
+    someoneElses: (contact, own) =>
+      `Cette invitation a été envoyée à ${contact}, et votre compte est ${own}. Elle s’ouvre dans le navigateur, avec son propre code.`,
+    claimTitle: 'Ce numéro est-il le vôtre\u00a0?',
+    claimText: (contact) =>
+      `Si ${contact} est bien votre numéro, cet accord rejoint votre compte et vous pouvez le signer ici.`,
+    claim: 'Oui, c’est le mien',
+    notMine: 'Non, continuer dans le navigateur',
+  },
+);

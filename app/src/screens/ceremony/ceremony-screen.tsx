@@ -1,0 +1,48 @@
+import { stageOf } from '@handfast/core/ceremony/state';
+import { isRefusal, Refusal } from '@handfast/core/errors';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { Screen } from '@/components/screen';
+import { Pending } from '@/components/states';
+import { useCeremony } from '@/queries/ceremony';
+import { CodeStep, NewCodeStep } from './code-step';
+import { ConfirmStep } from './confirm-step';
+import { PasskeyStep, UnlockStep } from './device-steps';
+import { DrawStep } from './draw-step';
+import { ReceiptScreen } from './receipt-screen';
+import { Stopped } from './stopped';
+
+/** Only Review begins a ceremony, so anyone who arrives without one, or cancels theirs, goes there. */
+function ToReview({ agreementId }: { agreementId: string }): ReactNode {
+  useFocusEffect(useCallback(() => router.dismissTo(`/agreements/${agreementId}/review`), [agreementId]));
+  return null;
+}
+
+export function CeremonyScreen({ agreementId }: { agreementId: string }): ReactNode {
+  const ceremony = useCeremony({ agreementId });
+  const { flow, state } = ceremony;
+  const { receipt, reviewed, view, problem } = state;
+  const stage = stageOf(state);
+
+  if (stage === 'loading') {
+    return (
+      <Screen>
+        <Pending query={{ error: problem, refetch: flow.resume }} />
+      </Screen>
+    );
+  }
+  if (receipt) return <ReceiptScreen receipt={receipt} />;
+  if (!reviewed || stage === 'review') return <ToReview agreementId={agreementId} />;
+  if (view?.blocked) return <Stopped reason={new Refusal(view.blocked)} onLeave={flow.backToReview} />;
+  if (isRefusal(problem, 'not_found', 'link_revoked', 'link_corrected'))
+    return <Stopped reason={problem} onLeave={flow.backToReview} />;
+  if (stage === 'otp') return <CodeStep {...ceremony} />;
+  if (!view) return <NewCodeStep {...ceremony} />;
+  if (stage === 'passkey') return <PasskeyStep {...ceremony} />;
+  if (stage === 'device_auth') return <UnlockStep {...ceremony} view={view} />;
+  return stage === 'drawn' ? (
+    <DrawStep {...ceremony} view={view} />
+  ) : (
+    <ConfirmStep {...ceremony} view={view} />
+  );
+}

@@ -1,0 +1,61 @@
+import type { CeremonyView } from '@handfast/core/api/ceremony-views';
+import { nameAndRole, partiesOf, yourRow } from '@handfast/core/ceremony/standing';
+import { review } from '@handfast/core/lang/review';
+import { signing } from '@handfast/core/lang/signing';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { Card, Labelled } from '@/components/card';
+import { Hash } from '@/components/hash';
+import { Pending } from '@/components/states';
+import { Heading, Text } from '@/components/text';
+import { useLanguage } from '@/contexts/preferences';
+import { useServices } from '@/contexts/services';
+import { useAgreement } from '@/queries/agreement';
+import type { Ceremony } from '@/queries/ceremony';
+import { Layers } from './layers';
+import { StepScreen } from './step-screen';
+
+export function ConfirmStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+  const language = useLanguage();
+  const words = signing[language];
+  const { haptics } = useServices();
+  const query = useAgreement(view.agreementId);
+  const you = query.data && yourRow(query.data);
+  const { reviewed, busy } = state;
+
+  async function sign(): Promise<void> {
+    if (await flow.sign()) haptics.success();
+  }
+
+  if (!query.data || !you || !reviewed) {
+    return (
+      <StepScreen flow={flow} state={state}>
+        <Pending query={query} />
+      </StepScreen>
+    );
+  }
+  const parties = partiesOf(query.data).map((party) => nameAndRole(party, language));
+  return (
+    <StepScreen flow={flow} state={state} action={{ label: words.confirm, onPress: sign }}>
+      <Heading center>{words.confirmTitle(reviewed.number)}</Heading>
+      {/* The button is in reach without scrolling, so the sentence that it agrees to comes first. */}
+      <Text center accessibilityLanguage={view.language}>
+        {view.consent}
+      </Text>
+      <Card>
+        <Labelled label={words.as}>
+          {nameAndRole({ name: view.declaredName, role: you.role }, language)}
+        </Labelled>
+        <Labelled label={review[language].hash}>
+          <Hash value={reviewed.sha256} />
+        </Labelled>
+        <Labelled label={review[language].parties}>{parties.join('\n')}</Labelled>
+        <Text variant="caption" color="muted">
+          {words.contactsShared}
+        </Text>
+      </Card>
+      <Layers of={view} />
+      <Button kind="plain" label={words.redraw} disabled={busy} onPress={flow.backToDrawing} />
+    </StepScreen>
+  );
+}

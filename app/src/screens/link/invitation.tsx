@@ -1,0 +1,53 @@
+import type { Landing } from '@handfast/core/api/views';
+import { greetingOf } from '@handfast/core/ceremony/landing';
+import { showDate } from '@handfast/core/lang/dates';
+import { links } from '@handfast/core/lang/links';
+import { signing } from '@handfast/core/lang/signing';
+import { terms } from '@handfast/core/lang/terms';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { Card, Labelled } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { CloseButton } from '@/components/round-button';
+import { Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet';
+import { Hero } from '@/components/states';
+import { useLanguage } from '@/contexts/preferences';
+import { NotMePage } from '../review/refusal-sheet';
+
+export interface InvitationProps {
+  landing: Landing;
+  disown(): Promise<unknown>;
+}
+
+/** Children are the ways on. */
+export function Invitation({
+  landing,
+  disown,
+  advice,
+  children,
+}: InvitationProps & { advice?: string; children: ReactNode }): ReactNode {
+  const language = useLanguage();
+  const words = links[language];
+  const [asking, setAsking] = useState(false);
+  const { title, note } = greetingOf(landing, language);
+  return (
+    <Screen leading={<CloseButton />} footer={children}>
+      <Hero
+        focus
+        level={1}
+        icon="document-text"
+        title={title}
+        message={note ?? landing.ownerEmail ?? undefined}
+      />
+      <Card>
+        <Labelled label={signing[language].agreement}>{landing.title}</Labelled>
+        <Labelled label={words.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Labelled>
+        <Labelled label={words.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
+      </Card>
+      {advice && <Notice message={advice} />}
+      {!note && <Button kind="plain" label={words.notMe} onPress={() => setAsking(true)} />}
+      <Sheet onClose={() => setAsking(false)}>{asking && <NotMePage disown={disown} />}</Sheet>
+    </Screen>
+  );
+}

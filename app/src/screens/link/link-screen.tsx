@@ -1,0 +1,56 @@
+import { deadLinkOf } from '@handfast/core/ceremony/landing';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { CloseButton } from '@/components/round-button';
+import { Screen } from '@/components/screen';
+import { Pending } from '@/components/states';
+import { useWords } from '@/contexts/preferences';
+import { useSession } from '@/contexts/session';
+import { ceremonyWords } from '@/lang/ceremony';
+import { useSignInFirst } from '@/navigation/signed-in-only';
+import { BrowserButton } from './browser-button';
+import { ClaimNumber } from './claim-number';
+import { DeadLinkScreen } from './dead-link-screen';
+import { Invitation } from './invitation';
+
+/** An invitation's link, opened in the app. Nothing is credited to an account that it was not sent to. */
+export function LinkScreen({ linkToken }: { linkToken: string }): ReactNode {
+  const words = useWords(ceremonyWords);
+  const { account, api } = useSession();
+  const signInFirst = useSignInFirst();
+  const user = account?.user.eligibilityConfirmedAt ? account.user : null;
+  const query = useQuery({
+    queryKey: ['link', linkToken, user?.id],
+    queryFn: () => api.readLink({ linkToken }),
+    gcTime: 0,
+  });
+  const { data: landing } = query;
+  const dead = deadLinkOf(query.error);
+
+  if (dead) return <DeadLinkScreen why={dead} linkToken={linkToken} />;
+  if (!landing) {
+    return (
+      <Screen leading={<CloseButton />}>
+        <Pending query={query} />
+      </Screen>
+    );
+  }
+  const invitation = { landing, disown: () => api.disownLink({ linkToken }).then(() => query.refetch()) };
+  if (!user) {
+    return (
+      <Invitation {...invitation} advice={words.browserNeedsNoAccount}>
+        <Button label={words.signIn} onPress={() => signInFirst(`/s#${linkToken}`)} />
+        <BrowserButton kind="tinted" label={words.useBrowser} linkToken={linkToken} />
+      </Invitation>
+    );
+  }
+  if (landing.agreementId) return <Redirect href={`/agreements/${landing.agreementId}`} />;
+  if (landing.channel === 'phone') return <ClaimNumber {...invitation} linkToken={linkToken} />;
+  return (
+    <Invitation {...invitation} advice={words.someoneElses(landing.maskedContact, user.email)}>
+      <BrowserButton label={words.useBrowser} linkToken={linkToken} />
+    </Invitation>
+  );
+}

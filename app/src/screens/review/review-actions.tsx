@@ -1,0 +1,76 @@
+import type { AgreementView, VersionView } from '@handfast/core/api/views';
+import { links } from '@handfast/core/lang/links';
+import { review } from '@handfast/core/lang/review';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Problem } from '@/components/notice';
+import { Text } from '@/components/text';
+import { useAnnounce } from '@/components/use-announce';
+import { useWords } from '@/contexts/preferences';
+import { orReject, useFlowOpener } from '@/queries/ceremony';
+import { layout } from '@/theme';
+import type { RefusalKind } from './refusal-sheet';
+
+interface ReviewActionsProps {
+  agreement: AgreementView;
+  version: VersionView;
+  /** Whether the text on this device gives the version's hash. */
+  intact: boolean;
+  reachedEnd: boolean;
+  onRefuse(kind: RefusalKind): void;
+}
+
+export function ReviewActions({
+  agreement,
+  version,
+  intact,
+  reachedEnd,
+  onRefuse,
+}: ReviewActionsProps): ReactNode {
+  const words = useWords(review);
+  const { notMe } = useWords(links);
+  const { id: agreementId, actions } = agreement;
+  const openFlow = useFlowOpener({ agreementId });
+  const signs = actions.includes('sign');
+  useAnnounce(signs && intact && reachedEnd ? words.readyToSign : null);
+
+  const beginning = useMutation({
+    async mutationFn() {
+      const flow = openFlow();
+      if (!flow.getState().ready) await orReject(flow, flow.resume());
+      await orReject(flow, flow.begin(version));
+    },
+  });
+  const begin = (): void =>
+    beginning.mutate(undefined, { onSuccess: () => router.push(`/agreements/${agreementId}/sign`) });
+
+  return (
+    <>
+      <Problem error={beginning.error} onRetry={begin} />
+      {signs && (
+        <>
+          <Text role="status" variant="label" color="muted" center>
+            {reachedEnd ? intact && words.readyToSign : words.scrollToSign}
+          </Text>
+          <Button
+            label={words.sign}
+            disabled={!reachedEnd || !intact}
+            busy={beginning.isPending}
+            onPress={begin}
+          />
+        </>
+      )}
+      <View style={[layout.spread, { justifyContent: 'space-evenly' }]}>
+        {actions.includes('decline') && (
+          <Button kind="plain" label={words.decline} onPress={() => onRefuse('decline')} />
+        )}
+        {actions.includes('disown') && !agreement.isOwner && (
+          <Button kind="plain" label={notMe} onPress={() => onRefuse('disown')} />
+        )}
+      </View>
+    </>
+  );
+}

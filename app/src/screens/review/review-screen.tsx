@@ -1,0 +1,40 @@
+import { isRefusal } from '@handfast/core/errors';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/screen';
+import { Pending, StaleBanner } from '@/components/states';
+import { useWords } from '@/contexts/preferences';
+import { ceremonyWords } from '@/lang/ceremony';
+import { useAgreement } from '@/queries/agreement';
+import { useEarlierVersion } from '@/queries/review';
+import { VersionReview } from './version-review';
+
+/** Shows the current version unless `number` names another. */
+export function ReviewScreen({ agreementId, number }: { agreementId: string; number?: number }): ReactNode {
+  const words = useWords(ceremonyWords);
+  const query = useAgreement(agreementId, { live: true });
+  const agreement = isRefusal(query.error, 'not_found') ? undefined : query.data;
+  const current = agreement?.currentVersion;
+  const wanted = number ?? current?.number ?? 1;
+  const earlier = useEarlierVersion(
+    agreementId,
+    agreement && wanted !== current?.number ? wanted : undefined,
+  );
+  const version = wanted === current?.number ? current : earlier.data;
+
+  if (!agreement || !version) {
+    return (
+      <Screen title={words.review}>
+        <Pending query={agreement ? earlier : query} />
+      </Screen>
+    );
+  }
+  // A version that arrives during the reading starts the reading again.
+  return (
+    <VersionReview
+      key={version.id}
+      agreement={agreement}
+      version={version}
+      banner={<StaleBanner query={query} />}
+    />
+  );
+}
