@@ -10,6 +10,9 @@ export const size = { target: 44, control: 52, column: 600 } as const;
 export const SCRIM = 'rgba(0, 0, 0, 0.5)';
 export const SHADOW = '0 1px 4px rgba(0, 0, 0, 0.08)';
 
+/** For inputs whose edge or caret shows the focus, in place of a browser's ring. */
+export const NO_OUTLINE = { outlineWidth: 0, outlineStyle: 'solid' } as const;
+
 export const TONES: Record<Tone, { ink: ColorName; tint: ColorName }> = {
   neutral: { ink: 'muted', tint: 'line' },
   primary: { ink: 'primary', tint: 'primaryTint' },
@@ -59,6 +62,8 @@ export const layout = {
     columnGap: space.md,
     rowGap: space.xs,
   },
+  /** The words at the start of a `spread`: they wrap before they push its other end onto a new line. */
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   stack: { gap: space.md },
   tight: { gap: space.xs },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },

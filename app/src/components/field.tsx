@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useColors } from '@/contexts/preferences';
-import { layout, radius, size, space, typography } from '@/theme';
+import { NO_OUTLINE, layout, radius, size, space, typography } from '@/theme';
 import { Text } from './text';
 import { useAnnounce } from './use-announce';
 
@@ -115,6 +115,6 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.input, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { ...typography.input, ...NO_OUTLINE },
   multiline: { minHeight: 2 * size.control, paddingVertical: space.md, textAlignVertical: 'top' },
 });

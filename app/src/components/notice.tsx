@@ -1,10 +1,10 @@
+import { isTransient } from '@handfast/core/api/transient';
 import { explain } from '@handfast/core/lang/errors';
 import type { Tone } from '@handfast/core/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
-import { isTransient } from '@/queries/transient';
 import { TONES, layout, radius, size, space } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';

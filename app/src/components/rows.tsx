@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useColors } from '@/contexts/preferences';
 import { layout, size, space } from '@/theme';
 import { Card, Divider } from './card';
 import { Icon, type IconName } from './icon';
@@ -37,6 +38,7 @@ interface RowProps extends AccessibilityProps {
   tone?: 'primary' | 'danger';
   leading?: ReactNode;
   trailing?: ReactNode;
+  busy?: boolean;
   onPress?(): void;
 }
 
@@ -48,9 +50,11 @@ export function Row({
   tone,
   leading,
   trailing,
+  busy,
   onPress,
   ...access
 }: RowProps): ReactNode {
+  const { muted } = useColors();
   const chevron = onPress && !tone && <Icon name="chevron-forward" size={18} color="muted" />;
   const content = (
     <>
@@ -70,6 +74,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
+      {busy && <ActivityIndicator aria-hidden color={muted} />}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -78,7 +83,8 @@ export function Row({
     <Pressable
       role="button"
       {...access}
-      onPress={() => onPress()}
+      aria-busy={busy}
+      onPress={() => busy || onPress()}
       style={({ pressed }) => [styles.row, pressed && layout.pressed]}
     >
       {content}

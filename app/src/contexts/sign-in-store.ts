@@ -4,6 +4,7 @@ import { isRefusal } from '@handfast/core/errors';
 import type { QueryClient } from '@tanstack/react-query';
 import { compartment, readJson, type Compartment } from '@/device/store';
 import { createCache, restoreCache } from '@/queries/cache';
+import { CEREMONY_SECRET } from '@/queries/ceremony-storage';
 import { observe } from '@/queries/observe';
 import type { Services } from './services';
 
@@ -47,6 +48,7 @@ export function createSignInStore(
     publish({ account: null, api, cache: createCache(), ended: reason });
     await Promise.all([
       secrets.removeItem(KEY),
+      secrets.removeItem(CEREMONY_SECRET),
       cacheStorage?.wipe(),
       files.clear(),
       reason !== 'expired' && account?.storage.wipe(),

@@ -11,7 +11,7 @@ export const common = catalogue(
     loading: 'Loading',
     home: 'Back to the start',
     offline: 'You are offline. This is what was last saved here.',
-    discardQuestion: 'Discard what you typed?',
+    discardQuestion: 'Discard your changes?',
     discard: 'Discard',
     keepEditing: 'Keep editing',
     code: 'Six-digit code',

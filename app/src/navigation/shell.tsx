@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from '@/components/toast';
 import { useColors, usePreferences } from '@/contexts/preferences';
+import { useLanguageSync } from '@/queries/language-sync';
 import { dressFrame } from './frame';
 import { Stack } from './stack';
 
@@ -12,6 +13,7 @@ export function Shell(): ReactNode {
   const preferences = usePreferences();
   const { background } = useColors();
   const base = preferences.scheme === 'dark' ? DarkTheme : DefaultTheme;
+  useLanguageSync();
   useEffect(() => dressFrame(preferences), [preferences]);
   useEffect(() => void hide(), []);
   return (

@@ -1,10 +1,10 @@
+import { isTransient } from '@handfast/core/api/transient';
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView } from '@handfast/core/api/views';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { useSession } from '@/contexts/session';
-import { isTransient } from './transient';
 
 const REFRESH_EVERY = 5_000;
 

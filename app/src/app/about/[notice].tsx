@@ -1,0 +1,11 @@
+import { NOTICES } from '@handfast/core/lang/notices';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NoticesScreen } from '@/screens/account/notices-screen';
+import { NotFoundScreen } from '@/screens/dead-ends';
+
+export default function NoticeRoute(): ReactNode {
+  const { notice } = useLocalSearchParams<{ notice: string }>();
+  const name = NOTICES.find((known) => known === notice);
+  return name ? <NoticesScreen name={name} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,125 @@
+import type { Input } from '@handfast/core/api/requests';
+import type { AgreementView, VersionView } from '@handfast/core/api/views';
+import { LANGUAGES } from '@handfast/core/lang/language';
+import { isBlank, normalizeText } from '@handfast/core/text/clean';
+import { joinJurisdiction, splitJurisdiction, type DraftText } from '@handfast/core/text/draft';
+import type { Instant } from '@handfast/core/time';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useToast } from '@/components/toast';
+import { useWords } from '@/contexts/preferences';
+import { useServices } from '@/contexts/services';
+import { useAccount, useSession } from '@/contexts/session';
+import { compartment, readJson } from '@/device/store';
+import { editorWords } from '@/lang/editor';
+
+/** Text that exists only on this device: a new agreement, or edits to a frozen version. */
+export interface Draft extends DraftText {
+  /** The agreement's id, chosen here so that creating it can be retried. */
+  id: string;
+  /** The version that the edits started from; 0 for a new agreement. */
+  baseVersion: number;
+  /** Those of a copied agreement, who are added at the first freeze. */
+  people: Omit<Input<'addParticipant'>, 'agreementId'>[];
+}
+
+export type SavedDraft = Draft & { updatedAt: Instant };
+
+export const NO_TEXT: DraftText = { title: '', body: '', jurisdiction: '' };
+
+const KEY = ['drafts'];
+
+export function isEmpty({ title, body, jurisdiction }: DraftText): boolean {
+  return [title, body, jurisdiction].every(isBlank);
+}
+
+export function isSameText(text: DraftText, version: VersionView | null): boolean {
+  return (
+    normalizeText(text.title).trim() === version?.title &&
+    LANGUAGES.some((language) => normalizeText(joinJurisdiction(text, language)) === version.body)
+  );
+}
+
+interface DraftStore {
+  readAll(): Promise<SavedDraft[]>;
+  save(draft: Draft): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export function useDraftStore(): DraftStore {
+  const { storage } = useAccount();
+  const { cache } = useSession();
+  return useMemo(() => {
+    const store = compartment(storage, 'draft/');
+    const replace = (id: string, ...next: SavedDraft[]): void =>
+      void cache.setQueryData<SavedDraft[]>(
+        KEY,
+        (all) => all && [...next, ...all.filter((draft) => draft.id !== id)],
+      );
+    return {
+      async readAll() {
+        const drafts = await Promise.all(
+          (await store.getAllKeys()).map((id) => readJson<SavedDraft>(store, id)),
+        );
+        return drafts.filter((draft) => draft !== null);
+      },
+      async save(draft) {
+        const saved = { ...draft, updatedAt: new Date().toISOString() };
+        // In memory first: if the device is full, the text still lasts for as long as the app is open.
+        replace(draft.id, saved);
+        await store.setItem(draft.id, JSON.stringify(saved));
+      },
+      async remove(id) {
+        replace(id);
+        await store.removeItem(id);
+      },
+    };
+  }, [cache, storage]);
+}
+
+export function useDrafts(): UseQueryResult<SavedDraft[]> {
+  return useQuery({ queryKey: KEY, queryFn: useDraftStore().readAll, staleTime: Infinity, gcTime: Infinity });
+}
+
+/** The owner's edits to an agreement's text that are not frozen yet. */
+export function useTextEdits({ id, currentVersion, actions }: AgreementView): Draft | null {
+  const draft = useDrafts().data?.find((saved) => saved.id === id);
+  return draft && actions.includes('freeze') && !isSameText(draft, currentVersion) ? draft : null;
+}
+
+function useOpenNewDraft<Source>(
+  contentOf: (source: Source) => DraftText & Pick<Draft, 'people'>,
+): UseMutationResult<string, Error, Source> {
+  const { crypto } = useServices();
+  const store = useDraftStore();
+  const toast = useToast();
+  const words = useWords(editorWords);
+  return useMutation({
+    async mutationFn(source) {
+      const id = crypto.randomId();
+      await store.save({ id, baseVersion: 0, ...contentOf(source) });
+      return id;
+    },
+    onSuccess: (id) => router.push(`/agreements/${id}/edit`),
+    onError: () => toast({ message: words.deviceFull }),
+  });
+}
+
+export function useCreateDraft(): UseMutationResult<string, Error, void> {
+  return useOpenNewDraft(() => ({ ...NO_TEXT, people: [] }));
+}
+
+/** Only the owner knows the contacts, so only the owner's copy brings the people along. */
+export function useCopyToDraft(): UseMutationResult<string, Error, AgreementView> {
+  const { crypto } = useServices();
+  return useOpenNewDraft(({ currentVersion, participants, isOwner }) => ({
+    ...(currentVersion ? splitJurisdiction(currentVersion) : NO_TEXT),
+    people: participants.flatMap(({ name, role, channel, contact, order, label }) => {
+      const welcome = !['revoked', 'wrong_contact', 'cannot_sign'].includes(label);
+      return isOwner && welcome && name && contact
+        ? { id: crypto.randomId(), name, role, channel, contact, order }
+        : [];
+    }),
+  }));
+}

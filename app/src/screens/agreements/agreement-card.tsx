@@ -1,0 +1,78 @@
+import type { AgreementSummary } from '@handfast/core/api/views';
+import { showDate } from '@handfast/core/lang/dates';
+import type { Language } from '@handfast/core/lang/language';
+import type { Instant } from '@handfast/core/time';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/components/card';
+import { ParticipantPill, PhasePill, Pill } from '@/components/pill';
+import { ProgressBars } from '@/components/progress-bars';
+import { Text } from '@/components/text';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { agreementsWords } from '@/lang/agreements';
+import { shortNames } from '@/lang/people';
+import { layout } from '@/theme';
+import type { Entry } from './use-tabs';
+
+function lastUpdate(at: Instant, language: Language): string {
+  const words = agreementsWords[language];
+  const minutes = differenceInMinutes(Date.now(), at);
+  if (minutes < 1) return words.justNow;
+  if (minutes < 60) return words.minutesAgo(minutes);
+  if (isToday(at)) return words.hoursAgo(Math.floor(minutes / 60));
+  return isYesterday(at) ? words.yesterday : showDate(at, 'day', language);
+}
+
+function standing(summary: AgreementSummary, language: Language): string {
+  const words = agreementsWords[language];
+  const { signedCount, requiredCount, versionNumber, waitingFor, yourTurn, trouble } = summary;
+  const waiting =
+    !yourTurn && !trouble && waitingFor.length > 0 && words.waitingFor(shortNames(waitingFor, language));
+  const parts = [
+    requiredCount && words.signed(signedCount, requiredCount),
+    waiting || (versionNumber && words.version(versionNumber)),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+function Badge({ summary }: { summary: AgreementSummary | null }): ReactNode {
+  const words = useWords(agreementsWords);
+  if (summary?.yourTurn) return <Pill tone="warning" icon="create" label={words.yourTurn} />;
+  return summary?.trouble ? (
+    <ParticipantPill label={summary.trouble} />
+  ) : (
+    <PhasePill phase={summary?.phase ?? 'draft'} />
+  );
+}
+
+export function AgreementCard({ entry, onPress }: { entry: Entry; onPress(): void }): ReactNode {
+  const words = useWords(agreementsWords);
+  const language = useLanguage();
+  const summary = 'phase' in entry ? entry : null;
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => pressed && layout.pressed}>
+      <Card>
+        <View style={layout.spread}>
+          <Text variant="heading" numberOfLines={3} style={layout.lead}>
+            {entry.title.trim() || words.untitled}
+          </Text>
+          <Badge summary={summary} />
+        </View>
+        {summary && summary.requiredCount > 0 && (
+          <ProgressBars total={summary.requiredCount} done={summary.signedCount} />
+        )}
+        <View style={layout.spread}>
+          <Text variant="label" color="muted" style={layout.lead}>
+            {summary ? standing(summary, language) : words.onDevice}
+          </Text>
+          <Text variant="label" color="muted">
+            {lastUpdate(entry.updatedAt, language)}
+          </Text>
+        </View>
+      </Card>
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ParticipantView } from '@handfast/core/api/views';
+import type { Language } from '@handfast/core/lang/language';
+import type { Tone } from '@handfast/core/palette';
+import type { IconName } from '@/components/icon';
+import { participantsWords } from '@/lang/participants';
+import { shortNames } from '@/lang/people';
+import { stepsOf } from './order/steps';
+
+export interface Group {
+  title: string;
+  /** A step's number, or an icon. */
+  mark: { text: string } | { icon: IconName };
+  tone: Tone;
+  note?: string;
+  people: ParticipantView[];
+}
+
+function toneOf(people: ParticipantView[]): Tone {
+  if (people.every(({ signedAt }) => signedAt)) return 'success';
+  return people.some(({ theirTurn }) => theirTurn) ? 'primary' : 'neutral';
+}
+
+/** People by signing step, with viewers apart. Some groups may be empty. */
+export function groupsOf(participants: ParticipantView[], language: Language): Group[] {
+  const words = participantsWords[language].step;
+  const steps = stepsOf(participants);
+
+  function noteOf(people: ParticipantView[], before: ParticipantView[] = []): string | undefined {
+    const inTurn = people.filter(({ theirTurn }) => theirTurn);
+    if (inTurn.length > 0) return inTurn.some(({ isYou }) => isYou) ? words.yourTurn : words.theirTurn;
+    const awaited = before.filter(({ signedAt }) => !signedAt).map(({ name }) => name);
+    return awaited.length > 0 ? words.after(shortNames(awaited, language)) : undefined;
+  }
+
+  const ordered = steps.map((people, index): Group => {
+    const title = index === 0 ? words.first : index === steps.length - 1 ? words.last : words.next;
+    return {
+      title: title(people.length),
+      mark: { text: String(index + 1) },
+      tone: toneOf(people),
+      note: noteOf(people, steps[index - 1]),
+      people,
+    };
+  });
+  const rest = participants.filter(({ role, order }) => role !== 'viewer' && order === null);
+  const restTitle = steps.length > 0 ? words.unplaced : rest.length > 1 ? words.any : words.only;
+  const viewers = participants.filter(({ role }) => role === 'viewer');
+  return [
+    ...ordered,
+    {
+      title: restTitle,
+      mark: { icon: 'create' },
+      tone: steps.length > 0 ? 'warning' : toneOf(rest),
+      people: rest,
+    },
+    { title: words.viewers, mark: { icon: 'eye' }, tone: 'neutral', people: viewers },
+  ];
+}

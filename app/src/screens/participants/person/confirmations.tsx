@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ConfirmPage } from '@/components/confirm-page';
+import { Notice } from '@/components/notice';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { fullName } from '@/lang/people';
+import { personWords } from '@/lang/person';
+import { doneIf } from '@/queries/done-if';
+import { contactOf } from '../contact-of';
+import type { PersonPageProps } from '../pages';
+import { usePageChange } from '../use-page-change';
+import { useRemove } from './use-remove';
+
+export function ResendPage(props: PersonPageProps): ReactNode {
+  const { agreement, person } = props;
+  const words = useWords(personWords);
+  const name = fullName(person.name, useLanguage());
+  const action = usePageChange(
+    props,
+    (api) => api.resend({ agreementId: agreement.id, participantId: person.id }),
+    words.invited(name),
+  );
+  return (
+    <ConfirmPage {...words.resend(name, contactOf(person, agreement))} icon="paper-plane" action={action} />
+  );
+}
+
+export function RevokePage(props: PersonPageProps): ReactNode {
+  const { agreement, person } = props;
+  const words = useWords(personWords);
+  const name = fullName(person.name, useLanguage());
+  const action = usePageChange(
+    props,
+    (api) =>
+      api
+        .revoke({ agreementId: agreement.id, participantId: person.id })
+        .catch(doneIf('participant_revoked')),
+    words.revoked(name),
+  );
+  return (
+    <ConfirmPage {...words.revoke(name)} danger action={action}>
+      {person.role !== 'viewer' && <Notice tone="warning" message={words.stillNeeded} />}
+    </ConfirmPage>
+  );
+}
+
+export function RemovePage(props: PersonPageProps): ReactNode {
+  const name = fullName(props.person.name, useLanguage());
+  return <ConfirmPage {...useWords(personWords).remove(name)} danger action={useRemove(props)} />;
+}

@@ -1,0 +1,85 @@
+import { CHANNELS, type Channel } from '@handfast/core/agreement/model';
+import { Refusal, isRefusal } from '@handfast/core/errors';
+import { explain } from '@handfast/core/lang/errors';
+import { terms } from '@handfast/core/lang/terms';
+import { readContact, showContact } from '@handfast/core/people/contact';
+import { splitPastedContact } from '@handfast/core/people/email';
+import type { ReactNode } from 'react';
+import { Field } from '@/components/field';
+import { PickerField } from '@/components/picker-field';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { useServices } from '@/contexts/services';
+import { personWords } from '@/lang/person';
+import { useService } from '@/queries/service';
+import type { PersonValues } from './use-save-person';
+
+const CHANNEL_ICONS = { email: 'mail-outline', phone: 'chatbubble-outline' } as const;
+
+/** The contact as the server will read it, once it is whole. */
+function understood(channel: Channel, typed: string, region?: string): string | null {
+  try {
+    return showContact(channel, readContact(channel, typed, region));
+  } catch (error) {
+    if (isRefusal(error)) return null;
+    throw error;
+  }
+}
+
+interface ContactFieldsProps {
+  values: PersonValues;
+  error?: string;
+  locked: boolean;
+  onChange(some: Partial<PersonValues>): void;
+}
+
+export function ContactFields({
+  values: { name, channel, contact },
+  error,
+  locked,
+  onChange,
+}: ContactFieldsProps): ReactNode {
+  const language = useLanguage();
+  const words = useWords(personWords);
+  const { locale } = useServices();
+  const noSms = useService().data?.smsEnabled === false;
+  if (locked)
+    return (
+      <Field
+        readOnly
+        label={words.contact[channel]}
+        value={contact}
+        hint={explain(new Refusal('contact_locked'), language)}
+      />
+    );
+
+  const channels = CHANNELS.filter((value) => value === 'email' || value === channel || !noSms);
+  const shownBack = understood(channel, contact, locale.region());
+  return (
+    <>
+      <PickerField
+        label={words.channel}
+        hint={noSms ? explain(new Refusal('sms_unavailable'), language) : undefined}
+        options={channels.map((value) => ({
+          value,
+          label: terms[language].channel[value],
+          icon: CHANNEL_ICONS[value],
+        }))}
+        value={channel}
+        onChange={(chosen) => onChange({ channel: chosen })}
+      />
+      <Field
+        label={words.contact[channel]}
+        hint={shownBack ? words.shownBack(shownBack) : undefined}
+        error={error}
+        value={contact}
+        onChangeText={(typed) =>
+          onChange({ contact: typed, name: name || (splitPastedContact(typed).name ?? '') })
+        }
+        inputMode={channel === 'email' ? 'email' : 'tel'}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </>
+  );
+}

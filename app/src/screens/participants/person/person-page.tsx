@@ -1,0 +1,84 @@
+import type { ParticipantAction } from '@handfast/core/api/views';
+import { terms } from '@handfast/core/lang/terms';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Labelled } from '@/components/card';
+import { Notice, Problem } from '@/components/notice';
+import { LABEL_LOOKS, ParticipantPill } from '@/components/pill';
+import { Row, RowGroup } from '@/components/rows';
+import { SheetPage } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { fullName } from '@/lang/people';
+import { personWords } from '@/lang/person';
+import { layout } from '@/theme';
+import { contactOf } from '../contact-of';
+import { stepsOf } from '../order/steps';
+import type { PersonPageProps } from '../pages';
+import { PersonHistory } from './person-history';
+import { troubleOf } from './remark';
+import { useRemove } from './use-remove';
+
+const ACTION_LOOKS = {
+  edit: { icon: 'create-outline' },
+  correct_contact: { icon: 'at' },
+  resend: { icon: 'refresh' },
+  revoke: { icon: 'ban-outline', tone: 'danger' },
+  remove: { icon: 'trash-outline', tone: 'danger' },
+} as const;
+
+export function PersonPage(props: PersonPageProps): ReactNode {
+  const { agreement, person, show } = props;
+  const language = useLanguage();
+  const words = useWords(personWords);
+  const removing = useRemove(props);
+  const { role, roleExplained } = terms[language];
+  const steps = stepsOf(agreement.participants);
+  const step = steps.findIndex((people) => people.includes(person)) + 1;
+  const trouble = (agreement.isOwner || person.declineNote) && troubleOf(person, language);
+  // Editing covers the contact too.
+  const actions = person.actions.filter(
+    (action) => action !== 'correct_contact' || !person.actions.includes('edit'),
+  );
+  const run = (action: ParticipantAction): void =>
+    action === 'remove' && person.inviteState === 'not_sent'
+      ? removing.mutate()
+      : show({ name: action, participantId: person.id });
+
+  return (
+    <SheetPage title={fullName(person.name, language)}>
+      <Card>
+        <View style={layout.tight}>
+          <View style={layout.spread}>
+            <Text variant="strong">
+              {[role[person.role], step && words.step(step, steps.length)].filter(Boolean).join(' · ')}
+            </Text>
+            <ParticipantPill label={person.label} />
+          </View>
+          <Text variant="caption" color="muted">
+            {roleExplained[person.role]}
+          </Text>
+        </View>
+        {person.contact ? (
+          <Labelled label={words.contact[person.channel]}>{contactOf(person, agreement)}</Labelled>
+        ) : null}
+      </Card>
+      {trouble ? <Notice {...LABEL_LOOKS[person.label]} message={trouble} /> : null}
+      <RowGroup>
+        {actions.map((action) => (
+          <Row
+            key={action}
+            {...ACTION_LOOKS[action]}
+            label={words.actions[action]}
+            busy={action === 'remove' && removing.isPending}
+            onPress={() => run(action)}
+          />
+        ))}
+      </RowGroup>
+      <Problem error={removing.error} onRetry={removing.mutate} />
+      {agreement.actions.includes('read_history') && (
+        <PersonHistory agreement={agreement} participantId={person.id} />
+      )}
+    </SheetPage>
+  );
+}

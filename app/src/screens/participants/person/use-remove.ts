@@ -1,0 +1,45 @@
+import { explain } from '@handfast/core/lang/errors';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useToast } from '@/components/toast';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { useServices } from '@/contexts/services';
+import { fullName } from '@/lang/people';
+import { personWords } from '@/lang/person';
+import { useAgreementChange } from '@/queries/agreement';
+import { doneIf } from '@/queries/done-if';
+import type { PersonPageProps } from '../pages';
+
+/** Someone who was not invited yet knows nothing of it, so their removal can be undone. */
+export function useRemove({
+  agreement: { id: agreementId },
+  person,
+  show,
+}: PersonPageProps): UseMutationResult<unknown, Error, void> {
+  const language = useLanguage();
+  const words = useWords(personWords);
+  const { crypto } = useServices();
+  const toast = useToast();
+  const { name, role, channel, contact, order } = person;
+  const restoring = useAgreementChange(agreementId, (api, id: string) =>
+    api.addParticipant({ agreementId, id, name: name ?? '', role, channel, contact: contact ?? '', order }),
+  );
+
+  function offerUndo(message: string, id: string): void {
+    toast({
+      message,
+      undo: () =>
+        restoring.mutateAsync(id).catch((error: unknown) => offerUndo(explain(error, language), id)),
+    });
+  }
+
+  return useAgreementChange(
+    agreementId,
+    (api) => api.removeParticipant({ agreementId, participantId: person.id }).catch(doneIf('not_found')),
+    () => {
+      const message = words.removed(fullName(name, language));
+      show(null);
+      if (person.inviteState === 'not_sent') offerUndo(message, crypto.randomId());
+      else toast({ message });
+    },
+  );
+}

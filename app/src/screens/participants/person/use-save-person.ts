@@ -1,0 +1,83 @@
+import type { Channel, Role } from '@handfast/core/agreement/model';
+import type { ApiClient } from '@handfast/core/api/client';
+import type { AgreementView, ParticipantView } from '@handfast/core/api/views';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useToast } from '@/components/toast';
+import { useWords } from '@/contexts/preferences';
+import { useServices } from '@/contexts/services';
+import { useAccount } from '@/contexts/session';
+import { participantsWords } from '@/lang/participants';
+import { useAgreementChange } from '@/queries/agreement';
+import { completeSteps, idsOf, placeAt, slotOf, stepsOf, usualSlot, without } from '../order/steps';
+
+export interface PersonValues {
+  /** Chosen on the device for someone new, so that a retry cannot add them twice. */
+  id: string;
+  name: string;
+  role: Role;
+  channel: Channel;
+  contact: string;
+  /** Their place in the signing order; null leaves it to their role. */
+  slot: number | null;
+}
+
+type Saving = UseMutationResult<ParticipantView, Error, void>;
+
+/** The steps among which this person takes a place. Empty while the order is off, and for a viewer. */
+export function stepsAround(
+  { participants }: AgreementView,
+  { id, role }: PersonValues,
+): ParticipantView[][] {
+  const ordered = role !== 'viewer' && stepsOf(participants).length > 0;
+  return ordered ? without(completeSteps(participants), id) : [];
+}
+
+async function save(
+  api: ApiClient,
+  agreement: AgreementView,
+  values: PersonValues,
+  region?: string,
+): Promise<ParticipantView> {
+  const { id: agreementId, participants } = agreement;
+  const { id, slot: chosenSlot, ...details } = values;
+  const saved = await (participants.some((person) => person.id === id)
+    ? api.updateParticipant({ agreementId, participantId: id, region, ...details })
+    : api.addParticipant({ agreementId, id, region, ...details }));
+
+  const others = stepsAround(agreement, values);
+  const slot = chosenSlot ?? usualSlot(others, values.role);
+  if (others.length > 0 && slot !== slotOf(stepsOf(participants), id)) {
+    await api.setOrder({ agreementId, steps: idsOf(placeAt(others, saved, slot)) });
+  }
+  return saved;
+}
+
+export function useSavePerson(
+  agreement: AgreementView,
+  values: PersonValues,
+  onSaved: (person: ParticipantView) => void,
+): Saving {
+  const { locale } = useServices();
+  return useAgreementChange(agreement.id, (api) => save(api, agreement, values, locale.region()), onSaved);
+}
+
+export function useAddMe(agreement: AgreementView): Saving {
+  const { user } = useAccount();
+  const { crypto } = useServices();
+  const words = useWords(participantsWords);
+  const toast = useToast();
+  const [id, setId] = useState(crypto.randomId);
+  const me = {
+    id,
+    name: user.legalName ?? '',
+    role: 'signer',
+    channel: 'email',
+    contact: user.email,
+    slot: null,
+  } as const;
+  return useSavePerson(agreement, me, () => {
+    setId(crypto.randomId());
+    toast({ message: words.youWereAdded });
+  });
+}

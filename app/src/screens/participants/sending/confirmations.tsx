@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ConfirmPage } from '@/components/confirm-page';
+import { Notice } from '@/components/notice';
+import { useWords } from '@/contexts/preferences';
+import { useSession } from '@/contexts/session';
+import { sendingWords } from '@/lang/sending';
+import { agreementKey } from '@/queries/agreement';
+import { useDraftStore, useTextEdits } from '@/queries/drafts';
+import { doneIf } from '@/queries/done-if';
+import type { PageProps } from '../pages';
+import { usePageChange } from '../use-page-change';
+import { useDeadline } from './use-deadline';
+
+function DropsEdits(): ReactNode {
+  return <Notice tone="warning" icon="warning" message={useWords(sendingWords).dropsEdits} />;
+}
+
+export function RevisePage(props: PageProps): ReactNode {
+  const action = usePageChange(props, (api) =>
+    api.revise({ agreementId: props.agreement.id }).catch(doneIf('being_revised')),
+  );
+  return <ConfirmPage {...useWords(sendingWords).revise} action={action} />;
+}
+
+export function ResumePage(props: PageProps): ReactNode {
+  const { id: agreementId, versionNumber } = props.agreement;
+  const words = useWords(sendingWords).resume;
+  const drafts = useDraftStore();
+  const edits = useTextEdits(props.agreement);
+  const { expiresAt, field } = useDeadline();
+  const action = usePageChange(props, async (api) => {
+    await api.resume({ agreementId, expiresAt }).catch(doneIf('out_for_signature'));
+    await drafts.remove(agreementId);
+  });
+  return (
+    <ConfirmPage
+      title={words.title}
+      message={words.message(versionNumber ?? 1)}
+      confirm={edits ? words.confirmDropping : words.confirm}
+      danger={edits !== null}
+      action={action}
+    >
+      {edits && <DropsEdits />}
+      {field}
+    </ConfirmPage>
+  );
+}
+
+export function CancelPage(props: PageProps): ReactNode {
+  const agreementId = props.agreement.id;
+  const drafts = useDraftStore();
+  const edits = useTextEdits(props.agreement);
+  const action = usePageChange(props, async (api) => {
+    await api.cancel({ agreementId }).catch(doneIf('agreement_cancelled'));
+    await drafts.remove(agreementId);
+  });
+  return (
+    <ConfirmPage {...useWords(sendingWords).cancel} danger action={action}>
+      {edits && <DropsEdits />}
+    </ConfirmPage>
+  );
+}
+
+export function DeletePage({ agreement: { id: agreementId }, show }: PageProps): ReactNode {
+  const { api, cache } = useSession();
+  const drafts = useDraftStore();
+  const action = useMutation({
+    async mutationFn() {
+      await api.deleteAgreement({ agreementId }).catch(doneIf('not_found'));
+      await drafts.remove(agreementId);
+    },
+    onSuccess() {
+      show(null);
+      router.dismissTo('/');
+      cache.removeQueries({ queryKey: agreementKey(agreementId) });
+      void cache.invalidateQueries({ queryKey: ['agreements'] });
+    },
+  });
+  return <ConfirmPage {...useWords(sendingWords).delete} danger action={action} />;
+}

@@ -1,0 +1,57 @@
+import type { AgreementView } from '@handfast/core/api/views';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/disc';
+import { Notice, Problem } from '@/components/notice';
+import { Row, RowGroup } from '@/components/rows';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import { participantsWords } from '@/lang/participants';
+import { fullName, joinNames } from '@/lang/people';
+import { sendingWords } from '@/lang/sending';
+import { contactOf } from '../contact-of';
+import { useAddMe } from '../person/use-save-person';
+
+/** Who gets what and where, after a word on anyone who is left out. */
+export function Invitees({
+  agreement,
+  deadline,
+}: {
+  agreement: AgreementView;
+  deadline: ReactNode;
+}): ReactNode {
+  const language = useLanguage();
+  const words = useWords(sendingWords);
+  const addMe = useAddMe(agreement);
+  const { participants } = agreement;
+  const me = participants.find(({ isYou }) => isYou);
+  const leftOut = participants
+    .filter(({ role, willBeInvited }) => role !== 'viewer' && !willBeInvited)
+    .map(({ name }) => fullName(name, language));
+  return (
+    <>
+      {(!me || me.role === 'viewer') && (
+        <Notice
+          tone="warning"
+          message={words.notSigning}
+          action={me ? undefined : { label: participantsWords[language].addMe, onPress: addMe.mutate }}
+        />
+      )}
+      <Problem error={addMe.error} onRetry={addMe.mutate} />
+      {leftOut.length > 0 && agreement.status === 'draft' && (
+        <Notice tone="warning" message={words.notInvited(joinNames(leftOut, language))} />
+      )}
+      {deadline}
+      <RowGroup title={words.invited}>
+        {participants
+          .filter(({ willBeInvited }) => willBeInvited)
+          .map((person) => (
+            <Row
+              key={person.id}
+              leading={<Avatar name={person.name} size={36} />}
+              label={fullName(person.name, language)}
+              detail={`${words.asked[person.role]} · ${words.by[person.channel]} ${contactOf(person, agreement)}`}
+            />
+          ))}
+      </RowGroup>
+    </>
+  );
+}

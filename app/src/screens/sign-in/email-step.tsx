@@ -1,0 +1,88 @@
+import { notices } from '@handfast/core/lang/notices';
+import { terms } from '@handfast/core/lang/terms';
+import { readEmail } from '@handfast/core/people/email';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Field } from '@/components/field';
+import { Mark } from '@/components/mark';
+import { Notice, Problem } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Heading, Text } from '@/components/text';
+import { useFieldErrors } from '@/components/use-field-errors';
+import { useWords } from '@/contexts/preferences';
+import { useSession } from '@/contexts/session';
+import { signInWords } from '@/lang/sign-in';
+import { space } from '@/theme';
+
+export function EmailStep({ send }: { send(email: string): Promise<void> }): ReactNode {
+  const words = useWords(signInWords);
+  const noticeWords = useWords(notices);
+  const { tagline } = useWords(terms);
+  const { ended } = useSession();
+  const [email, setEmail] = useState('');
+  const sending = useMutation({ mutationFn: () => send(readEmail(email, 'email')) });
+  const errors = useFieldErrors(sending.error, ['email']);
+  return (
+    <Screen leading={null}>
+      <View style={styles.form}>
+        <Mark size={68} />
+        <Heading level={1} variant="display">
+          {tagline.replace('. ', '.\n')}
+        </Heading>
+        <Text color="muted" style={styles.pitch}>
+          {words.pitch}
+        </Text>
+        {ended && <Notice alert message={words.ended[ended]} />}
+        <Field
+          label={words.email}
+          error={errors.at.email}
+          value={email}
+          onChangeText={setEmail}
+          onSubmitEditing={() => sending.isPending || sending.mutate()}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+        />
+        <Problem error={errors.elsewhere} onRetry={sending.mutate} />
+        <Button label={words.sendCode} busy={sending.isPending} onPress={sending.mutate} />
+        <Button kind="plain" icon="qr-code-outline" label={words.verify} onPress={() => router.push('/v')} />
+      </View>
+      <View>
+        <Text variant="caption" color="muted" center>
+          {words.adultsOnly}
+        </Text>
+        <View style={styles.links}>
+          {(['terms', 'privacy'] as const).map((name) => (
+            <Button
+              key={name}
+              kind="plain"
+              small
+              label={noticeWords[name].title}
+              onPress={() => router.push(`/about/${name}`)}
+            />
+          ))}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xl,
+  },
+  pitch: { marginBottom: space.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+});

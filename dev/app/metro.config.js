@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { resolver } = require('@handfast/app/metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = resolver.assetExts;
+// Metro writes these into the code that it caches, and would otherwise reuse that code for other addresses.
+config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_INBOX_URL].join();
+
+module.exports = config;
