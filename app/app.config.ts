@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     appleTeamId,
     bundleIdentifier,
     supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
     associatedDomains: server && [`applinks:${server.hostname}`, `webcredentials:${server.hostname}`],
   },

@@ -102,6 +102,7 @@ CREATE TABLE "export_records" (
 	"agreement_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"file_sha256" text NOT NULL,
+	"seal_signature" text NOT NULL,
 	"version_number" integer NOT NULL,
 	"status" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL

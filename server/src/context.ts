@@ -16,7 +16,7 @@ export interface Services {
   /** Null where there is no gateway. */
   sms: SmsSender | null;
   pdf: PdfRenderer;
-  /** Origins, beside the public one, from which the app's browser build is served. */
+  /** Other origins that serve the app to browsers. If there are any, /app leads to the first. */
   appOrigins: string[];
   paths: { migrations: string; web: string; app: string };
 }

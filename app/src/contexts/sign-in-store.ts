@@ -31,6 +31,8 @@ export interface SignInActions {
 }
 
 const KEY = 'sign-in';
+/** The iOS keychain outlives the app and plain storage does not, so a fresh install lacks this. */
+const INSTALLED = 'installed';
 
 /** Each account gets a cache and a storage compartment of its own, so that none can see another's. */
 export function createSignInStore(
@@ -73,10 +75,10 @@ export function createSignInStore(
     async restore() {
       // The keystore can lose its key, as when the screen lock is reset. Signing in again mends that.
       const kept = await readJson<SignIn>(secrets, KEY).catch(() => null);
-      return kept ? open(kept) : publish({});
+      return kept && (await storage.getItem(INSTALLED)) ? open(kept) : publish({});
     },
     async start(signIn) {
-      await keep(signIn);
+      await Promise.all([keep(signIn), storage.setItem(INSTALLED, 'yes')]);
       await open(signIn);
     },
     async updateUser(user) {

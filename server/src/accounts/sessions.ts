@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import type { AccountCaller } from '@handfast/core/agreement/model';
 import type { UserView } from '@handfast/core/api/views';
 import { refuse } from '@handfast/core/errors';
+import type { Language } from '@handfast/core/lang/language';
 import { LIFETIME } from '@handfast/core/limits';
 import { later, MINUTE } from '@handfast/core/time';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
 import { sessions, users } from '../db/schema';
-import { sha256 } from '../secrets';
+import { mintToken, sha256 } from '../secrets';
 
 type Session = typeof sessions.$inferSelect;
 
@@ -33,6 +35,24 @@ export function userView(row: typeof users.$inferSelect | undefined): UserView {
   if (!row?.email) refuse('unauthorized');
   const { deletionRequestedAt, ...user } = row;
   return { ...user, email: row.email };
+}
+
+/** For someone who has shown that the address is theirs. The first sign-in makes the account. */
+export async function openSession(
+  context: Context,
+  email: string,
+  language?: Language,
+): Promise<{ token: string; user: UserView }> {
+  const now = context.now();
+  const [row] = await context.db
+    .insert(users)
+    .values({ id: randomUUID(), email, language: language ?? 'en', createdAt: now })
+    .onConflictDoUpdate({ target: users.email, set: { email, language } })
+    .returning();
+  const user = userView(row);
+  const { token, tokenHash } = mintToken();
+  await context.db.insert(sessions).values({ tokenHash, userId: user.id, confirmedAt: now, lastUsedAt: now });
+  return { token, user };
 }
 
 export async function updateSession(db: Db, { tokenHash }: Session, fields: Partial<Session>): Promise<void> {

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readEmail } from '@handfast/core/people/email';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { sessions, users } from '../db/schema';
+import { sessions } from '../db/schema';
 import type { Handlers } from '../http/handler';
-import { mintToken } from '../secrets';
 import { sendCode, useCode, type CodeAddress } from './codes';
-import { updateSession, userView } from './sessions';
+import { openSession, updateSession } from './sessions';
 
 function signInAddress(email: string): CodeAddress {
   return { purpose: 'sign_in', holder: email, ceremonyId: null, channel: 'email', contact: email };
@@ -26,18 +24,7 @@ export const signInHandlers = {
   async signIn(context, { input }) {
     const email = readEmail(input.email, 'email');
     await passSignInCode(context, email, input.code);
-    const now = context.now();
-    const [row] = await context.db
-      .insert(users)
-      .values({ id: randomUUID(), email, language: input.language ?? 'en', createdAt: now })
-      .onConflictDoUpdate({ target: users.email, set: { email, language: input.language } })
-      .returning();
-    const user = userView(row);
-    const { token, tokenHash } = mintToken();
-    await context.db
-      .insert(sessions)
-      .values({ tokenHash, userId: user.id, confirmedAt: now, lastUsedAt: now });
-    return { token, user };
+    return openSession(context, email, input.language);
   },
 
   async confirmSignIn(context, { caller, input }) {

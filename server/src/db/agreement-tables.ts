@@ -210,6 +210,8 @@ export const exportRecords = pgTable(
     agreementId: ofAgreement(),
     kind: text().$type<ExportKind>().notNull(),
     fileSha256: text().notNull(),
+    /** Over this record, so that one slipped into the table cannot vouch for a forged file. */
+    sealSignature: text().notNull(),
     versionNumber: integer().notNull(),
     status: text().$type<model.Status>().notNull(),
     createdAt: instant().notNull(),

@@ -25,7 +25,7 @@ export function createApp(context: Context): Express {
       }),
     )
     .use(compression({ threshold: '8kb' }))
-    .use(pagesRouter(context.paths))
+    .use(pagesRouter(context))
     .use('/.well-known', appLinksRouter(settings))
     .use(neverCache)
     .use(apiRouter(context))

@@ -15,7 +15,7 @@ const PAGES: Record<string, string[]> = {
 const FOREVER = { maxAge: '1y', immutable: true };
 
 /** The guest pages and the app's browser build. None holds anything private: that comes from the API. */
-export function pagesRouter(paths: Services['paths']): Router {
+export function pagesRouter({ paths, appOrigins: [appOrigin] }: Services): Router {
   const router = Router();
   const servePage = servePrecompressed(paths.web, {
     enableBrotli: true,
@@ -38,6 +38,7 @@ export function pagesRouter(paths: Services['paths']): Router {
     }),
   );
 
+  if (appOrigin) router.use('/app', (request, response) => response.redirect(appOrigin + request.url));
   for (const folder of ['_expo', 'assets'])
     router.use(`/app/${folder}`, serveFiles(join(paths.app, folder), FOREVER));
   router.use('/app', serveFiles(paths.app, { index: false, redirect: false }));

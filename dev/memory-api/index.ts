@@ -1,0 +1,64 @@
+import { passTime } from '@handfast/core/agreement/lifecycle';
+import { createClient } from '@handfast/core/api/client';
+import { parseInput } from '@handfast/core/api/requests';
+import type { Operation } from '@handfast/core/api/routes';
+import { refuse, type ErrorCode } from '@handfast/core/errors';
+import { LIFETIME } from '@handfast/core/limits';
+import type { Backend } from '../scenarios/backend';
+import { accountHandlers } from './accounts';
+import { agreementHandlers } from './agreements';
+import type { Handlers } from './callers';
+import { evidenceHandlers } from './evidence';
+import { signingHandlers } from './signing';
+import { Store } from './store';
+
+const HANDLERS: Handlers = {
+  ...accountHandlers,
+  ...agreementHandlers,
+  ...signingHandlers,
+  ...evidenceHandlers,
+};
+
+export interface MemoryApi extends Backend {
+  /** A delay of 15 seconds or more ends in a time-out, as it does over HTTP. */
+  network: { offline: boolean; delay: number };
+  /** Fails the next such call. With `after`, the call takes effect first and only its answer is lost. */
+  failNext(operation: Operation, code: ErrorCode, when?: 'before' | 'after'): void;
+}
+
+function call<N extends Operation>(store: Store, operation: N, input: object, token: string): unknown {
+  return HANDLERS[operation](store, parseInput(operation, input), token);
+}
+
+/** The `ApiClient` with no server: core's own rules over maps. */
+export function createMemoryApi(): MemoryApi {
+  const store = new Store();
+  const network = { offline: false, delay: 0 };
+  const failures = new Map<Operation, { code: ErrorCode; when: 'before' | 'after' }>();
+
+  const api = createClient(async (operation, input, token) => {
+    const { offline, delay } = network;
+    if (offline) refuse('offline');
+    if (delay > 0) await new Promise((done) => setTimeout(done, Math.min(delay, LIFETIME.call)));
+    if (delay >= LIFETIME.call) refuse('timeout');
+    const failure = failures.get(operation);
+    failures.delete(operation);
+    if (failure?.when === 'before') refuse(failure.code);
+    const output = await call(store, operation, input, token ?? '');
+    if (failure) refuse(failure.code);
+    // A copy, as over the wire, so that no caller holds the store's own records.
+    return operation === 'exportFile' ? output : (JSON.parse(JSON.stringify(output)) as unknown);
+  });
+
+  return {
+    api,
+    network,
+    mailbox: store.mailbox,
+    failNext: (operation, code, when = 'before') => void failures.set(operation, { code, when }),
+    waitForJobs: async () => undefined,
+    async advanceClock(milliseconds) {
+      store.clockOffset += milliseconds;
+      for (const id of store.agreements.keys()) store.applyChange(id, passTime);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { userInfo } from 'node:os';
+import { StartError } from '@handfast/server/settings';
+import pg from 'pg';
+
+/** The PostgreSQL server to make databases on, and a database there to connect to while doing so. */
+function getAdminUrl(): URL {
+  const given = process.env.DATABASE_URL?.trim() || 'postgres://localhost';
+  if (!/^postgres(ql)?:\/\//.test(given) || !URL.canParse(given)) {
+    throw new StartError(
+      'DATABASE_URL must be an address such as postgres://user:password@localhost/postgres.',
+    );
+  }
+  const url = new URL(given);
+  if (!url.username && !url.searchParams.has('user'))
+    url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  if (url.pathname.length <= 1) url.pathname = '/postgres';
+  return url;
+}
+
+async function withAdminClient<T>(work: (client: pg.Client) => Promise<T>): Promise<T> {
+  const url = getAdminUrl();
+  const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 5_000 });
+  try {
+    await client.connect();
+    return await work(client);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartError(
+      `PostgreSQL at ${url.host || 'its local socket'} cannot be used (${message || code}). Start it, or set DATABASE_URL to a server and a user that may create databases.`,
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database unless it exists, and gives its address. */
+export async function ensureDatabase(name: string): Promise<string> {
+  await withAdminClient(async (client) => {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (!rowCount)
+      await client.query(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  });
+  return Object.assign(getAdminUrl(), { pathname: `/${name}` }).href;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await withAdminClient((client) =>
+    client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
+  );
+}
