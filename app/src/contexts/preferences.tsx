@@ -54,6 +54,13 @@ export function usePreferences(): Preferences {
   return useRequired(PreferencesContext);
 }
 
+/** Renders `children` in the dark scheme, whatever the appearance setting is. */
+export function DarkScheme({ children }: { children: ReactNode }): ReactNode {
+  const preferences = usePreferences();
+  const darkPreferences = useMemo((): Preferences => ({ ...preferences, scheme: 'dark' }), [preferences]);
+  return <PreferencesContext value={darkPreferences}>{children}</PreferencesContext>;
+}
+
 export function useColors(): Colors {
   return palette[usePreferences().scheme];
 }
