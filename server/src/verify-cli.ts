@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { checkPackage } from '@handfast/core/checker/check-package';
 import { allPassed } from '@handfast/core/checker/faults';
-import { MOST_PACKAGE_BYTES, NotCheckable } from '@handfast/core/checker/package-files';
+import { MAX_PACKAGE_BYTES, NotCheckable } from '@handfast/core/checker/package-files';
 import { pickLanguage } from '@handfast/core/lang/language';
 import { reportWords } from './evidence/lang/report';
 import { packageTools } from './evidence/package-tools';
@@ -40,7 +40,7 @@ function readArguments(): { path: string; fingerprint?: string } {
 }
 
 async function readPackage(path: string): Promise<Uint8Array> {
-  if ((await stat(path)).size > MOST_PACKAGE_BYTES) giveUp(say.refusal.too_large);
+  if ((await stat(path)).size > MAX_PACKAGE_BYTES) giveUp(say.refusal.too_large);
   return readFile(path);
 }
 

@@ -14,7 +14,7 @@ export function drawingFile(signatureId: string): string {
   return `signatures/${signatureId}.png`;
 }
 
-export const MOST_PACKAGE_BYTES = 256_000_000;
+export const MAX_PACKAGE_BYTES = 256_000_000;
 
 export type PackageFiles = Map<string, Uint8Array>;
 

@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { MOST_PACKAGE_BYTES, NotCheckable, type PackageFiles } from './package-files';
+import { MAX_PACKAGE_BYTES, NotCheckable, type PackageFiles } from './package-files';
 
-const MOST_FILES = 10_000;
+const MAX_FILE_COUNT = 10_000;
 const CHUNK_BYTES = 16_384;
 
 /** Reads only the zip's directory. Two files of one name would let other tools show the one that was not checked. */
@@ -13,7 +13,7 @@ function statedSize(zip: Uint8Array): number {
       if (names.has(name)) throw new NotCheckable('not_a_package');
       names.add(name);
       total += compression ? originalSize : size;
-      if (total > MOST_PACKAGE_BYTES || names.size > MOST_FILES) throw new NotCheckable('too_large');
+      if (total > MAX_PACKAGE_BYTES || names.size > MAX_FILE_COUNT) throw new NotCheckable('too_large');
       return false;
     },
   });

@@ -16,11 +16,10 @@ interface VerifyWords {
     torchOn: string;
     torchOff: string;
     ask: string;
-    allow: string;
     denied: string;
     unavailable: string;
   };
-  type: { open: string; label: string; hint: string; invalid: string; submit: string };
+  type: { title: string; open: string; label: string; hint: string; invalid: string; submit: string };
   checking: string;
   result: Record<Verification['result'] | 'no_document', Outcome>;
   /** Shown with a match, so that nobody takes it for a signed agreement. */
@@ -61,11 +60,11 @@ export const verifyWords = catalogue<VerifyWords>(
       torchOn: 'Turn the torch on',
       torchOff: 'Turn the torch off',
       ask: 'The camera is used only to read the QR code. No picture is kept or sent.',
-      allow: 'Allow the camera',
       denied: 'The camera is not allowed. Type the code instead.',
       unavailable: 'The camera could not be started. Type the code instead.',
     },
     type: {
+      title: 'Type the code',
       open: 'Type the code instead',
       label: 'Verification code',
       hint: '12 letters and digits, beside the QR code on every page.',
@@ -162,11 +161,11 @@ export const verifyWords = catalogue<VerifyWords>(
       torchOn: 'Allumer la lampe',
       torchOff: 'Éteindre la lampe',
       ask: 'La caméra sert uniquement à lire le code QR. Aucune image n’est conservée ni envoyée.',
-      allow: 'Autoriser la caméra',
       denied: 'La caméra n’est pas autorisée. Saisissez plutôt le code.',
       unavailable: 'La caméra n’a pas pu démarrer. Saisissez plutôt le code.',
     },
     type: {
+      title: 'Saisissez le code',
       open: 'Saisir le code',
       label: 'Code de vérification',
       hint: '12 lettres et chiffres, à côté du code QR de chaque page.',

@@ -1,5 +1,5 @@
 import type { FaultCode } from '@handfast/core/checker/faults';
-import { MOST_PACKAGE_BYTES, type NotCheckable } from '@handfast/core/checker/package-files';
+import { MAX_PACKAGE_BYTES, type NotCheckable } from '@handfast/core/checker/package-files';
 import { catalogue } from '@handfast/core/lang/language';
 
 interface ReportWords {
@@ -13,7 +13,7 @@ interface ReportWords {
   compareSeal: string;
 }
 
-const MEGABYTES = MOST_PACKAGE_BYTES / 1_000_000;
+const MEGABYTES = MAX_PACKAGE_BYTES / 1_000_000;
 
 /** What the offline checker prints. */
 export const reportWords = catalogue<ReportWords>(

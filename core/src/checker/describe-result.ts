@@ -1,0 +1,37 @@
+import type { CopyCheck, Verification } from '../api/verify-views';
+import { showDate } from '../lang/dates';
+import type { Language } from '../lang/language';
+import { terms } from '../lang/terms';
+import { verifyWords } from '../lang/verify';
+
+export interface CopyCheckDescription {
+  tone: 'success' | 'warning' | 'danger';
+  title: string;
+  text: string;
+}
+
+/** For example "Completed 7 January 2027 · Version 2". */
+export function formatStatusLine(
+  { phase, closedAt, versionNumber }: Verification,
+  language: Language,
+): string {
+  const closingDate = closedAt ? ` ${showDate(closedAt, 'day', language)}` : '';
+  return `${terms[language].phase[phase]}${closingDate} · ${verifyWords[language].version(versionNumber)}`;
+}
+
+/** A recorded file gets the `warning` tone when its version or status differs from that of `verification`. */
+export function describeCopyCheck(
+  { file }: CopyCheck,
+  verification: Verification,
+  language: Language,
+): CopyCheckDescription {
+  const words = verifyWords[language].copy;
+  if (!file) return { tone: 'danger', title: words.altered.title, text: words.altered.explanation };
+  const title = words.genuine[file.kind];
+  const creationDate = showDate(file.createdAt, 'day', language);
+  const text = words.made(file.versionNumber, creationDate, terms[language].phase[file.status]);
+  const isCurrent = file.versionNumber === verification.versionNumber && file.status === verification.status;
+  return isCurrent
+    ? { tone: 'success', title, text }
+    : { tone: 'warning', title, text: `${text} ${words.outdated}` };
+}
