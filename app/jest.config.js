@@ -4,7 +4,6 @@ module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native-modules.ts'],
     // canonicalize exports only an ES module, which Jest neither finds nor loads by itself.

@@ -1,4 +1,4 @@
-// What a phone provides natively. Our own device modules run unchanged on top of it.
+// Mocks of native modules. The modules in src/device run unmocked on top of them.
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

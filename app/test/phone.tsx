@@ -1,10 +1,13 @@
 import { createMemoryApi } from '@handfast/dev/memory-api/index';
+import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Providers } from '@/contexts/providers';
 import { createSignInStore } from '@/contexts/sign-in-store';
 import { device } from '@/device/device';
 
-function memoryStore() {
+const RENDER_DELAY_MS = 50;
+
+function createMemoryStore() {
   const items = new Map<string, string>();
   return {
     items,
@@ -15,52 +18,62 @@ function memoryStore() {
   };
 }
 
-/** Moves the app's timers on. They are fake from the first `launch`. */
-export function elapse(milliseconds: number) {
+/** Advances Jest's fake timers, which `launchApp` enables. */
+export function advanceTimers(milliseconds: number) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** A phone with the app installed, which talks to the in-memory `ApiClient`. */
-export function createPhone(otherServices = {}) {
+/** Creates a device with empty storage whose app calls the in-memory `ApiClient`. */
+export function createPhone(serviceOverrides = {}) {
   const backend = createMemoryApi();
   const services = {
     ...device,
     api: backend.api,
-    storage: memoryStore(),
-    secrets: memoryStore(),
-    files: { share: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
+    storage: createMemoryStore(),
+    secrets: createMemoryStore(),
+    files: { ...device.files, share: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
     locale: { languageTags: () => ['en-GB'], region: () => 'GB', timeZone: () => 'Europe/London' },
     network: { watch: () => () => {} },
-    ...otherServices,
+    ...serviceOverrides,
   };
   return {
     backend,
     services,
-    /** Starts the whole app at `url`, signed in as `user` if one is given. Calling it again is a restart. */
-    async launch(url = '/', user?) {
+    /** Renders the whole app at `url`, signed in as `user` if given. A second call simulates a restart. */
+    async launchApp(url = '/', user?) {
       if (!screen.isDetached) screen.unmount();
       if (user) await createSignInStore(services, () => {}).start(user);
       const app = renderRouter('./src/app', {
         initialUrl: url,
         wrapper: ({ children }) => <Providers services={services}>{children}</Providers>,
       });
-      await elapse(50);
+      await advanceTimers(RENDER_DELAY_MS);
       return app;
     },
   };
 }
 
-/** Of several with one name, the last is the one in the open sheet. */
-export async function press(name: string | RegExp, role = 'button') {
+/** Like `createPhone`, with an eligible account `owner` on the backend. */
+export async function createPhoneWithOwner(serviceOverrides = {}) {
+  const phone = createPhone(serviceOverrides);
+  return { ...phone, owner: await signUp(phone.backend, createPerson('Marta Okafor')) };
+}
+
+/** If several controls match, presses the last, which is the one in the open sheet. */
+export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await elapse(50);
+  await advanceTimers(RENDER_DELAY_MS);
 }
 
-export async function fill(label: string | RegExp, text: string) {
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await elapse(50);
+  await advanceTimers(RENDER_DELAY_MS);
 }
 
-export function see(text: string | RegExp) {
-  return screen.findByText(text);
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 }

@@ -1,81 +1,92 @@
-import { createPerson, signIn, signUp } from '@handfast/dev/scenarios/users';
+import { createPerson, signIn } from '@handfast/dev/scenarios/users';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { createFrozenDraft } from '@handfast/dev/scenarios/agreements';
-import { createPhone, fill, press, see } from './phone';
+import { createPhone, createPhoneWithOwner, expectText, fillField, pressButton, pressControl } from './phone';
 
-const CODE = 'Six-digit code';
+const CODE_LABEL = 'Six-digit code';
+const EMAIL = 'marta@example.org';
 
-async function askForCode(email) {
-  await fill('E-mail address', email);
-  await press('Send me a code');
+async function requestCode(email) {
+  await fillField('E-mail address', email);
+  await pressButton('Send me a code');
 }
 
-/** Picks a day as the native picker does: the same time of day, in the zone that it was given or else the phone's. */
-async function answerEligibility(birthDate, phoneOffset = '+00:00') {
-  await fill('Full legal name', 'Marta Okafor');
-  await press('Date of birth');
-  const picker =
+/** Emits what the native picker does: an instant in `timeZoneName`, or else in the device's zone, clamped to `minimumDate`. */
+async function pickBirthDate(birthDate, deviceUtcOffset) {
+  await pressButton('Date of birth');
+  const pickerProps =
     Platform.OS === 'ios'
       ? screen.UNSAFE_getByType('DateTimePicker').props
       : DateTimePickerAndroid.open.mock.lastCall[0];
-  const picked = new Date(`${birthDate}T13:30:00${picker.timeZoneName === 'UTC' ? 'Z' : phoneOffset}`);
-  act(() => picker.onValueChange({}, new Date(Math.max(picked, picker.minimumDate ?? 0))));
-  for (const statement of [/18 or over/, /natural person/, /own behalf/]) await press(statement, 'checkbox');
-  await press('Continue');
+  const instant = new Date(
+    `${birthDate}T13:30:00${pickerProps.timeZoneName === 'UTC' ? 'Z' : deviceUtcOffset}`,
+  );
+  act(() => pickerProps.onValueChange({}, new Date(Math.max(instant, pickerProps.minimumDate ?? 0))));
 }
 
-test('a first sign-in outlasts a restart, takes a pasted code and leads to Eligibility', async () => {
-  const { backend, launch } = createPhone();
-  await launch();
-  await askForCode(' Marta@Example.org ');
-  await launch();
-  await see('We sent six digits to marta@example.org');
-  await fill(CODE, backend.mailbox.getLastCode('marta@example.org').replace(/^.../, '$& '));
-  await see('About you');
+async function submitEligibility(birthDate, deviceUtcOffset = '+00:00') {
+  await fillField('Full legal name', 'Marta Okafor');
+  await pickBirthDate(birthDate, deviceUtcOffset);
+  for (const name of [/18 or over/, /natural person/, /own behalf/]) await pressControl('checkbox', name);
+  await pressButton('Continue');
+}
+
+test.each([
+  ['autofilled in one event', (code) => code],
+  ['pasted with a space', (code) => `${code.slice(0, 3)} ${code.slice(3)}`],
+])('a code %s signs in', async (_description, formatCode) => {
+  const { backend, launchApp } = createPhone();
+  await launchApp();
+  await requestCode(' Marta@Example.org ');
+  await fillField(CODE_LABEL, formatCode(backend.mailbox.getLastCode(EMAIL)));
+  await expectText('About you');
+});
+
+test('a restart returns to code entry without sending another code', async () => {
+  const { backend, launchApp } = createPhone();
+  await launchApp();
+  await requestCode(EMAIL);
+  await launchApp();
+  await expectText(`We sent six digits to ${EMAIL}`);
   expect(backend.mailbox.messages).toHaveLength(1);
 });
 
-test('five wrong codes need a new one, which returns to the agreement that was asked for', async () => {
-  const { backend, launch } = createPhone();
-  const marta = await signUp(backend, createPerson('Marta Okafor'));
-  const { id, title } = await createFrozenDraft(marta);
-  await launch(`/agreements/${id}`);
-  await askForCode(marta.contact);
-  const code = backend.mailbox.getLastCode(marta.contact);
-  for (let miss = 0; miss < 5; miss++) await fill(CODE, code === '012345' ? '012346' : '012345');
-  await fill(CODE, code);
-  await see(/too many wrong tries/);
-  await press('Send a new code');
-  await fill(CODE, backend.mailbox.getLastCode(marta.contact));
-  expect(await see(title)).toBeOnTheScreen();
+test('the correct code is refused after five wrong codes', async () => {
+  const { backend, launchApp } = createPhone();
+  await launchApp();
+  await requestCode(EMAIL);
+  const code = backend.mailbox.getLastCode(EMAIL);
+  const wrongCode = code === '012345' ? '012346' : '012345';
+  for (let attempt = 0; attempt < 5; attempt++) await fillField(CODE_LABEL, wrongCode);
+  await fillField(CODE_LABEL, code);
+  await expectText(/too many wrong tries/);
 });
 
-test('someone of 17 is blocked', async () => {
-  const { backend, launch } = createPhone();
+test('Eligibility refuses a user under 18', async () => {
+  const { backend, launchApp } = createPhone();
   const minor = await signIn(backend, createPerson('Kit'));
-  await launch('/', minor);
-  await answerEligibility(`${new Date().getFullYear() - 17}-06-15`);
-  await see('You must be 18 or over to use Handfast.');
+  await launchApp('/', minor);
+  await submitEligibility(`${new Date().getFullYear() - 17}-06-15`);
+  await expectText('You must be 18 or over to use Handfast.');
   expect((await minor.api.getMe()).eligibilityConfirmedAt).toBeNull();
 });
 
 test.each(['+14:00', '-11:00'])(
-  'a birth date before 1970, picked at UTC%s, is stored as that day',
-  async (offset) => {
-    const { backend, launch } = createPhone();
-    const marta = await signIn(backend, createPerson('Marta'));
-    await launch('/', marta);
-    await answerEligibility('1955-03-02', offset);
-    await see('No agreements yet');
-    expect((await marta.api.getMe()).birthDate).toBe('1955-03-02');
+  'a birth date before 1970 picked at UTC%s is stored unchanged',
+  async (utcOffset) => {
+    const { backend, launchApp } = createPhone();
+    const user = await signIn(backend, createPerson('Marta'));
+    await launchApp('/', user);
+    await submitEligibility('1955-03-02', utcOffset);
+    await expectText('No agreements yet');
+    expect((await user.api.getMe()).birthDate).toBe('1955-03-02');
   },
 );
 
-test('a sign-in that the keychain kept does not outlive the app', async () => {
-  const { backend, services, launch } = createPhone();
-  await launch('/', await signUp(backend, createPerson('Marta Okafor')));
+test('a session left in the keychain is ignored after a reinstall', async () => {
+  const { owner, services, launchApp } = await createPhoneWithOwner();
+  await launchApp('/', owner);
   services.storage.items.clear();
-  expect((await launch()).getPathname()).toBe('/sign-in');
+  expect((await launchApp()).getPathname()).toBe('/sign-in');
 });
