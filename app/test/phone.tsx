@@ -31,7 +31,7 @@ export function createPhone(serviceOverrides = {}) {
     api: backend.api,
     storage: createMemoryStore(),
     secrets: createMemoryStore(),
-    files: { ...device.files, share: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
+    files: { pick: jest.fn(), share: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
     locale: { languageTags: () => ['en-GB'], region: () => 'GB', timeZone: () => 'Europe/London' },
     network: { watch: () => () => {} },
     ...serviceOverrides,

@@ -23,6 +23,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False where the content is a list or a `Scroller` of its own. */
   scroll?: boolean;
+  /** Rendered behind the header and the content, such as a camera preview. */
+  backdrop?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,14 +32,15 @@ export function Screen(props: ScreenProps): ReactNode {
   const { title, large, leading = <BackButton />, trailing, pinned, footer, scroll = true, children } = props;
   const colors = useColors();
   const { top, bottom, left, right } = useScreenInsets();
-  const inFront = useIsFocused();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (inFront) titleFrame(title);
-  }, [inFront, title]);
+    if (isFocused) titleFrame(title);
+  }, [isFocused, title]);
 
   const safeArea = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <View role="main" style={[layout.fill, safeArea, { backgroundColor: colors.background }]}>
+      {props.backdrop}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {Boolean(title || leading || trailing) && (
           <View style={[layout.column, layout.row, styles.header]}>
@@ -46,7 +49,7 @@ export function Screen(props: ScreenProps): ReactNode {
               {title ? (
                 <Heading
                   level={1}
-                  focus={inFront}
+                  focus={isFocused}
                   variant={large ? 'display' : 'heading'}
                   center={!large}
                   maxFontSizeMultiplier={1.4}
@@ -61,7 +64,7 @@ export function Screen(props: ScreenProps): ReactNode {
         {pinned && <View style={[layout.column, styles.pinned]}>{pinned}</View>}
         <View style={layout.fill}>
           {scroll ? <Scroller>{children}</Scroller> : children}
-          {inFront && <ToastOutlet />}
+          {isFocused && <ToastOutlet />}
         </View>
         {footer && (
           <View style={[styles.footer, { borderColor: colors.line }]}>
