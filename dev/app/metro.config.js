@@ -1,5 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const { resolver } = require('@handfast/app/metro.config');
+const { resolver } = require('@handfast/app/metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = resolver.assetExts;
