@@ -2,20 +2,21 @@ import { statusOf } from '../agreement/progress';
 import type { CheckName } from '../api/verify-views';
 import { GENESIS_HASH, hashEvent, hashRoster, headJson, versionJson } from '../evidence/hashes';
 import { checkSignatures } from './check-signatures';
+import { checkTransitions } from './check-transitions';
 import type { CheckTools, Evidence } from './evidence';
 import { agrees, runCheck, unless, unmatched, type Check, type Fault } from './faults';
-import { opens, replay, wasErased, type Ledger } from './ledger';
+import { createLazyLedger, opens, wasErased, type Ledger } from './ledger';
 
-/** The seal vouches for the head, the head for every event, and the events for all the rest. */
+/** The seal authenticates the head, the head hash covers every event, and the events determine all other data. */
 export function checkEvidence(evidence: Evidence, tools: CheckTools): Promise<Check<CheckName>[]> {
-  const ledger = (): Ledger => replay(evidence.events);
+  const getLedger = createLazyLedger(evidence.events);
   return Promise.all([
-    runCheck('versions', () => checkVersions(evidence, ledger(), tools)),
+    runCheck('versions', () => checkVersions(evidence, getLedger(), tools)),
     runCheck('chain', () => checkChain(evidence, tools)),
     runCheck('seal', () => checkSeal(evidence, tools)),
-    runCheck('roster', () => checkRosters(evidence, ledger(), tools)),
-    runCheck('signatures', () => checkSignatures(evidence, ledger(), tools)),
-    runCheck('status', () => checkStatus(evidence, ledger())),
+    runCheck('roster', () => checkRosters(evidence, getLedger(), tools)),
+    runCheck('signatures', () => checkSignatures(evidence, getLedger(), tools)),
+    runCheck('status', () => [...checkStatus(evidence, getLedger()), ...checkTransitions(evidence)]),
   ]);
 }
 
@@ -68,14 +69,5 @@ function checkRosters({ agreement: { rosters } }: Evidence, ledger: Ledger, { sh
 function checkStatus({ agreement }: Evidence, ledger: Ledger): Fault[] {
   const { verificationCode, expiresAt } = ledger.agreement;
   const status = statusOf(ledger.agreement, agreement.asOf);
-  const signers = [...ledger.signatures.values()]
-    .filter(({ event, voidedAt }) => !voidedAt && event.payload.versionNumber === ledger.currentNumber)
-    .map(({ event }) => event.actorParticipantId);
-  const required = agreement.rosters
-    .filter(({ versionNumber }) => status === 'completed' && versionNumber === ledger.currentNumber)
-    .flatMap(({ entries }) => entries);
-  return [
-    ...unless(agrees(agreement, { verificationCode, expiresAt, status }), 'agreement_altered'),
-    ...required.flatMap(({ id }) => unless(signers.includes(id), 'signature_lacking', id)),
-  ];
+  return unless(agrees(agreement, { verificationCode, expiresAt, status }), 'agreement_altered');
 }

@@ -5,7 +5,7 @@ import { checkEvidence } from './check-evidence';
 import { checkParticipants } from './check-participants';
 import type { CheckTools } from './evidence';
 import { agrees, runCheck, unless, type Check, type Fault } from './faults';
-import { replay, type Ledger } from './ledger';
+import { createLazyLedger, type Ledger } from './ledger';
 import { evidenceOf, type StoredRecord } from './record';
 
 function checkReceipts({ signatures, versions, events }: StoredRecord): Fault[] {
@@ -42,12 +42,10 @@ export async function checkRecord(
   tools: CheckTools,
 ): Promise<Check<CheckName>[]> {
   const checks = await checkEvidence(evidenceOf(tools.sha256, record, now), tools);
+  const getLedger = createLazyLedger(record.events);
   return Promise.all(
     checks.map(({ name, faults }) =>
-      runCheck(name, () => [
-        ...faults,
-        ...(ROW_STEPS[name]?.(record, replay(record.events), tools.sha256) ?? []),
-      ]),
+      runCheck(name, () => [...faults, ...(ROW_STEPS[name]?.(record, getLedger(), tools.sha256) ?? [])]),
     ),
   );
 }

@@ -22,7 +22,7 @@ export type FaultCode =
   | 'drawing_altered'
   | 'assertion_invalid'
   | 'agreement_altered'
-  | 'signature_lacking';
+  | 'event_not_permitted';
 
 export interface Fault {
   code: FaultCode;

@@ -3,26 +3,28 @@ import type { Agreement, Version } from '../agreement/model';
 import { commitTo, type Sha256 } from '../evidence/hashes';
 import type { Instant } from '../time';
 import type { Opening } from './evidence';
+import { applyParticipantEvent, type ParticipantStates } from './participant-states';
 
 /** What the events alone say. Everything else is held against this. */
 export interface Ledger {
-  agreement: Pick<Agreement, 'status' | 'expiresAt'> & Partial<Agreement>;
+  agreement: Pick<Agreement, 'status' | 'expiresAt' | 'firstSentAt'> & Partial<Agreement>;
   currentNumber: number;
   versions: Map<number, Pick<Version, 'sha256' | 'frozenAt' | 'sentAt' | 'rosterSha256'>>;
   signatures: Map<string, { event: EventOf<'signed'>; voidedAt: Instant | null }>;
+  participants: ParticipantStates;
   erased: Map<string, ErasedPart[]>;
 }
 
-function amend<T extends object>(entry: T | undefined, fields: Partial<T>): void {
+function assignFields<T extends object>(entry: T | undefined, fields: Partial<T>): void {
   if (entry) Object.assign(entry, fields);
 }
 
-function enter(ledger: Ledger, event: AgreementEvent): unknown {
+function applyAgreementEvent(ledger: Ledger, event: AgreementEvent): unknown {
   const { agreement, versions, signatures, erased } = ledger;
   const { type, payload, at } = event;
   switch (type) {
     case 'agreement_created':
-      return amend(agreement, { verificationCode: payload.verificationCode, createdAt: at });
+      return assignFields(agreement, { verificationCode: payload.verificationCode, createdAt: at });
     case 'version_frozen':
       ledger.currentNumber = payload.number;
       return versions.set(payload.number, {
@@ -32,38 +34,53 @@ function enter(ledger: Ledger, event: AgreementEvent): unknown {
         rosterSha256: null,
       });
     case 'version_sent':
-      amend(versions.get(payload.number), { sentAt: at, rosterSha256: payload.rosterSha256 });
+      assignFields(versions.get(payload.number), { sentAt: at, rosterSha256: payload.rosterSha256 });
       agreement.firstSentAt ??= at;
-      return amend(agreement, { status: 'pending', expiresAt: payload.expiresAt });
+      return assignFields(agreement, { status: 'pending', expiresAt: payload.expiresAt });
     case 'signing_resumed':
-      return amend(agreement, { status: 'pending', expiresAt: payload.expiresAt });
+      return assignFields(agreement, { status: 'pending', expiresAt: payload.expiresAt });
     case 'revision_started':
-      return amend(agreement, { status: 'draft', expiresAt: null });
+      return assignFields(agreement, { status: 'draft', expiresAt: null });
     case 'agreement_completed':
-      return amend(agreement, { status: 'completed', closedAt: at });
+      return assignFields(agreement, { status: 'completed', closedAt: at });
     case 'agreement_cancelled':
-      return amend(agreement, { status: 'cancelled', closedAt: at });
+      return assignFields(agreement, { status: 'cancelled', closedAt: at });
     case 'agreement_expired':
-      return amend(agreement, { status: 'expired', closedAt: agreement.expiresAt });
+      return assignFields(agreement, { status: 'expired', closedAt: agreement.expiresAt });
     case 'signed':
       return signatures.set(payload.signatureId, { event, voidedAt: null });
     case 'signature_voided':
-      return amend(signatures.get(payload.signatureId), { voidedAt: at });
+      return assignFields(signatures.get(payload.signatureId), { voidedAt: at });
     case 'person_erased':
       return erased.set(payload.participantId, payload.parts);
   }
 }
 
-export function replay(events: AgreementEvent[]): Ledger {
-  const ledger: Ledger = {
+export function createLedger(): Ledger {
+  return {
     agreement: { status: 'draft', expiresAt: null, firstSentAt: null, closedAt: null },
     currentNumber: 0,
     versions: new Map(),
     signatures: new Map(),
+    participants: new Map(),
     erased: new Map(),
   };
-  for (const event of events) enter(ledger, event);
-  return ledger;
+}
+
+export function applyEvent(ledger: Ledger, event: AgreementEvent): void {
+  applyAgreementEvent(ledger, event);
+  applyParticipantEvent(ledger.participants, event);
+}
+
+/** Replays `events` at the first call, so that a malformed event throws inside the check that needs the ledger. */
+export function createLazyLedger(events: AgreementEvent[]): () => Ledger {
+  let cachedLedger: Ledger | undefined;
+  function replayEvents(): Ledger {
+    const ledger = createLedger();
+    for (const event of events) applyEvent(ledger, event);
+    return ledger;
+  }
+  return () => (cachedLedger ??= replayEvents());
 }
 
 export function wasErased({ erased }: Ledger, participantId: string, part: ErasedPart): boolean {

@@ -131,7 +131,7 @@ export const verifyWords = catalogue<VerifyWords>(
       status: {
         title: 'Status',
         passed: 'The title, the status and the deadline follow from the history.',
-        failed: 'The title, the status, the code or the deadline differs from the history.',
+        failed: 'The title, the status, the deadline or an action does not follow from the history.',
       },
     },
     another: 'Verify another document',
@@ -234,7 +234,7 @@ export const verifyWords = catalogue<VerifyWords>(
       status: {
         title: 'Statut',
         passed: 'Le titre, le statut et l’échéance découlent de l’historique.',
-        failed: 'Le titre, le statut, le code ou l’échéance diffère de l’historique.',
+        failed: 'Le titre, le statut, l’échéance ou une action ne découle pas de l’historique.',
       },
     },
     another: 'Vérifier un autre document',

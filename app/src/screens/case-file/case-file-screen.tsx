@@ -24,7 +24,7 @@ const TABS = ['timeline', 'versions', 'signatures'] as const;
 
 function HistoryTabs({ agreement }: { agreement: AgreementView }): ReactNode {
   const words = useWords(caseFileWords);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
+  const [tab, setTab] = useState('timeline');
   useRefreshOnUpdate(agreement);
   return (
     <>
