@@ -6,6 +6,7 @@ import { signing } from '@handfast/core/lang/signing';
 import type { Backend } from '@handfast/dev/scenarios/backend';
 import type { Person, SignedInUser } from '@handfast/dev/scenarios/users';
 import { expect, type Page } from '@playwright/test';
+import { ceremonyWords } from '../../app/src/lang/ceremony';
 import { addVirtualAuthenticator } from './fixtures';
 
 // The guest pages and the app use the same labels, so the step functions work on both, in any language.
@@ -132,7 +133,7 @@ export async function signOnGuestPages(page: Page, backend: Backend, person: Per
 
 /** Passes the app's device unlock step through the dev entry's prompt. */
 export async function unlockDevice(page: Page) {
-  await getButton(page, /^(Unlock|Déverrouiller)$/).click();
+  await clickMessage(page, ceremonyWords, 'unlock');
   await page.getByRole('dialog').getByRole('button', { name: 'Unlock', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

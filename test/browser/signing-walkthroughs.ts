@@ -5,6 +5,7 @@ import { buildLoanBody } from '@handfast/dev/samples/texts';
 import { sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { getLinkToken, signAsUser } from '@handfast/dev/scenarios/signing';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
+import { ceremonyWords } from '../../app/src/lang/ceremony';
 import { openApp } from './app-actions';
 import {
   clickMessage,
@@ -37,7 +38,7 @@ export const APP_WALKTHROUGHS: Record<string, Walkthrough> = {
     await expectHeading(page, signing, 'passkeyTitle');
     await inspect('passkey');
     await clickMessage(page, signing, 'usePasskey');
-    await getHeading(page, / 3 /).waitFor();
+    await expectHeading(page, ceremonyWords, 'unlockTitle');
     await inspect('unlock');
     await unlockDevice(page);
     await drawSignature(page);
@@ -90,7 +91,7 @@ export const APP_WALKTHROUGHS: Record<string, Walkthrough> = {
     await getButton(page, matchMessage(links, 'sendCode')).waitFor();
     await inspect('link');
     await verifyGuestCode(page, backend, guest);
-    await getHeading(page, /\?$/).waitFor();
+    await expectHeading(page, ceremonyWords, 'claimTitle');
     await inspect('link-claim');
   },
 };

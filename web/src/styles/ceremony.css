@@ -4,9 +4,22 @@
   align-items: center;
   text-align: center;
 }
-/* A shadow draws the edge, because a border would shift the ink away from the finger. */
+.page:has(.step-header) {
+  padding-top: 12px;
+  > header {
+    display: none;
+  }
+}
+/* On a short screen the icon would push the pad behind the action bar. */
+@media (max-height: 43.75em) {
+  main:has(.pad) .disc {
+    display: none;
+  }
+}
+/* The outline is a shadow because a border would offset the SVG from the pointer's coordinates. */
 .pad {
-  width: min(100%, 120svh, 32rem);
+  position: relative;
+  width: min(100%, 100svh, 30rem);
   margin: 0 auto;
   border-radius: 20px;
   background: var(--sheet);
@@ -17,15 +30,14 @@
   -webkit-touch-callout: none;
   forced-color-adjust: none;
   svg {
+    position: relative;
     display: block;
     fill: none;
     stroke: var(--ink);
     stroke-linecap: round;
     stroke-linejoin: round;
   }
-  line {
-    opacity: 0.2;
-  }
+
   circle {
     visibility: hidden;
   }
@@ -33,10 +45,19 @@
     visibility: visible;
   }
 }
-@media (pointer: coarse) {
-  .pad:not(:focus-visible) ~ #pad-keys {
-    display: none;
-  }
+.pad-name {
+  position: absolute;
+  inset: auto 16px 0;
+  padding: 8px 0;
+  border-top: 1px solid color-mix(in srgb, var(--ink) 15%, var(--sheet));
+  overflow: hidden;
+  color: color-mix(in srgb, var(--ink) 72%, var(--sheet));
+  font-size: 13px;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.pad:not(:focus-visible) ~ #pad-keys {
+  display: none;
 }
 .signature {
   width: 100%;
@@ -45,8 +66,4 @@
   border-radius: 14px;
   background: var(--sheet);
   object-fit: scale-down;
-}
-/* Nobody reaches the button that signs without passing the sentence that they agree to. */
-.actions.in-line {
-  position: relative;
 }

@@ -1,13 +1,14 @@
 import { PAD, strokePath, type Drawing, type Stroke } from '@handfast/core/ceremony/drawing';
-import { RESTING_PEN } from '@handfast/core/ceremony/keyboard-pen';
+
 import { signing } from '@handfast/core/lang/signing';
 import { palette, PAPER } from '@handfast/core/palette';
 import { useMemo, type ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '@/components/text';
 import { useColors, useWords } from '@/contexts/preferences';
+import { ceremonyWords } from '@/lang/ceremony';
 import { radius, space } from '@/theme';
 import { Aside } from './device-steps';
 import { usePen } from './use-pen';
@@ -19,12 +20,12 @@ interface PadProps {
 }
 
 export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
-  const words = useWords(signing);
-  const { pen, gesture, handlers } = usePen(onStroke);
-  // Only the stroke under the finger is worked out again at each move.
-  const dried = useMemo(() => drawing.map(strokePath).join(''), [drawing]);
-  // A shadow draws the edge, because a border would shift the ink away from the finger.
-  const frame = {
+  const messages = { ...useWords(signing), ...useWords(ceremonyWords) };
+  const { pen, isCursorVisible, gesture, viewProps } = usePen(onStroke);
+
+  const completedPath = useMemo(() => drawing.map(strokePath).join(''), [drawing]);
+  // The outline is a shadow because a border would offset the SVG from the gesture's coordinates.
+  const frameStyle = {
     maxWidth: useWindowDimensions().height * 0.8,
     boxShadow: `0 0 0 1px ${useColors().outline}`,
   };
@@ -32,12 +33,13 @@ export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
     <>
       <GestureDetector gesture={gesture}>
         <View
-          {...handlers}
+          {...viewProps}
           accessible
           role="application"
-          aria-label={words.pad}
+          aria-label={messages.pad}
+          accessibilityHint={messages.padHint}
           tabIndex={0}
-          style={[styles.pad, frame]}
+          style={[styles.pad, frameStyle]}
         >
           <View style={styles.baseline}>
             <Text variant="caption" numberOfLines={1} style={{ color: palette.light.muted }}>
@@ -49,7 +51,7 @@ export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
             viewBox={`0 0 ${PAD.width} ${PAD.height}`}
             width="100%"
             height="100%"
-            style={styles.ink}
+            style={styles.canvas}
           >
             <G
               fill="none"
@@ -58,16 +60,16 @@ export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
               strokeLinecap="round"
               strokeLinejoin="round"
             >
-              <Path d={dried} />
+              <Path d={completedPath} />
               <Path d={strokePath(pen.stroke)} />
-              {pen.at !== RESTING_PEN.at && (
-                <Circle cx={pen.at[0]} cy={pen.at[1]} r={pen.stroke.length ? 2 : 8} />
+              {isCursorVisible && (
+                <Circle cx={pen.cursor[0]} cy={pen.cursor[1]} r={pen.stroke.length ? 2 : 8} />
               )}
             </G>
           </Svg>
         </View>
       </GestureDetector>
-      <Aside text={Platform.OS === 'web' && words.padKeys} />
+      <Aside text={isCursorVisible && messages.padKeys} />
     </>
   );
 }
@@ -87,5 +89,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: palette.light.line,
   },
-  ink: { position: 'absolute', pointerEvents: 'none' },
+  canvas: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,56 +1,75 @@
-import { extendStroke, padPoint, type Stroke } from '@handfast/core/ceremony/drawing';
-import { pressKey, RESTING_PEN, type Pen } from '@handfast/core/ceremony/keyboard-pen';
+import { PAD, padPoint, type Stroke } from '@handfast/core/ceremony/drawing';
+import {
+  createPenController,
+  INITIAL_PEN_STATE,
+  type PenController,
+  type PenState,
+} from '@handfast/core/ceremony/pen';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 
-interface PenControls {
+interface PenBindings {
+  pen: PenState;
+  isCursorVisible: boolean;
   gesture: PanGesture;
-  /** For the pad's view. Keys and focus reach it only in a browser. */
-  handlers: {
+  /** Props for the pad's view. Key events fire only in a browser. */
+  viewProps: {
     onLayout(event: LayoutChangeEvent): void;
     onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }): void;
+    onKeyUp(): void;
     onBlur(): void;
   };
 }
 
-/** Touches can come faster than renders, so the pen is kept here and each change is passed on to be shown. */
-function penControls(show: (pen: Pen) => void, onStroke: (stroke: Stroke) => void): PenControls {
-  let pen = RESTING_PEN;
-  let width: number | undefined;
-
-  function move(next: Pen): void {
-    if (pen.stroke.length && !next.stroke.length) onStroke(pen.stroke);
-    show((pen = next));
-  }
-  const follow = ({ x, y }: { x: number; y: number }): void =>
-    move({ ...pen, stroke: extendStroke(pen.stroke, padPoint(x, y, width)) });
-  const lift = (): void => move({ ...pen, stroke: [] });
-
-  return {
-    // With no distance to travel first, the pad claims the touch before the screen can scroll.
-    gesture: Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .withTestId('pad')
-      .onBegin(follow)
-      .onUpdate(follow)
-      .onFinalize(lift),
-    handlers: {
-      onLayout: ({ nativeEvent }) => void (width = nativeEvent.layout.width),
-      onKeyDown(event) {
-        const next = pressKey(pen, event.nativeEvent.key);
-        if (!next) return;
-        event.preventDefault();
-        move(next);
-      },
-      onBlur: lift,
-    },
-  };
+interface PanEvent {
+  x: number;
+  y: number;
+  pointerType: PointerType;
 }
 
-export function usePen(onStroke: (stroke: Stroke) => void): PenControls & { pen: Pen } {
-  const [pen, setPen] = useState(RESTING_PEN);
-  return { pen, ...useMemo(() => penControls(setPen, onStroke), [onStroke]) };
+/**
+ * Babel compiles gesture callbacks to worklets, which capture variables by value, so all mutable state is in
+ * `controller`. In a browser, Space and Enter also arrive here as pointer events with `PointerType.KEY`.
+ */
+function createPanGesture(controller: PenController, padWidth: number): PanGesture {
+  const addPoint = ({ x, y, pointerType }: PanEvent): void => {
+    if (pointerType !== PointerType.KEY) controller.addPoint(padPoint(x, y, padWidth));
+  };
+  const endStroke = ({ pointerType }: PanEvent): void => {
+    if (pointerType !== PointerType.KEY) controller.endStroke();
+  };
+  // With a minimum distance of 0 the gesture activates before the enclosing ScrollView starts to scroll.
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .withTestId('pad')
+    .onBegin(addPoint)
+    .onUpdate(addPoint)
+    .onFinalize(endStroke);
+}
+
+export function usePen(onStrokeEnd: (stroke: Stroke) => void): PenBindings {
+  const [pen, setPen] = useState(INITIAL_PEN_STATE);
+  const [padWidth, setPadWidth] = useState<number>(PAD.width);
+  const [isCursorVisible, setCursorVisible] = useState(false);
+  const controller = useMemo(() => createPenController(setPen, onStrokeEnd), [onStrokeEnd]);
+  return {
+    pen,
+    isCursorVisible,
+    gesture: useMemo(() => createPanGesture(controller, padWidth), [controller, padWidth]),
+    viewProps: {
+      onLayout: ({ nativeEvent }) => setPadWidth(nativeEvent.layout.width),
+      onKeyDown(event) {
+        if (controller.handleKey(event.nativeEvent.key)) event.preventDefault();
+      },
+      // Also fires for the Tab key that moved the focus to the pad.
+      onKeyUp: () => setCursorVisible(true),
+      onBlur() {
+        setCursorVisible(false);
+        controller.endStroke();
+      },
+    },
+  };
 }
