@@ -1,8 +1,8 @@
 import type { DiffSpan, VersionDiff } from '@handfast/core/api/views';
-import { diffLines, visibleSpan, type DiffLine } from '@handfast/core/ceremony/diff-lines';
+import { splitDiffLines, visibleSpan, type DiffLine } from '@handfast/core/ceremony/diff-lines';
 import { partyChanges } from '@handfast/core/ceremony/standing';
 import { review } from '@handfast/core/lang/review';
-import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, Text as NativeText, View, type Role } from 'react-native';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { AgreementLine } from './agreement-text';
@@ -11,21 +11,31 @@ import { Text } from './text';
 
 const LINES_IN_A_BATCH = 100;
 
-const MARKS = {
-  added: { ink: 'success', tint: 'successTint', line: 'underline', role: 'insertion' },
-  removed: { ink: 'danger', tint: 'dangerTint', line: 'line-through', role: 'deletion' },
+const CHANGE_STYLES = {
+  added: { color: 'success', background: 'successTint', decoration: 'underline', role: 'insertion' },
+  removed: { color: 'danger', background: 'dangerTint', decoration: 'line-through', role: 'deletion' },
 } as const;
+
+/** Separates a removed span from its replacement. Nested text takes no margin on iOS and Android. */
+const THIN_SPACE = '\u2009';
 
 function Spans({ spans }: { spans: DiffSpan[] }): ReactNode {
   const colors = useColors();
   return spans.map(({ change, text }, index) => {
     if (change === 'same') return text;
-    const { ink, tint, line, role } = MARKS[change];
-    const look = { color: colors[ink], backgroundColor: colors[tint], textDecorationLine: line };
+    const { color, background, decoration, role } = CHANGE_STYLES[change];
+    const style = {
+      color: colors[color],
+      backgroundColor: colors[background],
+      textDecorationLine: decoration,
+    };
     return (
-      <NativeText key={index} role={Platform.select({ web: role as Role })} style={look}>
-        {text}
-      </NativeText>
+      <Fragment key={index}>
+        {spans[index - 1]?.change === 'removed' && THIN_SPACE}
+        <NativeText role={Platform.select({ web: role as Role })} style={style}>
+          {text}
+        </NativeText>
+      </Fragment>
     );
   });
 }
@@ -58,24 +68,24 @@ const Batch = memo(function Batch({ lines, start }: { lines: DiffLine[]; start: 
 
 interface MarkedTextProps {
   body: string | DiffSpan[];
-  /** Told whether every line is there. */
-  onWhole?(whole: boolean): void;
+
+  onRenderProgress?(isFullyRendered: boolean): void;
 }
 
 /** A text, plain or with its changes. A long one shows its start at once, and the rest follows in batches. */
-export function MarkedText({ body, onWhole }: MarkedTextProps): ReactNode {
-  const lines = useMemo(() => diffLines(body), [body]);
-  const [batches, setBatches] = useState(1);
-  const whole = batches * LINES_IN_A_BATCH >= lines.length;
+export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNode {
+  const lines = useMemo(() => splitDiffLines(body), [body]);
+  const [batchCount, setBatchCount] = useState(1);
+  const isFullyRendered = batchCount * LINES_IN_A_BATCH >= lines.length;
   useEffect(() => {
-    onWhole?.(whole);
-    if (whole) return;
-    const frame = requestAnimationFrame(() => setBatches(batches * 2));
+    onRenderProgress?.(isFullyRendered);
+    if (isFullyRendered) return;
+    const frame = requestAnimationFrame(() => setBatchCount(batchCount * 2));
     return () => cancelAnimationFrame(frame);
-  }, [batches, whole, onWhole]);
+  }, [batchCount, isFullyRendered, onRenderProgress]);
   return (
     <View>
-      {Array.from({ length: batches }, (_, index) => (
+      {Array.from({ length: batchCount }, (_, index) => (
         <Batch key={index} lines={lines} start={index * LINES_IN_A_BATCH} />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { diffLines, spellsVersion } from './diff-lines';
+import { splitDiffLines, spellsVersion } from './diff-lines';
 
 /** `a[-b][+c]` is "a", with "b" removed and "c" added. */
 const spans = (marked) =>
@@ -21,15 +21,16 @@ test.each([
   ['a heading joined to the line above', 'Pay[-\n]# Rent', ['0 Pay[-¶]', '0 # Rent']],
   ['spaces and tabs', '10[- ][+\t]500', ['0 10[-·][+→]500']],
   ['an invisible mark', '10[+\u200B]500', ['0 10[+[U+200B]]500']],
+  ['an appended section', 'A[+\n\n# Pets\nNone]', ['0 A', '0 ', '1 [+Pets]', '0 [+None]']],
   ['an empty line', 'A\n[+\n]B', ['0 A', '0 [+¶]', '0 B']],
 ])('shows %s', (_, marked, expected) => {
-  expect(diffLines(spans(marked)).map((line) => `${line.level} ${line.spans.map(mark).join('')}`)).toEqual(
-    expected,
-  );
+  expect(
+    splitDiffLines(spans(marked)).map((line) => `${line.level} ${line.spans.map(mark).join('')}`),
+  ).toEqual(expected);
 });
 
 test('each line runs the way that its own first letter does', () => {
-  expect(diffLines('1. الإيجار\nRent').map(({ direction }) => direction)).toEqual(['rtl', 'ltr']);
+  expect(splitDiffLines('1. الإيجار\nRent').map(({ direction }) => direction)).toEqual(['rtl', 'ltr']);
 });
 
 test('a diff counts only if it spells the version', () => {

@@ -5,6 +5,7 @@ export interface DiffLine extends Omit<Block, 'text'> {
   spans: DiffSpan[];
 }
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Cc}]/u;
 const SIGNS: Record<string, string> = { ' ': '·', '\t': '→' };
 
 function textWithout(change: DiffSpan['change'], spans: DiffSpan[]): string {
@@ -21,7 +22,7 @@ export function spellsVersion(
 
 /** Gives a change that has nothing to see, such as a space or an invisible mark, a sign that shows. */
 export function visibleSpan(span: DiffSpan): DiffSpan {
-  if (span.change === 'same' || /[^\s\p{Cf}\p{Cc}]/u.test(span.text)) return span;
+  if (span.change === 'same' || VISIBLE_CHARACTER.test(span.text)) return span;
   const sign = (mark: string): string =>
     SIGNS[mark] ?? `[U+${mark.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`;
   return { ...span, text: [...span.text].map(sign).join('') };
@@ -45,21 +46,24 @@ function toLine(spans: DiffSpan[], end: DiffSpan['change'], midLine: boolean): D
   return { level, direction: block.direction, spans: shown };
 }
 
-/** Lays out a text, or a diff of it, in the same lines and headings. */
-export function diffLines(body: string | DiffSpan[]): DiffLine[] {
+/** Splits a text, or the spans of its diff, into lines and headings. */
+export function splitDiffLines(body: string | DiffSpan[]): DiffLine[] {
   const spans: DiffSpan[] = typeof body === 'string' ? [{ change: 'same', text: body }] : body;
   const lines: DiffLine[] = [];
-  let open: DiffSpan[] = [];
-  let midLine = false;
-  for (const { change, text } of spans) {
-    for (const [index, part] of text.split('\n').entries()) {
-      if (index > 0) {
-        lines.push(toLine(open, change, midLine));
-        midLine = change === 'removed' && (midLine || textWithout('removed', open) !== '');
-        open = [];
+  let lineSpans: DiffSpan[] = [];
+  let continuesLine = false;
+  for (const [spanIndex, { change, text }] of spans.entries()) {
+    const hasVisibleText = VISIBLE_CHARACTER.test(text);
+    for (const [partIndex, part] of text.split('\n').entries()) {
+      if (partIndex > 0) {
+        // A blank line inside a changed passage, or the break before an appended one, needs no pilcrow.
+        const isBreakImplied = hasVisibleText && (lineSpans.length === 0 || spanIndex === spans.length - 1);
+        lines.push(toLine(lineSpans, isBreakImplied ? 'same' : change, continuesLine));
+        continuesLine = change === 'removed' && (continuesLine || textWithout('removed', lineSpans) !== '');
+        lineSpans = [];
       }
-      if (part) open.push({ change, text: part });
+      if (part) lineSpans.push({ change, text: part });
     }
   }
-  return [...lines, toLine(open, 'same', midLine)];
+  return [...lines, toLine(lineSpans, 'same', continuesLine)];
 }

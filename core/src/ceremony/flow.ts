@@ -14,7 +14,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
   const { api, entry, now } = services;
   const store = createStore(services.storage);
   const { getState, subscribe, update } = store;
-  const { signer, show, finish, refresh, fail, attempt } = createSession(api, store);
+  const { signer, show, finish, refresh, handleError, attempt } = createSession(api, store);
   const surface = services.unlock ? 'app' : 'web';
 
   async function sendCode(): Promise<void> {
@@ -24,6 +24,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
       token: null,
       view: null,
       receipt: null,
+      wasAlreadySigned: false,
     });
   }
 
@@ -31,7 +32,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
     surface,
     getState,
     subscribe,
-    report: fail,
+    report: handleError,
 
     resume: () =>
       attempt(async () => {

@@ -35,3 +35,20 @@ export function greetingOf(landing: Landing, language: Language): { title: strin
   }
   return { title: t.invites[role](ownerName ?? terms[language].erasedPerson), note: null };
 }
+
+const LANDING_ICONS = {
+  open: { icon: 'document-text', tone: 'primary' },
+  signed: { icon: 'checkmark-circle', tone: 'success' },
+  completed: { icon: 'checkmark-circle', tone: 'success' },
+  declined: { icon: 'close-circle', tone: 'neutral' },
+  cancelled: { icon: 'close-circle', tone: 'neutral' },
+  revising: { icon: 'create', tone: 'warning' },
+  expired: { icon: 'time', tone: 'warning' },
+} as const;
+
+type LandingIcon = (typeof LANDING_ICONS)[keyof typeof LANDING_ICONS];
+
+export function getLandingIcon({ phase, inviteState }: Landing): LandingIcon {
+  if (phase !== 'pending' && phase !== 'draft') return LANDING_ICONS[phase];
+  return LANDING_ICONS[inviteState === 'signed' || inviteState === 'declined' ? inviteState : 'open'];
+}

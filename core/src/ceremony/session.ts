@@ -12,7 +12,7 @@ export interface Session {
   finish(receipt: Receipt): Promise<void>;
   /** Asks the server where the ceremony stands. A token that no longer opens it is forgotten. */
   refresh(): Promise<void>;
-  fail(error: unknown): Promise<void>;
+  handleError(error: unknown): Promise<void>;
   /** Runs one thing at a time, and tells whether it went through. A failure leaves the step as it was. */
   attempt(work: () => Promise<DeviceProblem | void>): Promise<boolean>;
 }
@@ -44,15 +44,18 @@ export function createSession(api: ApiClient, { getState, update }: CeremonyStor
     }
   }
 
-  async function fail(error: unknown): Promise<void> {
-    if (isRefusal(error) && error.details.receipt) return finish(error.details.receipt);
-    const before = getState().view;
+  async function handleError(error: unknown): Promise<void> {
+    if (isRefusal(error) && error.details.receipt) {
+      await update({ wasAlreadySigned: true });
+      return finish(error.details.receipt);
+    }
+    const previousStep = getState().view?.step;
     if (endsAccess(error)) await forgetAccess();
-    // The agreement may have moved on, or an earlier try may have arrived although its answer did not.
+    // The agreement may have changed, or an earlier request may have succeeded although its response was lost.
     else if (isRefusal(error) && [410, 422].includes(ERROR_STATUS[error.code]))
       await Promise.allSettled([refresh()]);
-    const after = getState().view;
-    if (!after || after.step === before?.step) await update({ problem: error as Error });
+    const { view } = getState();
+    if (!view || view.step === previousStep) await update({ problem: error as Error });
   }
 
   async function attempt(work: () => Promise<DeviceProblem | void>): Promise<boolean> {
@@ -61,11 +64,11 @@ export function createSession(api: ApiClient, { getState, update }: CeremonyStor
     try {
       await update({ problem: (await work()) ?? null });
     } catch (error) {
-      await fail(error);
+      await handleError(error);
     }
     await update({ busy: false });
     return !getState().problem;
   }
 
-  return { signer, show, finish, refresh, fail, attempt };
+  return { signer, show, finish, refresh, handleError, attempt };
 }

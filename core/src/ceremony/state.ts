@@ -2,7 +2,7 @@ import { CEREMONY_STEPS, type CeremonyStep } from '../agreement/events';
 import type { Surface } from '../agreement/model';
 import type { CeremonyView, CodeSent } from '../api/ceremony-views';
 import type { Receipt, VersionView } from '../api/views';
-import type { Tone } from '../palette';
+
 import type { Drawing } from './drawing';
 
 /** What the device, and not the server, said no to. */
@@ -21,6 +21,8 @@ export interface CeremonyState {
   drawing: Drawing;
   confirming: boolean;
   receipt: Receipt | null;
+  /** True if `receipt` came with an `already_signed` response. */
+  wasAlreadySigned: boolean;
   busy: boolean;
   problem: Problem | null;
 }
@@ -34,6 +36,7 @@ export const BLANK: CeremonyState = {
   drawing: [],
   confirming: false,
   receipt: null,
+  wasAlreadySigned: false,
   busy: false,
   problem: null,
 };
@@ -55,17 +58,12 @@ export function isStep(stage: Stage): stage is CeremonyStep {
   return CEREMONY_STEPS.some((step) => step === stage);
 }
 
-/** The current step's number, and a tone for each step: passed, skipped or current, and null for those ahead. */
-export function progressOf(
+/** `stepNumber` starts at 1. Surface `web` has no `device_auth` step. */
+export function getStepProgress(
   state: CeremonyState,
   surface: Surface,
-): { number: number; bars: (Tone | null)[] } {
+): { stepNumber: number; stepCount: number } {
   const steps = CEREMONY_STEPS.filter((step) => surface === 'app' || step !== 'device_auth');
   const stage = stageOf(state);
-  const current = isStep(stage) ? steps.indexOf(stage) : 0;
-  const bars = steps.map((step, index) => {
-    if (index >= current) return index === current ? 'primary' : null;
-    return state.view?.skips.some((skip) => skip.step === step) ? 'neutral' : 'success';
-  });
-  return { number: current + 1, bars };
+  return { stepNumber: isStep(stage) ? steps.indexOf(stage) + 1 : 1, stepCount: steps.length };
 }

@@ -16,26 +16,33 @@ const ICONS = {
   drawn: 'create-outline',
 } as const;
 
-export interface Layer {
-  icon: (typeof ICONS)[keyof typeof ICONS];
-  name: string;
-  outcome: string;
-  passed: boolean;
+export interface FactorProgress extends Pick<Receipt, 'factors' | 'skips'> {
+  /** Listed as pending unless passed or skipped. */
+  expectedFactors?: Factor[];
 }
 
-/** Each layer of a signature in the ceremony's order, whether passed or skipped. The drawing is always one. */
-export function layersOf(
-  { factors, skips }: Pick<Receipt, 'factors' | 'skips'>,
+export interface FactorRow {
+  icon: (typeof ICONS)[keyof typeof ICONS];
+  name: string;
+  status: 'passed' | 'skipped' | 'pending';
+  result?: string;
+  skipReason?: string;
+}
+
+/** Returns one row for each passed, skipped or pending factor, in the ceremony's order. */
+export function listFactorRows(
+  { factors, skips, expectedFactors = [] }: FactorProgress,
   language: Language,
-): Layer[] {
-  const t = signing[language];
-  return (Object.keys(ICONS) as (keyof typeof ICONS)[]).flatMap((layer) => {
-    const skip = skips.find(({ step }) => step === layer);
-    const factor = [...factors, 'drawn' as Factor].find((passed) => passed === layer);
-    const outcome = factor ? t.outcome[factor] : skip && t.skipped(terms[language].skipReason[skip.reason]);
-    return outcome
-      ? { icon: ICONS[layer], name: terms[language].factor[layer], outcome, passed: !!factor }
-      : [];
+): FactorRow[] {
+  const { outcome, skipped } = signing[language];
+  const { factor: names, skipReason } = terms[language];
+  return (Object.keys(ICONS) as (keyof typeof ICONS)[]).flatMap((step): FactorRow | [] => {
+    const row = { icon: ICONS[step], name: names[step] };
+    const passedFactor = factors.find((factor) => factor === step);
+    if (passedFactor) return { ...row, status: 'passed', result: outcome[passedFactor] };
+    const reason = skips.find((skip) => skip.step === step)?.reason;
+    if (reason) return { ...row, status: 'skipped', skipReason: skipped(skipReason[reason]) };
+    return expectedFactors.some((factor) => factor === step) ? { ...row, status: 'pending' } : [];
   });
 }
 

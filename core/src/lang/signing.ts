@@ -47,7 +47,7 @@ export const signing = catalogue(
     proof: 'Proof to keep',
     chainHead: (seq: number) => `Hash of the event log, at event ${seq}`,
     sealFingerprint: 'Fingerprint of the server’s seal',
-    outcome: { otp: 'Verified', passkey: 'Verified', device_auth: 'Reported by the device', drawn: 'Drawn' },
+    outcome: { otp: 'Verified', passkey: 'Verified', device_auth: 'Reported by device', drawn: 'Drawn' },
     skipped: (reason: string) => `Skipped: ${reason}`,
     problems: {
       passkey_unused: 'Your passkey was not used. It was cancelled, or it is not on this device.',

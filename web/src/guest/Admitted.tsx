@@ -5,7 +5,7 @@ import { Refusal } from '@handfast/core/errors';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
 import { useMemo, useState } from 'preact/hooks';
-import { api } from '../services';
+
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Heading';
 import { useLanguage } from '../ui/language';
@@ -13,6 +13,7 @@ import { Pending } from '../ui/Pending';
 import { ConfirmStep } from './ConfirmStep';
 import { Done } from './Done';
 import { DrawStep } from './DrawStep';
+import { createGuestClient } from './guest-client';
 import { PasskeyStep } from './PasskeyStep';
 import { Review } from './Review';
 import type { StepProps } from './step-props';
@@ -29,16 +30,23 @@ interface Props extends StepProps {
 export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
   const { flow, state } = step;
   const language = useLanguage();
-  const t = signing[language];
-  const reader = useMemo(() => api.as(token), [token]);
+  const messages = signing[language];
+  const reader = useMemo(() => createGuestClient(token, flow), [token, flow]);
   const stage = stageOf(state);
   const { value: agreement, error, reload } = useAgreement(reader, view.agreementId, step);
-  const [rereading, setRereading] = useState(false);
+  // The signature whose receipt the guest left in order to read the agreement.
+  const [hiddenReceiptId, setHiddenReceiptId] = useState<string>();
 
   if (!agreement?.currentVersion) return <Pending error={error} onRetry={reload} />;
-  if (state.receipt && !rereading) {
+  if (state.receipt && state.receipt.signatureId !== hiddenReceiptId) {
     return (
-      <Done reader={reader} agreement={agreement} receipt={state.receipt} onRead={() => setRereading(true)} />
+      <Done
+        reader={reader}
+        agreement={agreement}
+        receipt={state.receipt}
+        wasAlreadySigned={state.wasAlreadySigned}
+        onRead={() => setHiddenReceiptId(state.receipt?.signatureId)}
+      />
     );
   }
   if (stage === 'review' || stage === 'done') {
@@ -51,7 +59,7 @@ export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
         version={agreement.currentVersion}
         onDeclined={reload}
         onDisowned={onDisowned}
-        onReceipt={() => setRereading(false)}
+        onReceipt={() => setHiddenReceiptId(undefined)}
       />
     );
   }
@@ -61,11 +69,11 @@ export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
         <Hero
           icon="alert-circle"
           tone="warning"
-          title={t.blockedTitle}
+          title={messages.blockedTitle}
           text={explain(new Refusal(view.blocked), language)}
         />
         <div class="actions">
-          <Button onPress={flow.backToReview}>{t.backToAgreement}</Button>
+          <Button onPress={flow.backToReview}>{messages.backToAgreement}</Button>
         </div>
       </>
     );

@@ -1,10 +1,11 @@
+import { isTransient } from '@handfast/core/api/transient';
+import { parseCodeInput } from '@handfast/core/ceremony/code-input';
 import type { CeremonyState } from '@handfast/core/ceremony/state';
+import { codeIsDead } from '@handfast/core/ceremony/summary';
+import { isRefusal } from '@handfast/core/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
-import { isRefusal } from '@handfast/core/errors';
-import { CODE_LENGTH, codeDigits } from '@handfast/core/people/one-time-code';
-import { isTransient } from '@handfast/core/api/transient';
-import { codeIsDead } from '@handfast/core/ceremony/summary';
+import { CODE_LENGTH } from '@handfast/core/people/one-time-code';
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { guest } from '../lang/guest';
@@ -15,43 +16,61 @@ import { Notice } from '../ui/Notice';
 import type { StepProps } from './step-props';
 
 function Countdown({ deadline }: { deadline: number }): VNode {
-  const t = useWords(guest);
+  const messages = useWords(guest);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const left = new Date(deadline - now).toISOString().slice(14, 19).replace(/^0/, '');
-  return <p class="hint centred">{now < deadline ? t.validFor(left) : t.codeRanOut}</p>;
+  const remainingTime = new Date(deadline - now).toISOString().slice(14, 19).replace(/^0/, '');
+  return (
+    <p class="hint centred">{now < deadline ? messages.validFor(remainingTime) : messages.codeRanOut}</p>
+  );
+}
+
+/** Chrome on Android reads a code from an SMS only through the WebOTP API. Safari uses `autocomplete`. */
+function useSmsCode(isEnabled: boolean, onCode: (code: string) => unknown): void {
+  useEffect(() => {
+    if (!isEnabled || !('OTPCredential' in window)) return;
+    const abortController = new AbortController();
+    const options = { otp: { transport: ['sms'] }, signal: abortController.signal };
+    navigator.credentials.get(options).then(
+      (credential) => credential && onCode((credential as Credential & { code: string }).code),
+      // The request was aborted or the user dismissed the prompt; the field remains available.
+      () => undefined,
+    );
+    return () => abortController.abort();
+  }, [isEnabled, onCode]);
 }
 
 export function CodeStep({
   flow,
   state,
-  fault,
+  errorMessage,
   code,
 }: StepProps & { code: NonNullable<CeremonyState['code']> }): VNode {
-  const t = useWords(signing);
-  const { goBack } = useWords(review);
-  const label = useWords(guest).code;
-  const input = useRef<HTMLInputElement>(null);
+  const messages = { ...useWords(signing), ...useWords(review), ...useWords(guest) };
+  const inputRef = useRef<HTMLInputElement>(null);
   const [digits, setDigits] = useState('');
+  const isSms = code.channel === 'phone';
 
-  useEffect(() => input.current?.focus(), []);
+  useEffect(() => inputRef.current?.focus(), []);
+  useSmsCode(isSms, flow.enterCode);
 
-  async function take(field: HTMLInputElement): Promise<void> {
-    const typed = (field.value = codeDigits(field.value).slice(0, CODE_LENGTH));
-    setDigits(typed);
-    if (typed.length < CODE_LENGTH || typed === digits) return;
-    await flow.enterCode(typed);
+  async function handleInput(input: HTMLInputElement): Promise<void> {
+    const value = parseCodeInput(input.value, digits);
+    input.value = value;
+    setDigits(value);
+    if (value.length < CODE_LENGTH || value === digits) return;
+    await flow.enterCode(value);
     if (isRefusal(flow.getState().problem, 'wrong_code')) setDigits('');
   }
 
   return (
     <>
-      <Hero icon="mail-unread" title={t.codeTitle}>
+      <Hero icon={isSms ? 'chatbox-ellipses' : 'mail-unread'} title={messages.codeTitle}>
         <p id="sent-to" class="muted">
-          {t.codeSentTo(code.maskedContact)}
+          {messages.codeSentTo(code.maskedContact)}
         </p>
       </Hero>
       <div class="code">
@@ -61,26 +80,26 @@ export function CodeStep({
           </span>
         ))}
         <input
-          ref={input}
+          ref={inputRef}
           value={digits}
-          aria-label={label}
+          aria-label={messages.code}
           aria-describedby="sent-to"
           inputmode="numeric"
           autocomplete="one-time-code"
-          onInput={(event) => take(event.currentTarget)}
+          onInput={(event) => handleInput(event.currentTarget)}
         />
       </div>
-      <Notice text={fault} />
+      <Notice text={errorMessage} />
       {isTransient(state.problem) && digits.length === CODE_LENGTH && (
-        <Button onPress={() => flow.enterCode(digits)}>{t.retry}</Button>
+        <Button onPress={() => flow.enterCode(digits)}>{messages.retry}</Button>
       )}
       {!codeIsDead(state.problem) && <Countdown deadline={code.deadline} />}
       <div class="spread">
         <Button look="plain" busy={state.busy} onPress={flow.sendCode}>
-          {t.newCode}
+          {messages.newCode}
         </Button>
         <Button look="plain" onPress={flow.cancel}>
-          {goBack}
+          {messages.goBack}
         </Button>
       </div>
     </>

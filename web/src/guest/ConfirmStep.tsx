@@ -10,7 +10,7 @@ import { Fact, HashFact } from '../ui/Fact';
 import { Title } from '../ui/Heading';
 import { useLanguage } from '../ui/language';
 import { Notice } from '../ui/Notice';
-import { Layers } from './Layers';
+import { FactorList } from './FactorList';
 import type { StepProps } from './step-props';
 
 interface Props extends StepProps {
@@ -18,37 +18,41 @@ interface Props extends StepProps {
   agreement: AgreementView;
 }
 
-export function ConfirmStep({ flow, state, fault, view, agreement }: Props): VNode | null {
+export function ConfirmStep({ flow, state, errorMessage, view, agreement }: Props): VNode | null {
   const language = useLanguage();
-  const t = signing[language];
+  const messages = signing[language];
   const { reviewed, busy, problem } = state;
-  const you = yourRow(agreement);
-  if (!reviewed || !you) return null;
+  const participant = yourRow(agreement);
+  if (!reviewed || !participant) return null;
   return (
     <>
-      <Title look="centred" text={t.confirmTitle(reviewed.number)} />
-      <dl class="card facts">
-        <Fact label={t.agreement}>{reviewed.title}</Fact>
-        <Fact label={review[language].parties}>
-          {partiesOf(agreement).map((party) => (
-            <p>{nameAndRole(party, language)}</p>
-          ))}
-        </Fact>
-        <Fact label={t.as}>
-          {nameAndRole({ name: view.declaredName ?? you.name, role: you.role }, language)}
-        </Fact>
-        <HashFact label={review[language].hash} hash={reviewed.sha256} />
-      </dl>
-      <Layers of={view} />
-      <p class="hint">{t.contactsShared}</p>
-      <strong lang={view.language}>{view.consent}</strong>
-      <div class="actions in-line">
-        <Notice text={fault} />
+      <Title look="centred" text={messages.confirmTitle(reviewed.number)} />
+      {/* The button is always visible, so the consent sentence comes first. */}
+      <p class="centred" lang={view.language}>
+        {view.consent}
+      </p>
+      <div class="card facts">
+        <dl class="facts">
+          <Fact label={messages.as}>
+            {nameAndRole({ name: view.declaredName ?? participant.name, role: participant.role }, language)}
+          </Fact>
+          <HashFact label={review[language].hash} hash={reviewed.sha256} />
+          <Fact label={review[language].parties}>
+            {partiesOf(agreement).map((party) => (
+              <p>{nameAndRole(party, language)}</p>
+            ))}
+          </Fact>
+        </dl>
+        <p class="hint">{messages.contactsShared}</p>
+      </div>
+      <FactorList factors={[...view.factors, 'drawn']} skips={view.skips} />
+      <Button look="plain" disabled={busy} onPress={flow.backToDrawing}>
+        {messages.redraw}
+      </Button>
+      <div class="actions">
+        <Notice text={errorMessage} />
         <Button busy={busy} onPress={flow.sign}>
-          {isTransient(problem) ? t.retry : t.confirm}
-        </Button>
-        <Button look="plain" disabled={busy} onPress={flow.backToDrawing}>
-          {t.redraw}
+          {isTransient(problem) ? messages.retry : messages.confirm}
         </Button>
       </div>
     </>

@@ -1,8 +1,10 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView, Receipt } from '@handfast/core/api/views';
 import { standingOf } from '@handfast/core/ceremony/standing';
+import { Refusal } from '@handfast/core/errors';
 import { showVerificationCode } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
+import { explain } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -13,57 +15,60 @@ import { Fact, HashFact } from '../ui/Fact';
 import { Hero } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
 import { pageAddress, useLanguage } from '../ui/language';
+import { Pill } from '../ui/Notice';
 import { useLoaded } from '../ui/use-loaded';
 import { Downloads } from './Downloads';
-import { Layers } from './Layers';
+import { FactorList } from './FactorList';
 
 interface Props {
   reader: ApiClient;
   agreement: AgreementView;
   receipt: Receipt;
+  wasAlreadySigned: boolean;
   onRead: () => void;
 }
 
-export function Done({ reader, agreement, receipt, onRead }: Props): VNode {
+export function Done({ reader, agreement, receipt, wasAlreadySigned, onRead }: Props): VNode {
   const language = useLanguage();
-  const t = signing[language];
+  const messages = signing[language];
   const { agreementId, verificationCode, chainHead } = receipt;
   const signatures = useLoaded(
     useCallback(() => reader.listSignatures({ agreementId }), [reader, agreementId]),
   );
   const image = signatures.value?.items.find(({ id }) => id === receipt.signatureId)?.drawnImagePng;
-  const title = (receipt.role === 'witness' ? t.witnessedTitle : t.signedTitle)(receipt.versionNumber);
+  const title = (receipt.role === 'witness' ? messages.witnessedTitle : messages.signedTitle)(
+    receipt.versionNumber,
+  );
   return (
     <>
-      <Hero
-        icon="checkmark-circle"
-        tone="success"
-        title={title}
-        text={standingOf(agreement, language)?.text}
-      />
+      <Hero icon="checkmark-circle" tone="success" title={title} text={standingOf(agreement, language)?.text}>
+        {wasAlreadySigned && <Pill tone="success" text={explain(new Refusal('already_signed'), language)} />}
+      </Hero>
       <div class="card facts">
-        {image && <img class="signature" src={`data:image/png;base64,${image}`} alt={t.yourSignature} />}
+        {image && (
+          <img class="signature" src={`data:image/png;base64,${image}`} alt={messages.yourSignature} />
+        )}
         <dl class="facts">
-          <Fact label={t.agreement}>{receipt.title}</Fact>
-          <Fact label={t.signedAt}>{showDate(receipt.signedAt, 'full', language)}</Fact>
+          <Fact label={messages.agreement}>{receipt.title}</Fact>
+          <Fact label={messages.signedAt}>{showDate(receipt.signedAt, 'full', language)}</Fact>
           <HashFact label={review[language].hash} hash={receipt.versionSha256} />
-          <Fact label={t.verificationCode}>
+          <Fact label={messages.verificationCode}>
             <a class="mono reach" href={pageAddress(`/v/${verificationCode}`)}>
               {showVerificationCode(verificationCode)}
             </a>
           </Fact>
         </dl>
       </div>
-      <Layers of={receipt} />
+      <FactorList factors={receipt.factors} skips={receipt.skips} />
       <details class="card">
         <summary class="row">
           <Icon name="shield-checkmark" tone="primary" />
-          <strong class="grow">{t.proof}</strong>
+          <strong class="grow">{messages.proof}</strong>
           <Icon name="chevron-down" tone="neutral" />
         </summary>
         <dl class="facts">
-          <HashFact label={t.chainHead(chainHead.seq)} hash={chainHead.hash} />
-          <HashFact label={t.sealFingerprint} hash={receipt.sealFingerprint} />
+          <HashFact label={messages.chainHead(chainHead.seq)} hash={chainHead.hash} />
+          <HashFact label={messages.sealFingerprint} hash={receipt.sealFingerprint} />
         </dl>
       </details>
       <Button look="tinted" icon="reader-outline" onPress={onRead}>

@@ -9,7 +9,7 @@ import { Notice } from '../ui/Notice';
 import { Pad } from './Pad';
 import type { StepProps } from './step-props';
 
-export function DrawStep({ flow, state, fault, view }: StepProps & { view: CeremonyView }): VNode {
+export function DrawStep({ flow, state, errorMessage, view }: StepProps & { view: CeremonyView }): VNode {
   const language = useLanguage();
   const messages = signing[language];
 
@@ -27,7 +27,7 @@ export function DrawStep({ flow, state, fault, view }: StepProps & { view: Cerem
       </div>
       <p class="hint centred">{passkeySkipNote(view, language)}</p>
       <div class="actions">
-        <Notice text={fault} />
+        <Notice text={errorMessage} />
         <Button onPress={flow.finishDrawing}>{messages.continue}</Button>
       </div>
     </>

@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { answersIn, examine, type Answers } from './eligibility-form';
 import type { StepProps } from './step-props';
 
-export function Eligibility({ flow, state, fault, signs }: StepProps & { signs: boolean }): VNode {
+export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { signs: boolean }): VNode {
   const language = useLanguage();
   const t = { ...eligibility[language], ...guest[language] };
   const [faults, setFaults] = useState(new Map<string, unknown>());
@@ -81,7 +81,7 @@ export function Eligibility({ flow, state, fault, signs }: StepProps & { signs: 
       </fieldset>
       <p class="hint">{terms[language].disclaimer}</p>
       <div class="actions">
-        <Notice text={fault} />
+        <Notice text={errorMessage} />
         <Button busy={state.busy}>{t.submit}</Button>
       </div>
       {ofMinor && (

@@ -37,7 +37,7 @@ export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFl
     if (endsAccess(problem)) void reload();
   }, [problem, reload]);
 
-  const step = { flow, state, fault: problem && explainProblem(problem, language) };
+  const step = { flow, state, errorMessage: problem && explainProblem(problem, language) };
   const onDisowned = (): void => setDisowned(true);
   const deadPage = (why: DeadLink): VNode => <DeadLinkPage key={why} why={why} linkToken={linkToken} />;
   const dead = deadLinkOf(error);

@@ -1,5 +1,5 @@
 import type { Landing } from '@handfast/core/api/views';
-import { greetingOf } from '@handfast/core/ceremony/landing';
+import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
 import { showDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
@@ -27,28 +27,22 @@ interface Props extends StepProps {
   onDisown: () => Promise<void>;
 }
 
-export function LandingPage({ flow, state, fault, landing, onDisown }: Props): VNode {
+export function LandingPage({ flow, state, errorMessage, landing, onDisown }: Props): VNode {
   const language = useLanguage();
-  const t = links[language];
+  const messages = links[language];
   const { title, note } = greetingOf(landing, language);
-  const { role, phase } = landing;
-  const settled = phase === 'completed' || (phase === 'pending' && landing.inviteState === 'signed');
+  const { role } = landing;
   return (
     <>
-      <Hero
-        icon={settled ? 'checkmark-circle' : 'document-text'}
-        tone={settled ? 'success' : 'primary'}
-        title={title}
-        text={note ?? landing.ownerEmail}
-      />
+      <Hero {...getLandingIcon(landing)} title={title} text={note ?? landing.ownerEmail} />
       <dl class="card facts">
         <Fact label={signing[language].agreement}>{landing.title}</Fact>
-        <Fact label={t.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Fact>
-        <Fact label={t.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Fact>
+        <Fact label={messages.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Fact>
+        <Fact label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Fact>
       </dl>
       {!note && (
         <>
-          <ol class="spread journey hint">
+          <ol class="journey hint">
             {JOURNEY.filter(([step]) => step !== 'sign' || role !== 'viewer').map(([step, icon]) => (
               <li>
                 <Icon name={icon} tone="primary" />
@@ -57,15 +51,17 @@ export function LandingPage({ flow, state, fault, landing, onDisown }: Props): V
             ))}
           </ol>
           <p class="hint centred">
-            {t.yourRole[role]} {guest[language].noAccount}
+            {messages.yourRole[role]}
+            <br />
+            {guest[language].noAccount}
           </p>
         </>
       )}
       <NoticeLinks />
       <div class="actions">
-        <Notice text={fault} />
+        <Notice text={errorMessage} />
         <Button busy={state.busy} onPress={flow.sendCode}>
-          {t.sendCode(landing.maskedContact)}
+          {messages.sendCode(landing.maskedContact)}
         </Button>
         {!note && <NotMe onDisown={onDisown} />}
       </div>

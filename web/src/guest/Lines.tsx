@@ -1,5 +1,5 @@
 import type { DiffSpan, VersionDiff } from '@handfast/core/api/views';
-import { diffLines, visibleSpan } from '@handfast/core/ceremony/diff-lines';
+import { splitDiffLines, visibleSpan } from '@handfast/core/ceremony/diff-lines';
 import { partyChanges } from '@handfast/core/ceremony/standing';
 import { review } from '@handfast/core/lang/review';
 import type { ComponentChild, VNode } from 'preact';
@@ -28,7 +28,7 @@ function marked({ change, text }: DiffSpan): ComponentChild {
 export function Lines({ body }: { body: string | DiffSpan[] }): VNode {
   return useMemo(() => {
     let depth = 1;
-    const lines = diffLines(body);
+    const lines = splitDiffLines(body);
     return (
       <article class="text" translate={false}>
         {lines.map(({ level, direction, spans }) => {

@@ -5,44 +5,45 @@ import { review } from '@handfast/core/lang/review';
 import { terms } from '@handfast/core/lang/terms';
 import type { Tone } from '@handfast/core/palette';
 import type { VNode } from 'preact';
+import type { IconName } from '../ui/icon-names';
 import { useLanguage } from '../ui/language';
 import { Pill } from '../ui/Notice';
 
-const TONES: Partial<Record<ParticipantView['label'], Tone>> = {
-  signed: 'success',
-  opened: 'primary',
-  sent: 'neutral',
-  waiting: 'neutral',
-  declined: 'danger',
+const PILL_STYLES: Partial<Record<ParticipantView['label'], { tone: Tone; icon?: IconName }>> = {
+  signed: { tone: 'success' },
+  opened: { tone: 'primary', icon: 'mail-open' },
+  sent: { tone: 'neutral', icon: 'paper-plane' },
+  waiting: { tone: 'neutral' },
+  declined: { tone: 'danger' },
 };
 
 export function Parties({ agreement }: { agreement: AgreementView }): VNode {
   const language = useLanguage();
-  const t = review[language];
-  const words = terms[language];
+  const messages = review[language];
+  const termMessages = terms[language];
   const { signedCount, requiredCount, phase, expiresAt } = agreement;
   return (
     <section class="stack prose">
       <div class="split">
-        <h2>{t.parties}</h2>
-        <span class="hint">{t.progress(signedCount, requiredCount)}</span>
+        <h2>{messages.parties}</h2>
+        <span class="hint">{messages.progress(signedCount, requiredCount)}</span>
       </div>
       <ul class="card rows">
         {partiesOf(agreement).map(({ name, role, label, isYou }) => (
           <li class="row split">
             <div>
               <strong>
-                <bdi>{name ?? words.erasedPerson}</bdi>
-                {isYou && ` (${t.you})`}
+                <bdi>{name ?? termMessages.erasedPerson}</bdi>
+                {isYou && ` (${messages.you})`}
               </strong>
-              <p class="hint">{words.role[role]}</p>
+              <p class="hint">{termMessages.role[role]}</p>
             </div>
-            <Pill tone={TONES[label] ?? 'warning'} text={words.label[label]} />
+            <Pill tone="warning" {...PILL_STYLES[label]} text={termMessages.label[label]} />
           </li>
         ))}
       </ul>
       {phase === 'pending' && expiresAt && (
-        <p class="hint">{t.signBy(showDate(expiresAt, 'full', language))}</p>
+        <p class="hint">{messages.signBy(showDate(expiresAt, 'full', language))}</p>
       )}
     </section>
   );

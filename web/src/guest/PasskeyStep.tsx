@@ -7,22 +7,22 @@ import { useWords } from '../ui/language';
 import { Notice } from '../ui/Notice';
 import type { StepProps } from './step-props';
 
-/** Going on without the passkey is offered only once it has proved unusable. */
-export function PasskeyStep({ flow, state, fault }: StepProps): VNode {
-  const t = useWords(signing);
-  const [failed, setFailed] = useState(!window.PublicKeyCredential);
+/** Offers to skip the passkey only after an attempt has failed, or if the browser has no WebAuthn. */
+export function PasskeyStep({ flow, state, errorMessage }: StepProps): VNode {
+  const messages = useWords(signing);
+  const [hasFailed, setFailed] = useState(!window.PublicKeyCredential);
   return (
     <>
-      <Hero icon="key-outline" title={t.passkeyTitle} text={t.passkeyText} />
-      <Notice text={fault} />
-      {failed && <p class="hint centred">{t.skipPasskeyNote}</p>}
+      <Hero icon="key" title={messages.passkeyTitle} text={messages.passkeyText} />
+      <Notice text={errorMessage} />
+      {hasFailed && <p class="hint centred">{messages.skipPasskeyNote}</p>}
       <div class="actions">
         <Button busy={state.busy} onPress={async () => setFailed(!(await flow.presentPasskey()))}>
-          {t.usePasskey}
+          {messages.usePasskey}
         </Button>
-        {failed && (
+        {hasFailed && (
           <Button look="plain" onPress={flow.skipPasskey}>
-            {t.skipPasskey}
+            {messages.skipPasskey}
           </Button>
         )}
       </div>

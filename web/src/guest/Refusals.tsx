@@ -8,47 +8,58 @@ import { Field } from '../ui/Field';
 import { useWords } from '../ui/language';
 
 export function NotMe({ onDisown }: { onDisown: () => Promise<void> }): VNode {
-  const t = useWords(links);
+  const messages = useWords(links);
   const { goBack } = useWords(review);
-  const [asking, setAsking] = useState(false);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   return (
     <>
-      <Button look="plain" onPress={() => setAsking(true)}>
-        {t.notMe}
+      <Button look="plain" onPress={() => setSheetOpen(true)}>
+        {messages.notMe}
       </Button>
-      {asking && (
+      {isSheetOpen && (
         <ConfirmSheet
-          title={t.notMeTitle}
-          text={t.notMeText}
-          confirm={t.notMeConfirm}
+          title={messages.notMeTitle}
+          text={messages.notMeText}
+          confirm={messages.notMeConfirm}
           dismiss={goBack}
           onConfirm={onDisown}
-          onClose={() => setAsking(false)}
+          onClose={() => setSheetOpen(false)}
         />
       )}
     </>
   );
 }
 
-export function Decline({ onDecline }: { onDecline: (note: string) => Promise<void> }): VNode {
-  const t = useWords(review);
-  const [asking, setAsking] = useState(false);
+interface DeclineProps {
+  onOpen: () => unknown;
+  onDecline: (note: string) => Promise<void>;
+}
+
+export function Decline({ onOpen, onDecline }: DeclineProps): VNode {
+  const messages = useWords(review);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   const [note, setNote] = useState('');
+
+  function openSheet(): void {
+    setSheetOpen(true);
+    onOpen();
+  }
+
   return (
     <>
-      <Button look="plain" onPress={() => setAsking(true)}>
-        {t.decline}
+      <Button look="plain" onPress={openSheet}>
+        {messages.decline}
       </Button>
-      {asking && (
+      {isSheetOpen && (
         <ConfirmSheet
-          title={t.declineTitle}
-          text={t.declineText}
-          confirm={t.decline}
-          dismiss={t.goBack}
+          title={messages.declineTitle}
+          text={messages.declineText}
+          confirm={messages.decline}
+          dismiss={messages.goBack}
           onConfirm={() => onDecline(note)}
-          onClose={() => setAsking(false)}
+          onClose={() => setSheetOpen(false)}
         >
-          <Field name="note" label={t.declineNote}>
+          <Field name="note" label={messages.declineNote}>
             {(control) => (
               <textarea
                 {...control}

@@ -34,7 +34,7 @@ interface Props extends StepProps {
 export function Review({
   flow,
   state,
-  fault,
+  errorMessage,
   reader,
   agreement,
   version,
@@ -44,14 +44,19 @@ export function Review({
 }: Props): VNode {
   const language = useLanguage();
   const { id: agreementId, actions } = agreement;
+  const participant = yourRow(agreement);
   const content = versionJson(version);
   const hash = useLoaded(useCallback(() => sha256(content), [content]));
   if (!hash.value) return <Pending error={hash.error} onRetry={hash.reload} />;
 
-  const refusals = (actions.includes('decline') || actions.includes('disown')) && (
+  const secondaryActions = (actions.includes('decline') || actions.includes('disown')) && (
     <div class="spread">
       {actions.includes('decline') && (
-        <Decline onDecline={(note) => reader.decline({ agreementId, note }).then(onDeclined)} />
+        <Decline
+          // Detects an expired token before the guest types a note.
+          onOpen={() => reader.getCeremony().catch(flow.report)}
+          onDecline={(note) => reader.decline({ agreementId, note }).then(onDeclined)}
+        />
       )}
       {actions.includes('disown') && (
         <NotMe onDisown={() => reader.disown({ agreementId }).then(onDisowned)} />
@@ -61,14 +66,11 @@ export function Review({
 
   return (
     <>
-      <Title text={version.title} />
+      {/* Remounting scrolls to the top, where the notice confirms the decline. */}
+      <Title key={participant?.inviteState === 'declined' ? 'declined' : 'open'} text={version.title} />
       <Notice {...standingOf(agreement, language)} />
       <VersionCard version={version} computed={hash.value} />
-      <VersionText
-        reader={reader}
-        version={version}
-        signedVersion={yourRow(agreement)?.voidedVersion ?? null}
-      />
+      <VersionText reader={reader} version={version} signedVersion={participant?.voidedVersion ?? null} />
       <Parties agreement={agreement} />
       <p class="hint">{terms[language].disclaimer}</p>
       {actions.includes('sign') && !state.receipt ? (
@@ -76,21 +78,21 @@ export function Review({
           end={review[language].end(version.number)}
           intact={hash.value === version.sha256}
           busy={state.busy}
-          fault={fault}
+          errorMessage={errorMessage}
           onSign={() => flow.begin(version)}
         >
-          {refusals}
+          {secondaryActions}
         </SignBar>
       ) : (
         <div class="actions">
-          <Notice text={fault} />
+          <Notice text={errorMessage} />
           <Downloads reader={reader} agreement={agreement} />
           {state.receipt && (
             <Button look="plain" onPress={onReceipt}>
               {guest[language].backToReceipt}
             </Button>
           )}
-          {refusals}
+          {secondaryActions}
         </div>
       )}
     </>

@@ -9,13 +9,13 @@ interface Props {
   end: string;
   intact: boolean;
   busy: boolean;
-  fault: string | null;
+  errorMessage: string | null;
   onSign: () => unknown;
   children: ComponentChildren;
 }
 
 /** Marks the end of the text, and offers Sign once that mark has been reached, by scrolling or by Tab. */
-export function SignBar({ end, intact, busy, fault, onSign, children }: Props): VNode {
+export function SignBar({ end, intact, busy, errorMessage, onSign, children }: Props): VNode {
   const t = useWords(review);
   const mark = useRef<HTMLParagraphElement>(null);
   const bar = useRef<HTMLDivElement>(null);
@@ -48,7 +48,7 @@ export function SignBar({ end, intact, busy, fault, onSign, children }: Props): 
       </p>
       <div ref={bar} class="actions">
         <div class="read" style={{ '--share': `${share * 100}%` }} />
-        <Notice text={fault} />
+        <Notice text={errorMessage} />
         <p class="hint centred" role="status">
           {intact && (reached ? t.readyToSign : t.scrollToSign)}
         </p>

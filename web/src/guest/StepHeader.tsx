@@ -1,4 +1,4 @@
-import { progressOf } from '@handfast/core/ceremony/state';
+import { getStepProgress } from '@handfast/core/ceremony/state';
 import { shortHash } from '@handfast/core/evidence/show-hash';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
@@ -10,22 +10,27 @@ import { useWords } from '../ui/language';
 import type { StepProps } from './step-props';
 
 export function StepHeader({ flow, state }: StepProps): VNode {
-  const t = useWords(signing);
+  const messages = useWords(signing);
   const { version } = useWords(review);
-  const [asking, setAsking] = useState(false);
-  const { number, bars } = progressOf(state, flow.surface);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const { stepNumber, stepCount } = getStepProgress(state, flow.surface);
   const { reviewed } = state;
   return (
     <div class="stack">
       <div class="step-header">
-        <button class="round" aria-label={t.cancel} disabled={state.busy} onClick={() => setAsking(true)}>
+        <button
+          class="round"
+          aria-label={messages.cancel}
+          disabled={state.busy}
+          onClick={() => setSheetOpen(true)}
+        >
           <Icon name="close" />
         </button>
-        <strong>{t.step(number, bars.length)}</strong>
+        <strong>{messages.step(stepNumber, stepCount)}</strong>
       </div>
       <div class="bars">
-        {bars.map((tone) => (
-          <span class={tone ?? ''} />
+        {Array.from({ length: stepCount }, (_, index) => (
+          <span class={index + 1 === stepNumber ? 'primary' : index < stepNumber ? 'success' : ''} />
         ))}
       </div>
       {reviewed && (
@@ -34,14 +39,14 @@ export function StepHeader({ flow, state }: StepProps): VNode {
           <span class="mono">{shortHash(reviewed.sha256)}</span>
         </p>
       )}
-      {asking && (
+      {isSheetOpen && (
         <ConfirmSheet
-          title={t.cancelTitle}
-          text={t.cancelText}
-          confirm={t.cancelConfirm}
-          dismiss={t.cancelKeep}
+          title={messages.cancelTitle}
+          text={messages.cancelText}
+          confirm={messages.cancelConfirm}
+          dismiss={messages.cancelKeep}
           onConfirm={flow.cancel}
-          onClose={() => setAsking(false)}
+          onClose={() => setSheetOpen(false)}
         />
       )}
     </div>

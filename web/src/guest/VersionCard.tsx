@@ -8,33 +8,33 @@ import { Icon } from '../ui/Icon';
 import { useLanguage } from '../ui/language';
 import { Notice } from '../ui/Notice';
 
-/** `computed` is this device's own hash of the text that it shows. */
+/** `computed` is the hash that this browser computed from the displayed text. */
 export function VersionCard({ version, computed }: { version: VersionView; computed: string }): VNode {
   const language = useLanguage();
-  const t = review[language];
-  const intact = computed === version.sha256;
+  const messages = review[language];
+  const hashMatches = computed === version.sha256;
   return (
     <>
       <details class="card">
         <summary class="row">
-          <Icon name="lock-closed" tone={intact ? 'primary' : 'danger'} />
-          <span class="grow">
-            <span class="split">
-              <strong>{t.version(version.number)}</strong>
-              <span class="mono hint">{shortHash(computed)}</span>
+          <Icon name="lock-closed" tone={hashMatches ? 'primary' : 'danger'} />
+          <span class="grow split">
+            <span class="version-label">
+              <strong>{messages.version(version.number)}</strong>
+              <span class="hint">{messages.frozen(showDate(version.frozenAt, 'short', language))}</span>
             </span>
-            <span class="hint">{t.frozen(showDate(version.frozenAt, 'short', language))}</span>
+            <span class="mono hint">{shortHash(computed)}</span>
           </span>
           <Icon name="chevron-down" tone="neutral" />
         </summary>
         <div class="stack">
           <dl class="facts">
-            <HashFact label={t.hash} hash={computed} />
+            <HashFact label={messages.hash} hash={computed} />
           </dl>
-          {intact && <p class="hint">{t.hashMatches}</p>}
+          {hashMatches && <p class="hint">{messages.hashMatches}</p>}
         </div>
       </details>
-      <Notice text={!intact && t.hashDiffers} />
+      <Notice text={!hashMatches && messages.hashDiffers} />
     </>
   );
 }

@@ -18,31 +18,43 @@ interface Props {
 
 /** The frozen text, plain or with its changes. Someone who signed an earlier version starts on the changes. */
 export function VersionText({ reader, version, signedVersion }: Props): VNode {
-  const t = useWords(review);
+  const messages = useWords(review);
   // A version never changes, so its comparisons load once however often the agreement is refreshed.
   const [load] = useState(() => () => loadComparisons(reader, version, signedVersion));
   const { value: diffs = [], error, reload } = useLoaded(load);
-  const [tab, setTab] = useState(signedVersion ? 1 : 0);
-  const [start, setStart] = useState(0);
-  const diff = diffs[start];
-  const starts = diffs.map(({ from }) => (from === signedVersion ? t.sinceSigned : t.since(from)));
-  const shown = tab === 1 ? diff : undefined;
+  const [tabIndex, setTabIndex] = useState(signedVersion ? 1 : 0);
+  const [baseVersion, setBaseVersion] = useState<number>();
+  const diff = diffs.find(({ from }) => from === baseVersion) ?? diffs[0];
+  const otherDiff = diffs.find((candidate) => candidate !== diff);
+  const visibleDiff = tabIndex === 1 ? diff : undefined;
   return (
     <>
       {!!error && (
         <Button look="tinted" onPress={reload}>
-          {t.loadChanges}
+          {messages.loadChanges}
         </Button>
       )}
-      {diff && <Segments labels={[t.text, t.withChanges(diff.changeCount)]} chosen={tab} onChoose={setTab} />}
-      {shown &&
-        (starts.length > 1 ? (
-          <Segments labels={starts} chosen={start} onChoose={setStart} />
-        ) : (
-          <p class="hint centred">{starts}</p>
-        ))}
-      {shown && <OtherChanges diff={shown} />}
-      <Lines body={shown?.body ?? version.body} />
+      {diff && (
+        <Segments
+          labels={[messages.text, messages.withChanges(diff.changeCount)]}
+          chosen={tabIndex}
+          onChoose={setTabIndex}
+        />
+      )}
+      {visibleDiff && (
+        <div class="diff-base hint">
+          <p role="status">
+            {visibleDiff.from === signedVersion ? messages.sinceSigned : messages.since(visibleDiff.from)}
+          </p>
+          {otherDiff && (
+            <Button look="plain" onPress={() => setBaseVersion(otherDiff.from)}>
+              {messages.compareWith(otherDiff.from)}
+            </Button>
+          )}
+        </div>
+      )}
+      {visibleDiff && <OtherChanges diff={visibleDiff} />}
+      <Lines body={visibleDiff?.body ?? version.body} />
     </>
   );
 }

@@ -4,6 +4,6 @@ import type { CeremonyState } from '@handfast/core/ceremony/state';
 export interface StepProps {
   flow: CeremonyFlow;
   state: CeremonyState;
-  /** The state's problem, in the reader's words. */
-  fault: string | null;
+  /** The localized message for `state.problem`. */
+  errorMessage: string | null;
 }

@@ -6,41 +6,56 @@ import { useCallback, useEffect } from 'preact/hooks';
 import { useLoaded, type Loaded } from '../ui/use-loaded';
 import type { StepProps } from './step-props';
 
-const REFRESH_EVERY = 5_000;
+const POLL_INTERVAL_MS = 5_000;
 
-/** The agreement, kept fresh while the guest waits for others, and after each outcome of their own. */
+/** Calls `reload` while the page is visible. Each interval starts after the previous response. */
+function usePolling(isEnabled: boolean, reload: () => Promise<void>): void {
+  useEffect(() => {
+    let timer: number | undefined;
+    let isActive = isEnabled;
+    function schedulePoll(): void {
+      if (!isActive) return;
+      timer = window.setTimeout(async () => {
+        if (!document.hidden) await reload();
+        schedulePoll();
+      }, POLL_INTERVAL_MS);
+    }
+    schedulePoll();
+    return () => {
+      isActive = false;
+      clearTimeout(timer);
+    };
+  }, [isEnabled, reload]);
+}
+
+/** Loads the agreement, reloads it after a signature or an error, and polls while the guest waits for others. */
 export function useAgreement(
-  reader: ApiClient,
+  client: ApiClient,
   agreementId: string,
   { flow, state }: StepProps,
 ): Loaded<AgreementView> {
-  const loaded = useLoaded(useCallback(() => reader.getAgreement({ agreementId }), [reader, agreementId]));
-  const { value, error, reload } = loaded;
-  const waiting = !!value && !value.closedAt && (!value.yourTurn || !!state.receipt) && !endsAccess(error);
-  const outcome = state.receipt?.signatureId ?? state.problem;
+  const query = useLoaded(useCallback(() => client.getAgreement({ agreementId }), [client, agreementId]));
+  const { value: agreement, error, reload } = query;
+  const { receipt, problem } = state;
+  const isWaiting = !!agreement && !agreement.closedAt && (!agreement.yourTurn || !!receipt);
+  usePolling(isWaiting && !endsAccess(error), reload);
+
+  const lastOutcome = receipt?.signatureId ?? problem;
+  useEffect(() => {
+    if (lastOutcome) void reload();
+  }, [lastOutcome, reload]);
+
+  // A newer version voids the receipt. Resuming drops it, which lets the guest sign again.
+  const signedVersion = receipt?.versionNumber;
+  useEffect(() => {
+    if (signedVersion && signedVersion < (agreement?.versionNumber ?? 0)) void flow.resume();
+  }, [agreement, signedVersion, flow]);
 
   useEffect(() => {
-    if (outcome) void reload();
-  }, [outcome, reload]);
+    // After an idle timeout the loaded text stays readable, and the next action asks for a new code.
+    const canKeepReading = agreement && isRefusal(error, 'ceremony_expired');
+    if (endsAccess(error) && !canKeepReading) void flow.report(error);
+  }, [error, agreement, flow]);
 
-  useEffect(() => {
-    let timer: number | undefined;
-    let wanted = waiting;
-    const later = (): void => {
-      if (wanted)
-        timer = window.setTimeout(() => (document.hidden ? later() : reload().then(later)), REFRESH_EVERY);
-    };
-    later();
-    return () => {
-      wanted = false;
-      clearTimeout(timer);
-    };
-  }, [waiting, reload]);
-
-  useEffect(() => {
-    // A slow reader keeps their place: the next thing that they press asks for a new code.
-    if (endsAccess(error) && !(value && isRefusal(error, 'ceremony_expired'))) void flow.report(error);
-  }, [error, value, flow]);
-
-  return loaded;
+  return query;
 }

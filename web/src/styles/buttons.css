@@ -14,9 +14,7 @@
   line-height: 1.25;
   text-align: center;
   text-decoration: none;
-  transition:
-    opacity 0.1s,
-    background-color 0.15s;
+  transition: opacity 0.1s;
   .icon {
     color: inherit;
   }

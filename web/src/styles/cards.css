@@ -99,7 +99,13 @@ details.card {
     background: var(--tone, var(--line));
   }
 }
+.journey {
+  display: flex;
+  justify-content: center;
+  text-align: center;
+}
 .journey li {
+  flex: 0 1 9rem;
   display: flex;
   flex-direction: column;
   align-items: center;

@@ -48,7 +48,29 @@ label.row {
     flex: none;
     width: 24px;
     height: 24px;
-    accent-color: var(--primary);
+    display: grid;
+    place-content: center;
+    border: 1.5px solid var(--outline);
+    border-radius: 7px;
+    background: var(--background);
+    appearance: none;
+    cursor: inherit;
+  }
+  input[aria-invalid='true'] {
+    border-color: var(--danger);
+  }
+  input:checked {
+    border-color: var(--primary);
+    background: var(--primary);
+  }
+  input:checked::after {
+    content: '';
+    width: 7px;
+    height: 13px;
+    box-sizing: border-box;
+    border: solid var(--onPrimary);
+    border-width: 0 2.5px 2.5px 0;
+    transform: translateY(-1px) rotate(45deg);
   }
 }
 /* One real field lies over six drawn boxes, so that pasting and autofill work as in any field. */

@@ -93,12 +93,16 @@ main,
 }
 .legal {
   justify-content: center;
+  margin-top: auto;
   gap: 0 8px;
   a {
     padding: 13px 8px;
     color: var(--muted);
     font-size: 0.8125rem;
   }
+}
+.legal + .actions {
+  margin-top: -12px;
 }
 .display {
   white-space: pre-line;
@@ -144,10 +148,12 @@ main,
   .page > header {
     padding: 24px 0 32px;
   }
+  .legal {
+    margin-top: 0;
+  }
   .actions {
     margin-top: 0;
     padding-inline: max(16px, calc(50% - 12rem));
-    border-color: transparent;
   }
   .sheet {
     margin: auto;

@@ -51,3 +51,18 @@ del + ins {
   height: 3px;
   background: linear-gradient(to right, var(--primary) var(--share, 0%), var(--line) 0);
 }
+.version-label {
+  display: flex;
+  flex: 1 1 7rem;
+  flex-direction: column;
+}
+.diff-base {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  text-align: center;
+  .button.plain {
+    margin-block: -8px -12px;
+    font-size: inherit;
+  }
+}

@@ -29,10 +29,10 @@ export function Notice({ tone = 'danger', title, text }: Props): VNode | null {
   ) : null;
 }
 
-export function Pill({ tone, text }: { tone: Tone; text: string }): VNode {
+export function Pill({ tone, text, icon }: { tone: Tone; text: string; icon?: IconName }): VNode {
   return (
     <span class={`pill ${tone}`}>
-      <Icon name={tone === 'neutral' ? 'time' : ICONS[tone]} />
+      <Icon name={icon ?? (tone === 'neutral' ? 'time' : ICONS[tone])} />
       {text}
     </span>
   );

@@ -31,14 +31,14 @@ export function CeremonyScreen({ agreementId }: { agreementId: string }): ReactN
       </Screen>
     );
   }
-  if (receipt) return <ReceiptScreen receipt={receipt} />;
+  if (receipt) return <ReceiptScreen receipt={receipt} wasAlreadySigned={state.wasAlreadySigned} />;
   if (!reviewed || stage === 'review') return <ToReview agreementId={agreementId} />;
   if (view?.blocked) return <Stopped reason={new Refusal(view.blocked)} onLeave={flow.backToReview} />;
   if (isRefusal(problem, 'not_found', 'link_revoked', 'link_corrected'))
     return <Stopped reason={problem} onLeave={flow.backToReview} />;
   if (stage === 'otp') return <CodeStep {...ceremony} />;
   if (!view) return <NewCodeStep {...ceremony} />;
-  if (stage === 'passkey') return <PasskeyStep {...ceremony} />;
+  if (stage === 'passkey') return <PasskeyStep {...ceremony} view={view} />;
   if (stage === 'device_auth') return <UnlockStep {...ceremony} view={view} />;
   return stage === 'drawn' ? (
     <DrawStep {...ceremony} view={view} />

@@ -12,22 +12,22 @@ import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useAgreement } from '@/queries/agreement';
 import type { Ceremony } from '@/queries/ceremony';
-import { Layers } from './layers';
+import { FactorList } from './factor-list';
 import { StepScreen } from './step-screen';
 
 export function ConfirmStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
   const language = useLanguage();
-  const words = signing[language];
+  const messages = signing[language];
   const { haptics } = useServices();
   const query = useAgreement(view.agreementId);
-  const you = query.data && yourRow(query.data);
+  const participant = query.data && yourRow(query.data);
   const { reviewed, busy } = state;
 
-  async function sign(): Promise<void> {
+  async function submitSignature(): Promise<void> {
     if (await flow.sign()) haptics.success();
   }
 
-  if (!query.data || !you || !reviewed) {
+  if (!query.data || !participant || !reviewed) {
     return (
       <StepScreen flow={flow} state={state}>
         <Pending query={query} />
@@ -36,26 +36,26 @@ export function ConfirmStep({ flow, state, view }: Ceremony & { view: CeremonyVi
   }
   const parties = partiesOf(query.data).map((party) => nameAndRole(party, language));
   return (
-    <StepScreen flow={flow} state={state} action={{ label: words.confirm, onPress: sign }}>
-      <Heading center>{words.confirmTitle(reviewed.number)}</Heading>
-      {/* The button is in reach without scrolling, so the sentence that it agrees to comes first. */}
+    <StepScreen flow={flow} state={state} action={{ label: messages.confirm, onPress: submitSignature }}>
+      <Heading center>{messages.confirmTitle(reviewed.number)}</Heading>
+      {/* The button is always visible, so the consent sentence comes first. */}
       <Text center accessibilityLanguage={view.language}>
         {view.consent}
       </Text>
       <Card>
-        <Labelled label={words.as}>
-          {nameAndRole({ name: view.declaredName, role: you.role }, language)}
+        <Labelled label={messages.as}>
+          {nameAndRole({ name: view.declaredName, role: participant.role }, language)}
         </Labelled>
         <Labelled label={review[language].hash}>
           <Hash value={reviewed.sha256} />
         </Labelled>
         <Labelled label={review[language].parties}>{parties.join('\n')}</Labelled>
         <Text variant="caption" color="muted">
-          {words.contactsShared}
+          {messages.contactsShared}
         </Text>
       </Card>
-      <Layers of={view} />
-      <Button kind="plain" label={words.redraw} disabled={busy} onPress={flow.backToDrawing} />
+      <FactorList factors={[...view.factors, 'drawn']} skips={view.skips} />
+      <Button kind="plain" label={messages.redraw} disabled={busy} onPress={flow.backToDrawing} />
     </StepScreen>
   );
 }

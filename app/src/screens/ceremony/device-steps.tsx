@@ -1,15 +1,26 @@
+import type { Factor, Surface } from '@handfast/core/agreement/model';
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-import { passkeySkipNote } from '@handfast/core/ceremony/summary';
+
 import { signing } from '@handfast/core/lang/signing';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Hero } from '@/components/states';
 import { Text } from '@/components/text';
-import { useLanguage, useWords } from '@/contexts/preferences';
+import { useWords } from '@/contexts/preferences';
 import { ceremonyWords } from '@/lang/ceremony';
 import type { Ceremony } from '@/queries/ceremony';
+import { FactorList } from './factor-list';
 import { StepScreen } from './step-screen';
+
+const EXPECTED_FACTORS: Record<Surface, Factor[]> = {
+  app: ['otp', 'passkey', 'device_auth', 'drawn'],
+  web: ['otp', 'passkey', 'drawn'],
+};
+
+function FactorChecklist({ view: { factors, skips, surface } }: { view: CeremonyView }): ReactNode {
+  return <FactorList factors={factors} skips={skips} expectedFactors={EXPECTED_FACTORS[surface]} />;
+}
 
 export function Aside({ text }: { text: string | null | false }): ReactNode {
   return text ? (
@@ -19,34 +30,34 @@ export function Aside({ text }: { text: string | null | false }): ReactNode {
   ) : null;
 }
 
-/** Once the passkey has failed, a browser may go on without it. A phone must remove it from the account. */
-export function PasskeyStep({ flow, state }: Ceremony): ReactNode {
-  const words = { ...useWords(signing), ...useWords(ceremonyWords) };
-  const [failed, setFailed] = useState(false);
-  const inBrowser = flow.surface === 'web';
-  const wayOut = inBrowser
-    ? { label: words.skipPasskey, onPress: flow.skipPasskey }
-    : { label: words.lostPasskey, onPress: () => router.dismissTo('/account') };
+/** After a failed attempt, surface `web` can skip the passkey. Surface `app` must remove it from the account. */
+export function PasskeyStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+  const messages = { ...useWords(signing), ...useWords(ceremonyWords) };
+  const [hasFailed, setFailed] = useState(false);
+  const isBrowser = flow.surface === 'web';
+  const fallbackAction = isBrowser
+    ? { label: messages.skipPasskey, onPress: flow.skipPasskey }
+    : { label: messages.lostPasskey, onPress: () => router.dismissTo('/account') };
   return (
     <StepScreen
       flow={flow}
       state={state}
-      action={{ label: words.usePasskey, onPress: async () => setFailed(!(await flow.presentPasskey())) }}
-      alternative={failed && <Button kind="plain" {...wayOut} />}
+      action={{ label: messages.usePasskey, onPress: async () => setFailed(!(await flow.presentPasskey())) }}
+      secondaryAction={hasFailed && <Button kind="plain" {...fallbackAction} />}
     >
-      <Hero icon="key" title={words.passkeyTitle} message={words.passkeyText} />
-      <Aside text={failed && inBrowser && words.skipPasskeyNote} />
+      <Hero icon="key" title={messages.passkeyTitle} message={messages.passkeyText} />
+      <FactorChecklist view={view} />
+      <Aside text={hasFailed && isBrowser && messages.skipPasskeyNote} />
     </StepScreen>
   );
 }
 
 export function UnlockStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
-  const language = useLanguage();
-  const words = ceremonyWords[language];
+  const messages = useWords(ceremonyWords);
   return (
-    <StepScreen flow={flow} state={state} action={{ label: words.unlock, onPress: flow.unlock }}>
-      <Hero icon="finger-print" title={words.unlockTitle} message={words.unlockText} />
-      <Aside text={passkeySkipNote(view, language)} />
+    <StepScreen flow={flow} state={state} action={{ label: messages.unlock, onPress: flow.unlock }}>
+      <Hero icon="finger-print" title={messages.unlockTitle} message={messages.unlockText} />
+      <FactorChecklist view={view} />
     </StepScreen>
   );
 }

@@ -1,7 +1,9 @@
 import type { Receipt } from '@handfast/core/api/views';
 import { standingOf } from '@handfast/core/ceremony/standing';
+import { Refusal } from '@handfast/core/errors';
 import { showVerificationCode } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
+import { explain } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import { router } from 'expo-router';
@@ -9,6 +11,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card, Labelled } from '@/components/card';
 import { Hash } from '@/components/hash';
+import { Pill } from '@/components/pill';
 import { CloseButton, RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Hero } from '@/components/states';
@@ -18,12 +21,17 @@ import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { ceremonyWords } from '@/lang/ceremony';
 import { useAgreement, useRefreshAgreement } from '@/queries/agreement';
-import { Layers } from './layers';
+import { FactorList } from './factor-list';
 import { StoredSignature } from './stored-signature';
 
-export function ReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode {
+interface ReceiptScreenProps {
+  receipt: Receipt;
+  wasAlreadySigned: boolean;
+}
+
+export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps): ReactNode {
   const language = useLanguage();
-  const words = { ...signing[language], ...ceremonyWords[language] };
+  const messages = { ...signing[language], ...ceremonyWords[language] };
   const { agreementId, chainHead } = receipt;
   const { clipboard } = useServices();
   const toast = useToast();
@@ -31,20 +39,20 @@ export function ReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const refresh = useRefreshAgreement();
   useEffect(() => void refresh(agreementId), [refresh, agreementId]);
 
-  const title = (receipt.role === 'witness' ? words.witnessedTitle : words.signedTitle)(
+  const title = (receipt.role === 'witness' ? messages.witnessedTitle : messages.signedTitle)(
     receipt.versionNumber,
   );
   // Until the refresh arrives, the agreement is still the one from before the signature.
-  const next = agreement && !agreement.yourTurn ? standingOf(agreement, language)?.text : undefined;
-  const facts = [
-    [words.agreement, receipt.title],
-    [words.signedAt, showDate(receipt.signedAt, 'full', language)],
-    [words.verificationCode, showVerificationCode(receipt.verificationCode)],
+  const statusText = agreement && !agreement.yourTurn ? standingOf(agreement, language)?.text : undefined;
+  const fields = [
+    [messages.agreement, receipt.title],
+    [messages.signedAt, showDate(receipt.signedAt, 'full', language)],
+    [messages.verificationCode, showVerificationCode(receipt.verificationCode)],
   ] as const;
   const hashes = [
     [review[language].hash, receipt.versionSha256],
-    [words.chainHead(chainHead.seq), chainHead.hash],
-    [words.sealFingerprint, receipt.sealFingerprint],
+    [messages.chainHead(chainHead.seq), chainHead.hash],
+    [messages.sealFingerprint, receipt.sealFingerprint],
   ] as const;
   const [versionHash, ...proofs] = hashes.map(([label, hash]) => (
     <Labelled key={label} label={label}>
@@ -52,35 +60,43 @@ export function ReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode {
     </Labelled>
   ));
 
-  async function copy(): Promise<void> {
-    await clipboard.copy([title, ...[...facts, ...hashes].map((fact) => fact.join('\n'))].join('\n\n'));
-    toast({ message: words.receiptCopied });
+  async function copyReceipt(): Promise<void> {
+    await clipboard.copy([title, ...[...fields, ...hashes].map((field) => field.join('\n'))].join('\n\n'));
+    toast({ message: messages.receiptCopied });
   }
 
   return (
     <Screen
       leading={<CloseButton onPress={() => router.dismissTo(`/agreements/${agreementId}`)} />}
-      trailing={<RoundButton icon="copy-outline" label={words.copyReceipt} onPress={copy} />}
+      trailing={<RoundButton icon="copy-outline" label={messages.copyReceipt} onPress={copyReceipt} />}
       footer={
         <Button
-          label={words.openCaseFile}
+          label={messages.openCaseFile}
           onPress={() => router.replace(`/agreements/${agreementId}/case-file`)}
         />
       }
     >
-      <Hero focus level={1} icon="checkmark-circle" tone="success" title={title} message={next} />
+      <Hero focus level={1} icon="checkmark-circle" tone="success" title={title} message={statusText}>
+        {wasAlreadySigned && (
+          <Pill
+            tone="success"
+            icon="checkmark-circle"
+            label={explain(new Refusal('already_signed'), language)}
+          />
+        )}
+      </Hero>
       <Card>
         <StoredSignature receipt={receipt} />
-        {facts.map(([label, value]) => (
+        {fields.map(([label, value]) => (
           <Labelled key={label} label={label}>
             {value}
           </Labelled>
         ))}
         {versionHash}
       </Card>
-      <Layers of={receipt} />
+      <FactorList factors={receipt.factors} skips={receipt.skips} />
       <Card>
-        <Text variant="strong">{words.proof}</Text>
+        <Text variant="strong">{messages.proof}</Text>
         {proofs}
       </Card>
     </Screen>

@@ -1,4 +1,4 @@
-import { progressOf } from '@handfast/core/ceremony/state';
+import { getStepProgress } from '@handfast/core/ceremony/state';
 import { explainProblem } from '@handfast/core/ceremony/summary';
 import { isTransient } from '@handfast/core/api/transient';
 import { shortHash } from '@handfast/core/evidence/show-hash';
@@ -20,28 +20,28 @@ import type { Ceremony } from '@/queries/ceremony';
 import { font } from '@/theme';
 
 interface StepScreenProps extends Ceremony {
-  /** The step's one button, above which its problem shows. A step without one shows its own. */
+  /** The primary button, with `state.problem` above it. A step without `action` shows its own errors. */
   action?: { label: string; onPress(): void };
-  alternative?: ReactNode;
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of every step: where it stands, what is being signed, and the way out. */
-export function StepScreen({ flow, state, action, alternative, children }: StepScreenProps): ReactNode {
+/** The layout of every step: progress, the version being signed, and a confirmation before cancelling. */
+export function StepScreen({ flow, state, action, secondaryAction, children }: StepScreenProps): ReactNode {
   const language = useLanguage();
-  const words = signing[language];
-  const [leaving, setLeaving] = useState(false);
-  const { number, bars } = progressOf(state, flow.surface);
+  const messages = signing[language];
+  const [isCancelSheetOpen, setCancelSheetOpen] = useState(false);
+  const { stepNumber, stepCount } = getStepProgress(state, flow.surface);
   const { reviewed, problem, busy } = state;
 
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setLeaving(true);
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setCancelSheetOpen(true);
         return true;
       });
-      return () => back.remove();
+      return () => subscription.remove();
     }, []),
   );
 
@@ -51,18 +51,18 @@ export function StepScreen({ flow, state, action, alternative, children }: StepS
         <Notice alert tone="danger" icon="alert-circle" message={explainProblem(problem, language)} />
       )}
       <Button
-        label={isTransient(problem) ? words.retry : action.label}
+        label={isTransient(problem) ? messages.retry : action.label}
         busy={busy}
         onPress={action.onPress}
       />
-      {alternative}
+      {secondaryAction}
     </>
   );
   return (
     <Screen
-      title={words.step(number, bars.length)}
-      leading={<RoundButton icon="close" label={words.cancel} onPress={() => setLeaving(true)} />}
-      pinned={<ProgressBars current total={bars.length} done={number - 1} />}
+      title={messages.step(stepNumber, stepCount)}
+      leading={<RoundButton icon="close" label={messages.cancel} onPress={() => setCancelSheetOpen(true)} />}
+      pinned={<ProgressBars current total={stepCount} done={stepNumber - 1} />}
       footer={footer}
     >
       {reviewed && (
@@ -74,14 +74,14 @@ export function StepScreen({ flow, state, action, alternative, children }: StepS
         </Text>
       )}
       {children}
-      <Sheet onClose={() => setLeaving(false)}>
-        {leaving && (
+      <Sheet onClose={() => setCancelSheetOpen(false)}>
+        {isCancelSheetOpen && (
           <ConfirmPage
             danger
-            title={words.cancelTitle}
-            message={words.cancelText}
-            confirm={words.cancelConfirm}
-            decline={words.cancelKeep}
+            title={messages.cancelTitle}
+            message={messages.cancelText}
+            confirm={messages.cancelConfirm}
+            decline={messages.cancelKeep}
             action={{ mutate: flow.cancel, isPending: busy }}
           />
         )}

@@ -1,5 +1,5 @@
 import type { Landing } from '@handfast/core/api/views';
-import { greetingOf } from '@handfast/core/ceremony/landing';
+import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
 import { showDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
@@ -20,7 +20,7 @@ export interface InvitationProps {
   disown(): Promise<unknown>;
 }
 
-/** Children are the ways on. */
+/** `children` are the footer's buttons. */
 export function Invitation({
   landing,
   disown,
@@ -28,26 +28,26 @@ export function Invitation({
   children,
 }: InvitationProps & { advice?: string; children: ReactNode }): ReactNode {
   const language = useLanguage();
-  const words = links[language];
-  const [asking, setAsking] = useState(false);
+  const messages = links[language];
+  const [isSheetOpen, setSheetOpen] = useState(false);
   const { title, note } = greetingOf(landing, language);
   return (
     <Screen leading={<CloseButton />} footer={children}>
       <Hero
         focus
         level={1}
-        icon="document-text"
+        {...getLandingIcon(landing)}
         title={title}
         message={note ?? landing.ownerEmail ?? undefined}
       />
       <Card>
         <Labelled label={signing[language].agreement}>{landing.title}</Labelled>
-        <Labelled label={words.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Labelled>
-        <Labelled label={words.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
+        <Labelled label={messages.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Labelled>
+        <Labelled label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
       </Card>
       {advice && <Notice message={advice} />}
-      {!note && <Button kind="plain" label={words.notMe} onPress={() => setAsking(true)} />}
-      <Sheet onClose={() => setAsking(false)}>{asking && <NotMePage disown={disown} />}</Sheet>
+      {!note && <Button kind="plain" label={messages.notMe} onPress={() => setSheetOpen(true)} />}
+      <Sheet onClose={() => setSheetOpen(false)}>{isSheetOpen && <NotMePage disown={disown} />}</Sheet>
     </Screen>
   );
 }

@@ -12,52 +12,53 @@ import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { layout, size, space } from '@/theme';
 
-/** `computed` is this device's own hash of the text that it shows. */
+/** `computed` is the hash that this device computed from the displayed text. */
 export function VersionCard({ version, computed }: { version: VersionView; computed?: string }): ReactNode {
   const language = useLanguage();
-  const words = review[language];
-  const [open, setOpen] = useState(false);
-  const differs = computed !== undefined && computed !== version.sha256;
+  const messages = review[language];
+  const [isExpanded, setExpanded] = useState(false);
+  const hasHashMismatch = computed !== undefined && computed !== version.sha256;
   return (
     <>
       <Card style={styles.card}>
         <Pressable
           role="button"
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
+          aria-expanded={isExpanded}
+          onPress={() => setExpanded(!isExpanded)}
           style={({ pressed }) => [styles.summary, pressed && layout.pressed]}
         >
-          <Icon name="lock-closed" color={differs ? 'danger' : 'primary'} />
-          <View style={layout.fill}>
-            <View style={layout.spread}>
-              <Text variant="strong">{words.version(version.number)}</Text>
-              <Text variant="mono" color="muted">
-                {shortHash(computed ?? '')}
+          <Icon name="lock-closed" color={hasHashMismatch ? 'danger' : 'primary'} />
+          <View style={[layout.fill, layout.spread]}>
+            <View style={styles.label}>
+              <Text variant="strong">{messages.version(version.number)}</Text>
+              <Text variant="caption" color="muted">
+                {messages.frozen(showDate(version.frozenAt, 'short', language))}
               </Text>
             </View>
-            <Text variant="caption" color="muted">
-              {words.frozen(showDate(version.frozenAt, 'short', language))}
+            <Text variant="mono" color="muted">
+              {shortHash(computed ?? '')}
             </Text>
           </View>
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
         </Pressable>
-        {open && computed && (
-          <Labelled label={words.hash}>
+        {isExpanded && computed && (
+          <Labelled label={messages.hash}>
             <Hash value={computed} />
-            {!differs && (
+            {!hasHashMismatch && (
               <Text variant="caption" color="muted">
-                {words.hashMatches}
+                {messages.hashMatches}
               </Text>
             )}
           </Labelled>
         )}
       </Card>
-      {differs && <Notice alert tone="danger" icon="alert-circle" message={words.hashDiffers} />}
+      {hasHashMismatch && <Notice alert tone="danger" icon="alert-circle" message={messages.hashDiffers} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   summary: { ...layout.row, minHeight: size.target },
 });

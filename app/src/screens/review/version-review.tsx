@@ -3,8 +3,8 @@ import { standingOf, yourRow } from '@handfast/core/ceremony/standing';
 import { review } from '@handfast/core/lang/review';
 import { terms } from '@handfast/core/lang/terms';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, type ScrollView } from 'react-native';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Scroller } from '@/components/scroller';
@@ -16,7 +16,7 @@ import { Parties } from './parties';
 import { PrintButton } from './print-button';
 import { RefusalSheet, type RefusalKind } from './refusal-sheet';
 import { ReviewActions } from './review-actions';
-import { useReading } from './use-reading';
+import { useScrollProgress } from './use-scroll-progress';
 import { VersionCard } from './version-card';
 import { VersionText } from './version-text';
 
@@ -28,43 +28,51 @@ interface VersionReviewProps {
 
 export function VersionReview({ agreement, version, banner }: VersionReviewProps): ReactNode {
   const language = useLanguage();
-  const words = ceremonyWords[language];
+  const messages = ceremonyWords[language];
   const { primary } = useColors();
   const hash = useComputedHash(version);
-  const reading = useReading();
-  const [refusing, setRefusing] = useState<RefusalKind | null>(null);
+  const scrollProgress = useScrollProgress();
+  const [openSheet, setOpenSheet] = useState<RefusalKind | null>(null);
   const isCurrent = version.id === agreement.currentVersion?.id;
-  const answers =
+  const canRespond =
     isCurrent && agreement.actions.some((action) => ['sign', 'decline', 'disown'].includes(action));
   const standing = standingOf(agreement, language);
+  const participant = yourRow(agreement);
+  const hasDeclined = participant?.inviteState === 'declined';
 
-  const footer = answers && (
+  // The notice that confirms a decline is at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (hasDeclined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasDeclined]);
+
+  const footer = canRespond && (
     <ReviewActions
       agreement={agreement}
       version={version}
       intact={hash === version.sha256}
-      reachedEnd={reading.reachedEnd}
-      onRefuse={setRefusing}
+      reachedEnd={scrollProgress.hasReachedEnd}
+      onRefuse={setOpenSheet}
     />
   );
   return (
     <Screen
-      title={words.review}
-      trailing={<PrintButton agreement={agreement} version={version} />}
+      title={messages.review}
+      trailing={hash === version.sha256 && <PrintButton agreement={agreement} version={version} />}
       footer={footer}
       scroll={false}
     >
-      <Scroller {...reading.scrollProps}>
+      <Scroller ref={scrollRef} {...scrollProgress.scrollProps}>
         {banner}
         <Heading>{version.title}</Heading>
         {isCurrent ? (
-          standing && <Notice tone={standing.tone} message={standing.text} />
+          standing && <Notice alert={hasDeclined} tone={standing.tone} message={standing.text} />
         ) : (
           <Notice
             tone="warning"
-            message={words.superseded(agreement.versionNumber ?? version.number)}
+            message={messages.superseded(agreement.versionNumber ?? version.number)}
             action={{
-              label: words.openCurrent,
+              label: messages.openCurrent,
               onPress: () => router.replace(`/agreements/${agreement.id}/review`),
             }}
           />
@@ -72,8 +80,8 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
         <VersionCard version={version} computed={hash} />
         <VersionText
           version={version}
-          signedVersion={(isCurrent && yourRow(agreement)?.voidedVersion) || null}
-          onWhole={reading.onWhole}
+          signedVersion={(isCurrent && participant?.voidedVersion) || null}
+          onRenderProgress={scrollProgress.setFullyRendered}
         />
         {isCurrent && <Parties agreement={agreement} />}
         <Text variant="caption" color="muted">
@@ -83,12 +91,15 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
           {review[language].end(version.number)}
         </Text>
       </Scroller>
-      {answers && (
+      {canRespond && (
         <Animated.View
-          style={[styles.progress, { backgroundColor: primary, transform: [{ scaleX: reading.share }] }]}
+          style={[
+            styles.progress,
+            { backgroundColor: primary, transform: [{ scaleX: scrollProgress.fraction }] },
+          ]}
         />
       )}
-      <RefusalSheet agreementId={agreement.id} kind={refusing} onClose={() => setRefusing(null)} />
+      <RefusalSheet agreementId={agreement.id} kind={openSheet} onClose={() => setOpenSheet(null)} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { VersionView } from '@handfast/core/api/views';
 import { review } from '@handfast/core/lang/review';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { MarkedText, OtherChanges } from '@/components/diff-view';
 import { Segments } from '@/components/segments';
@@ -11,44 +12,50 @@ import { useComparisons } from '@/queries/review';
 interface VersionTextProps {
   version: VersionView;
   signedVersion: number | null;
-  onWhole(whole: boolean): void;
+  onRenderProgress(isFullyRendered: boolean): void;
 }
 
 /** The frozen text, plain or with its changes. Someone who signed an earlier version starts on the changes. */
-export function VersionText({ version, signedVersion, onWhole }: VersionTextProps): ReactNode {
-  const words = useWords(review);
+export function VersionText({ version, signedVersion, onRenderProgress }: VersionTextProps): ReactNode {
+  const messages = useWords(review);
   const { data: diffs = [], isLoadingError, refetch } = useComparisons(version, signedVersion);
   const [tab, setTab] = useState(signedVersion ? 'changes' : 'text');
-  const [start, setStart] = useState('0');
-  const diff = diffs[Number(start)] ?? diffs[0];
-  const shown = tab === 'changes' ? diff : undefined;
-  const starts = diffs.map(({ from }, index) => ({
-    value: String(index),
-    label: from === signedVersion ? words.sinceSigned : words.since(from),
-  }));
+  const [baseVersion, setBaseVersion] = useState<number>();
+  const diff = diffs.find(({ from }) => from === baseVersion) ?? diffs[0];
+  const otherDiff = diffs.find((candidate) => candidate !== diff);
+  const visibleDiff = tab === 'changes' ? diff : undefined;
   return (
     <>
       {isLoadingError && (
-        <Button kind="tinted" small icon="refresh" label={words.loadChanges} onPress={refetch} />
+        <Button kind="tinted" small icon="refresh" label={messages.loadChanges} onPress={refetch} />
       )}
       {diff && (
         <Segments
           value={tab}
           onChange={setTab}
           options={[
-            { value: 'text', label: words.text },
-            { value: 'changes', label: words.withChanges(diff.changeCount) },
+            { value: 'text', label: messages.text },
+            { value: 'changes', label: messages.withChanges(diff.changeCount) },
           ]}
         />
       )}
-      {shown && starts.length > 1 && <Segments options={starts} value={start} onChange={setStart} />}
-      {shown && starts.length === 1 && (
-        <Text variant="caption" color="muted" center>
-          {starts[0]?.label}
-        </Text>
+      {visibleDiff && (
+        <View>
+          <Text role="status" variant="caption" color="muted" center>
+            {visibleDiff.from === signedVersion ? messages.sinceSigned : messages.since(visibleDiff.from)}
+          </Text>
+          {otherDiff && (
+            <Button
+              kind="plain"
+              small
+              label={messages.compareWith(otherDiff.from)}
+              onPress={() => setBaseVersion(otherDiff.from)}
+            />
+          )}
+        </View>
       )}
-      {shown && <OtherChanges diff={shown} />}
-      <MarkedText body={shown?.body ?? version.body} onWhole={onWhole} />
+      {visibleDiff && <OtherChanges diff={visibleDiff} />}
+      <MarkedText body={visibleDiff?.body ?? version.body} onRenderProgress={onRenderProgress} />
     </>
   );
 }
