@@ -16,42 +16,45 @@ export interface BirthDateFieldProps extends FieldWords {
   onChange(day: string): void;
 }
 
-const noon = (day: string): string => `${day}T12:00:00.000Z`;
+/** The iOS wheels reject any day after `maximumDate`, so starting at today would block most months and days. */
+const INITIAL_PICKER_DATE = '1990-01-01';
 
-export function BirthDateField({ value, onChange, ...words }: BirthDateFieldProps): ReactNode {
+const toUtcNoon = (day: string): string => `${day}T12:00:00.000Z`;
+
+export function BirthDateField({ value, onChange, ...fieldProps }: BirthDateFieldProps): ReactNode {
   const language = useLanguage();
-  const [unfolded, setUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const today = localDay(new Date());
-  const shown = value && showDate(noon(value), 'day', language, 'UTC');
-  const picker = {
-    value: new Date(noon(value || today)),
-    // A birthday is a day, not an instant: in UTC no zone, and no zone's history, can move it.
+  const formattedDate = value && showDate(toUtcNoon(value), 'day', language, 'UTC');
+  const pickerProps = {
+    value: new Date(toUtcNoon(value || INITIAL_PICKER_DATE)),
+    // In UTC, the device's time zone cannot shift the picked date.
     timeZoneName: 'UTC',
     // Given only a maximum, Android's picker stops at 1970.
-    minimumDate: new Date(noon(EARLIEST_BIRTH_DATE)),
-    maximumDate: new Date(noon(today)),
+    minimumDate: new Date(toUtcNoon(EARLIEST_BIRTH_DATE)),
+    maximumDate: new Date(toUtcNoon(today)),
     onValueChange: (_event: unknown, date: Date) => onChange(date.toISOString().slice(0, 10)),
   };
-  const open = (): void => {
+  const openPicker = (): void => {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker, startOnYearSelection: true });
-    else setUnfolded(!unfolded);
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...pickerProps, startOnYearSelection: true });
+    else setIsExpanded(!isExpanded);
   };
   return (
-    <FieldFrame {...words}>
+    <FieldFrame {...fieldProps}>
       <Pressable
         role="button"
-        aria-label={words.label}
-        aria-valuetext={shown}
-        onPress={open}
-        style={[useFieldBox(unfolded, Boolean(words.error)), layout.row]}
+        aria-label={fieldProps.label}
+        aria-valuetext={formattedDate}
+        onPress={openPicker}
+        style={[useFieldBox(isExpanded, Boolean(fieldProps.error)), layout.row]}
       >
         <Text variant="input" style={layout.fill}>
-          {shown}
+          {formattedDate}
         </Text>
         <Icon name="calendar-outline" color="muted" />
       </Pressable>
-      {unfolded && <DateTimePicker {...picker} display="spinner" locale={LOCALES[language]} />}
+      {isExpanded && <DateTimePicker {...pickerProps} display="spinner" locale={LOCALES[language]} />}
     </FieldFrame>
   );
 }

@@ -19,18 +19,23 @@ export interface ButtonProps {
   spokenLabel?: string;
 }
 
-function paint({ kind = 'filled', danger, disabled }: ButtonProps): { ink: ColorName; ground?: ColorName } {
+function getButtonColors({ kind = 'filled', danger, disabled }: ButtonProps): {
+  foreground: ColorName;
+  background?: ColorName;
+} {
   const tone = danger ? 'danger' : 'primary';
-  if (kind === 'plain') return { ink: disabled ? 'muted' : tone };
-  if (disabled) return { ink: 'muted', ground: 'line' };
-  return kind === 'filled' ? { ink: 'onPrimary', ground: tone } : { ink: tone, ground: `${tone}Tint` };
+  if (kind === 'plain') return { foreground: disabled ? 'muted' : tone };
+  if (disabled) return { foreground: 'muted', background: 'line' };
+  return kind === 'filled'
+    ? { foreground: 'onPrimary', background: tone }
+    : { foreground: tone, background: `${tone}Tint` };
 }
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, icon, small, busy, disabled, spokenLabel } = props;
   const colors = useColors();
-  const { ink, ground } = paint(props);
-  const large = ground && !small;
+  const { foreground, background } = getButtonColors(props);
+  const isLarge = background && !small;
   return (
     <Pressable
       role="button"
@@ -41,19 +46,19 @@ export function Button(props: ButtonProps): ReactNode {
       onPress={() => busy || onPress()}
       style={({ pressed }) => [
         styles.button,
-        ground && { backgroundColor: colors[ground], paddingHorizontal: space.lg },
-        large && { minHeight: size.control },
+        background && { backgroundColor: colors[background], paddingHorizontal: space.lg },
+        isLarge && { minHeight: size.control, paddingHorizontal: space.xl },
         pressed && layout.pressed,
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={ink} />
+        icon && <Icon name={icon} size={18} color={foreground} />
       )}
       <Text
-        variant={small ? 'labelStrong' : large ? 'heading' : 'strong'}
-        color={ink}
+        variant={small ? 'labelStrong' : isLarge ? 'heading' : 'strong'}
+        color={foreground}
         center
         style={layout.shrink}
       >

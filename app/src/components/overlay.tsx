@@ -14,17 +14,20 @@ export interface OverlayProps {
 }
 
 export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps): ReactNode {
-  const still = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
+  const frame = useSafeAreaFrame();
   return (
     <Modal
       isVisible={visible}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
-      animationIn={still ? 'fadeIn' : 'slideInUp'}
-      animationOut={still ? 'fadeOut' : 'slideOutDown'}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       backdropOpacity={0.5}
-      deviceHeight={useSafeAreaFrame().height}
+      // With either dimension set, the library stops tracking rotation, so both are needed.
+      deviceHeight={frame.height}
+      deviceWidth={frame.width}
       statusBarTranslucent
       useNativeDriverForBackdrop
       style={styles.modal}

@@ -13,29 +13,31 @@ interface PickerFieldProps<T> extends FieldWords {
   onChange(value: T): void;
 }
 
-/** iOS unfolds its wheel under the field. Elsewhere the platform's own menu lies unseen over it. */
+/** On iOS the wheel expands below the field. Elsewhere a transparent native picker covers the field. */
 export function PickerField<T extends string>({
   options,
   value,
   onChange,
-  ...words
+  ...fieldProps
 }: PickerFieldProps<T>): ReactNode {
   const colors = useColors();
-  const [active, setActive] = useState(false);
-  const chosen = options.find((option) => option.value === value);
+  const [isActive, setIsActive] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  // Android's menu keeps the theme that the activity started with, so its colors are set explicitly.
+  const androidItemStyle = { color: colors.text, backgroundColor: colors.card };
   const items = options.map((option) => (
-    <Picker.Item key={option.value} value={option.value} label={option.label} />
+    <Picker.Item key={option.value} value={option.value} label={option.label} style={androidItemStyle} />
   ));
-  const picker = {
-    accessibilityLabel: words.label,
+  const pickerProps = {
+    accessibilityLabel: fieldProps.label,
     selectedValue: value,
     onValueChange: (next: T) => onChange(next),
   };
-  const face = (
-    <View aria-hidden style={[useFieldBox(active, Boolean(words.error)), styles.face]}>
-      {chosen?.icon && <Icon name={chosen.icon} color="primary" />}
+  const valueBox = (
+    <View aria-hidden style={[useFieldBox(isActive, Boolean(fieldProps.error)), styles.valueBox]}>
+      {selectedOption?.icon && <Icon name={selectedOption.icon} color="primary" />}
       <Text variant="input" style={layout.fill}>
-        {chosen?.label}
+        {selectedOption?.label}
       </Text>
       <Icon name="chevron-down" size={18} color="muted" />
     </View>
@@ -43,15 +45,15 @@ export function PickerField<T extends string>({
 
   if (Platform.OS !== 'ios') {
     return (
-      <FieldFrame {...words}>
+      <FieldFrame {...fieldProps}>
         <View>
-          {face}
+          {valueBox}
           <Picker
-            {...picker}
+            {...pickerProps}
             mode="dropdown"
-            onFocus={() => setActive(true)}
-            onBlur={() => setActive(false)}
-            style={styles.unseen}
+            onFocus={() => setIsActive(true)}
+            onBlur={() => setIsActive(false)}
+            style={styles.transparent}
           >
             {items}
           </Picker>
@@ -59,22 +61,22 @@ export function PickerField<T extends string>({
       </FieldFrame>
     );
   }
-  const unfold = (): void => {
+  const toggleWheel = (): void => {
     Keyboard.dismiss();
-    setActive(!active);
+    setIsActive(!isActive);
   };
   return (
-    <FieldFrame {...words}>
+    <FieldFrame {...fieldProps}>
       <Pressable
         role="button"
-        aria-label={`${words.label}, ${chosen?.label}`}
-        aria-expanded={active}
-        onPress={unfold}
+        aria-label={`${fieldProps.label}, ${selectedOption?.label}`}
+        aria-expanded={isActive}
+        onPress={toggleWheel}
       >
-        {face}
+        {valueBox}
       </Pressable>
-      {active && (
-        <Picker {...picker} itemStyle={{ ...typography.input, color: colors.text }}>
+      {isActive && (
+        <Picker {...pickerProps} itemStyle={{ ...typography.input, color: colors.text }}>
           {items}
         </Picker>
       )}
@@ -83,6 +85,6 @@ export function PickerField<T extends string>({
 }
 
 const styles = StyleSheet.create({
-  face: { ...layout.row, gap: space.sm, paddingVertical: space.sm },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0, fontSize: 16 },
+  valueBox: { ...layout.row, gap: space.sm, paddingVertical: space.sm },
+  transparent: { position: 'absolute', width: '100%', height: '100%', opacity: 0, fontSize: 16 },
 });

@@ -3,28 +3,40 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
 import { radius, space } from '@/theme';
 
+/** A larger `total` is drawn as one continuous bar. */
+const MAX_SEGMENT_COUNT = 12;
+
 interface ProgressBarsProps {
   total: number;
   done: number;
-  /** Marks the bar after the done ones as the step under way. */
+  /** Highlights the segment at index `done` as the current step. */
   current?: boolean;
 }
 
-/** One bar for each signature or step. The same count always stands beside it in words. */
+/** One segment per signature or step. Hidden from screen readers, because callers also show the count as text. */
 export function ProgressBars({ total, done, current }: ProgressBarsProps): ReactNode {
   const { success, primary, line } = useColors();
-  const colorOf = (index: number): string =>
-    index < done ? success : current && index === done ? primary : line;
+  if (total > MAX_SEGMENT_COUNT) {
+    return (
+      <View aria-hidden style={[styles.bar, { backgroundColor: line }]}>
+        <View style={[styles.bar, { width: `${(100 * done) / total}%`, backgroundColor: success }]} />
+      </View>
+    );
+  }
+  const getSegmentColor = (index: number): string => {
+    if (index < done) return success;
+    return current && index === done ? primary : line;
+  };
   return (
-    <View aria-hidden style={[styles.bars, { gap: total > 12 ? 2 : space.xs }]}>
+    <View aria-hidden style={styles.segments}>
       {Array.from({ length: Math.max(total, 1) }, (_, index) => (
-        <View key={index} style={[styles.bar, { backgroundColor: colorOf(index) }]} />
+        <View key={index} style={[styles.bar, { flex: 1, backgroundColor: getSegmentColor(index) }]} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row' },
-  bar: { flex: 1, height: 5, borderRadius: radius.round },
+  segments: { flexDirection: 'row', gap: space.xs },
+  bar: { height: 5, borderRadius: radius.round },
 });

@@ -1,9 +1,9 @@
 import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useWords } from '@/contexts/preferences';
 import { useRequired } from '@/contexts/required';
 import { common } from '@/lang/common';
+import { useWindowInsets } from '@/navigation/insets';
 import { layout, radius, size, space } from '@/theme';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -14,10 +14,10 @@ import { Heading } from './text';
 
 interface SheetControls {
   titleId: string;
-  /** Closes the sheet, after a question if its page holds unsaved typing. */
+  /** Closes the sheet. If the page is dirty, shows `discardPrompt` instead. */
   dismiss(): void;
-  setDirty(dirty: boolean): void;
-  question: ReactNode;
+  setIsDirty(isDirty: boolean): void;
+  discardPrompt: ReactNode;
 }
 
 const SheetContext = createContext<SheetControls | null>(null);
@@ -27,34 +27,36 @@ export function useDismissSheet(): () => void {
 }
 
 /**
- * A bottom sheet that is open while it has a `SheetPage` as its child. To go from one page to another, change the
- * child: iOS will not show a second sheet while the first is leaving.
+ * A bottom sheet that is open while its child is a `SheetPage`. To switch pages, replace the child:
+ * iOS cannot present a second modal while the first is being dismissed.
  */
 export function Sheet({ onClose, children }: { onClose(): void; children: ReactNode }): ReactNode {
   const colors = useColors();
-  const words = useWords(common);
-  const insets = useSafeAreaInsets();
+  const messages = useWords(common);
+  const insets = useWindowInsets();
   const titleId = useId();
-  const [dirty, setDirty] = useState(false);
-  const [asking, setAsking] = useState(false);
-  // The last page stays in view while the sheet slides away.
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // The last page stays mounted during the closing animation.
   const [page, setPage] = useState(children);
   if (children && children !== page) setPage(children);
-  if (asking && !dirty) setAsking(false);
+  if (isConfirmingDiscard && !isDirty) setIsConfirmingDiscard(false);
 
-  const dismiss = (): void => (dirty ? setAsking(true) : onClose());
-  const question = asking && (
+  const dismiss = (): void => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const discardPrompt = isConfirmingDiscard && (
     <>
-      <Notice alert tone="warning" icon="warning" message={words.discardQuestion} />
-      <Button label={words.keepEditing} onPress={() => setAsking(false)} />
-      <Button kind="plain" danger label={words.discard} onPress={onClose} />
+      <Notice alert tone="warning" icon="warning" message={messages.discardQuestion} />
+      <Button label={messages.keepEditing} onPress={() => setIsConfirmingDiscard(false)} />
+      <Button kind="plain" danger label={messages.discard} onPress={onClose} />
     </>
   );
-  const frame = { marginTop: insets.top + space.lg, paddingBottom: insets.bottom };
+  const safeArea = { marginTop: insets.top + space.lg, paddingBottom: insets.bottom };
   return (
     <Overlay visible={Boolean(children)} titleId={titleId} onDismiss={dismiss} onHidden={() => setPage(null)}>
-      <View style={[styles.sheet, frame, { backgroundColor: colors.background, borderColor: colors.line }]}>
-        <SheetContext value={{ titleId, dismiss, setDirty, question }}>{page}</SheetContext>
+      <View
+        style={[styles.sheet, safeArea, { backgroundColor: colors.background, borderColor: colors.line }]}
+      >
+        <SheetContext value={{ titleId, dismiss, setIsDirty, discardPrompt }}>{page}</SheetContext>
       </View>
     </Overlay>
   );
@@ -63,17 +65,22 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
 interface SheetPageProps {
   title: string;
   footer?: ReactNode;
-  /** Whether closing would lose something typed. */
+  /** Whether the page has unsaved input. */
   dirty?: boolean;
   children: ReactNode;
 }
 
 export function SheetPage({ title, footer, dirty = false, children }: SheetPageProps): ReactNode {
-  const { titleId, dismiss, setDirty, question } = useRequired(SheetContext);
+  const { titleId, dismiss, setIsDirty, discardPrompt } = useRequired(SheetContext);
+  const colors = useColors();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   useEffect(() => {
-    setDirty(dirty);
-    return () => setDirty(false);
-  }, [dirty, setDirty]);
+    setIsDirty(dirty);
+    return () => setIsDirty(false);
+  }, [dirty, setIsDirty]);
+  const footerContent = discardPrompt || footer;
+  const isContentClipped = contentHeight - space.lg > viewportHeight;
   return (
     <>
       <View style={styles.header}>
@@ -82,10 +89,19 @@ export function SheetPage({ title, footer, dirty = false, children }: SheetPageP
         </Heading>
         <CloseButton onPress={dismiss} />
       </View>
-      <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <Scroller
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
         {children}
       </Scroller>
-      {(question || footer) && <View style={styles.footer}>{question || footer}</View>}
+      {footerContent && (
+        <View style={[styles.footer, { borderColor: isContentClipped ? colors.line : colors.background }]}>
+          {footerContent}
+        </View>
+      )}
     </>
   );
 }
@@ -102,5 +118,5 @@ const styles = StyleSheet.create({
   },
   header: { ...layout.row, padding: space.lg, paddingBottom: space.sm },
   content: { paddingBottom: space.lg },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },
 });

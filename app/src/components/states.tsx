@@ -1,6 +1,7 @@
 import { isRefusal } from '@handfast/core/errors';
 import { explain } from '@handfast/core/lang/errors';
 import type { Tone } from '@handfast/core/palette';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useOnline } from '@/contexts/connection';
@@ -43,10 +44,11 @@ export function Hero({ icon, tone, title, message, level, focus, children }: Her
   );
 }
 
-export function EmptyState(props: HeroProps): ReactNode {
+export function EmptyState({ children, ...hero }: HeroProps): ReactNode {
   return (
     <View style={styles.middle}>
-      <Hero {...props} />
+      <Hero {...hero} />
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -61,7 +63,7 @@ export function Loading(): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const message = explain(error, useLanguage());
-  const { retry } = useWords(common);
+  const messages = useWords(common);
   useAnnounce(message);
   return (
     <View style={[styles.middle, styles.hero]}>
@@ -69,7 +71,11 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
       <Text role="alert" center>
         {message}
       </Text>
-      <Button kind="tinted" icon="refresh" label={retry} onPress={onRetry} />
+      {isRefusal(error, 'not_found') ? (
+        <Button kind="tinted" label={messages.home} onPress={() => router.dismissTo('/')} />
+      ) : (
+        <Button kind="tinted" icon="refresh" label={messages.retry} onPress={onRetry} />
+      )}
     </View>
   );
 }
@@ -94,6 +100,7 @@ export function StaleBanner({ query }: { query: Reading }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.md },
+  actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: space.sm, paddingTop: space.xl },
   words: { maxWidth: '100%' },
   middle: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
 });

@@ -38,7 +38,7 @@ export const accountWords = catalogue(
     },
   },
   {
-    born: (day) => `Date de naissance : ${day}`,
+    born: (day) => `Naissance\u00a0: ${day}`,
     appearance: 'Apparence',
     appearances: { system: 'Système', light: 'Claire', dark: 'Sombre' },
     language: 'Langue',
@@ -47,7 +47,7 @@ export const accountWords = catalogue(
     confirmItIsYou: 'Confirmez que c’est bien vous',
     signOut: {
       title: 'Se déconnecter',
-      question: 'Vous déconnecter de cet appareil ?',
+      question: 'Vous déconnecter de cet appareil\u00a0?',
       message: 'Vos accords restent dans votre compte et sont retirés de cet appareil.',
       drafts: (count) =>
         count > 1
@@ -67,7 +67,7 @@ export const accountWords = catalogue(
       ],
       stays: 'Ce qui reste',
       staying: [
-        'Un accord conclu reste une preuve tant qu’une autre partie demeure : son texte, votre signature et ses fichiers scellés, tels qu’ils ont été signés.',
+        'Un accord conclu reste une preuve tant qu’une autre partie demeure\u00a0: son texte, votre signature et ses fichiers scellés, tels qu’ils ont été signés.',
         'Les écrans et la vérification affichent un pseudonyme à la place de votre nom. Une nouvelle inscription ne restaure rien.',
       ],
       confirm: 'Supprimer mes données',

@@ -31,7 +31,7 @@ export const common = catalogue(
     loading: 'Chargement',
     home: 'Revenir à l’accueil',
     offline: 'Vous êtes hors ligne. Voici le dernier état enregistré.',
-    discardQuestion: 'Abandonner votre saisie ?',
+    discardQuestion: 'Abandonner votre saisie\u00a0?',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
     code: 'Code à six chiffres',

@@ -44,10 +44,10 @@ export const editorWords = catalogue(
     title: 'Titre',
     body: 'Texte de l’accord',
     bodyPlaceholder:
-      'Écrivez ce dont vous êtes convenus : qui fait quoi, pour quand, et ce qui se passe sinon.\n\nCommencez une ligne par # pour en faire un intertitre.',
+      'Écrivez ce dont vous êtes convenus\u00a0: qui fait quoi, pour quand, et ce qui se passe sinon.\n\nCommencez une ligne par # pour en faire un intertitre.',
     heading: 'Intertitre',
     jurisdiction: 'Note de juridiction',
-    jurisdictionPlaceholder: 'Facultatif : le droit applicable',
+    jurisdictionPlaceholder: 'Facultatif\u00a0: le droit applicable',
     preview: 'Aperçu',
     edit: 'Revenir à la saisie',
     doneTyping: 'Terminer la saisie',
@@ -56,17 +56,17 @@ export const editorWords = catalogue(
     deviceFull: 'Le brouillon n’a pas pu être enregistré sur cet appareil. Libérez de l’espace et réessayez.',
     freeze: 'Figer la version',
     frozen: (number) => `La version ${number} est figée.`,
-    notCopied: (names) => `Impossible de reprendre de la copie : ${names}.`,
+    notCopied: (names) => `Impossible de reprendre de la copie\u00a0: ${names}.`,
     overtaken: (base, current) =>
       `Ces modifications partent de la version ${base}. La version ${current} a été figée depuis.`,
     deleteDraft: {
       confirm: 'Supprimer le brouillon',
-      title: 'Supprimer ce brouillon ?',
+      title: 'Supprimer ce brouillon\u00a0?',
       message: 'Il n’existe que sur cet appareil et ne pourra pas être récupéré.',
     },
     dropEdits: {
       confirm: 'Abandonner les modifications',
-      title: 'Abandonner vos modifications ?',
+      title: 'Abandonner vos modifications\u00a0?',
       message: 'Le texte revient à la dernière version figée.',
     },
     locked: {

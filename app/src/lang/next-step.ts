@@ -13,7 +13,6 @@ export const nextStepWords = catalogue(
     textChanged: 'The text has changed, so it needs a new version',
     revisedBy: (owner: string) => `Signing is paused while ${owner} revises`,
     waitingFor: (names: string) => `Waiting for ${names}`,
-    expires: (day: string) => `expires ${day}`,
     youDeclined: 'You declined. The sender can invite you again',
     trouble: {
       declined: (name: string) => `${name} declined`,
@@ -43,12 +42,11 @@ export const nextStepWords = catalogue(
     order_incomplete: 'Quelqu’un n’a pas de place dans l’ordre de signature',
     not_sent: 'Prêt à partir. Personne n’est encore prévenu',
     being_revised: 'La signature est suspendue pendant votre révision',
-    roster_changed: 'Les parties ont changé : il faut une nouvelle version',
+    roster_changed: 'Les parties ont changé\u00a0: il faut une nouvelle version',
     your_turn: 'C’est à vous de signer',
-    textChanged: 'Le texte a changé : il faut une nouvelle version',
-    revisedBy: (owner) => `${owner} révise l’accord : la signature est suspendue`,
+    textChanged: 'Le texte a changé\u00a0: il faut une nouvelle version',
+    revisedBy: (owner) => `${owner} révise l’accord\u00a0: la signature est suspendue`,
     waitingFor: (names) => `On attend ${names}`,
-    expires: (day) => `expire le ${day}`,
     youDeclined: 'Vous avez refusé. L’expéditeur peut vous réinviter',
     trouble: {
       declined: (name) => `${name} a refusé`,

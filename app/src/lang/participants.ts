@@ -4,11 +4,14 @@ export const participantsWords = catalogue(
   {
     title: 'Participants',
     from: (owner: string) => `From ${owner}`,
+    expires: (day: string) => `Expires ${day}`,
     read: 'Read',
+    edit: 'Edit text',
     caseFile: 'Case file',
     more: 'More',
     versionHash: (number: number) => `Version ${number} · SHA-256`,
     search: 'Find someone',
+    filters: { all: 'All', unsigned: 'To sign', blocked: 'To fix' },
     noMatch: 'Nobody here matches that.',
     nobody: { title: 'Who signs?', message: 'Add yourself and the others. Nobody is told until you send.' },
     step: {
@@ -49,14 +52,17 @@ export const participantsWords = catalogue(
   {
     title: 'Participants',
     from: (owner) => `Envoyé par ${owner}`,
+    expires: (day) => `Expire le ${day}`,
     read: 'Lire',
+    edit: 'Modifier',
     caseFile: 'Dossier',
     more: 'Plus',
     versionHash: (number) => `Version ${number} · SHA-256`,
     search: 'Chercher quelqu’un',
+    filters: { all: 'Tous', unsigned: 'À signer', blocked: 'À régler' },
     noMatch: 'Personne ne correspond.',
     nobody: {
-      title: 'Qui signe ?',
+      title: 'Qui signe\u00a0?',
       message: 'Ajoutez-vous, puis les autres. Personne n’est prévenu avant l’envoi.',
     },
     step: {
@@ -73,7 +79,7 @@ export const participantsWords = catalogue(
     },
     you: (name) => `${name} (vous)`,
     signedOn: (date) => `Signé le ${date}`,
-    quote: (note) => `« ${note} »`,
+    quote: (note) => `«\u00a0${note}\u00a0»`,
     trouble: {
       declined: 'A refusé sans laisser de mot.',
       revoked: 'Sa signature reste nécessaire.',

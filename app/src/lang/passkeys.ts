@@ -35,7 +35,7 @@ export const passkeyWords = catalogue(
     unsupported: 'Cet appareil ne peut pas créer de clé d’accès.',
     remove: (label) => `Retirer ${label}`,
     removal: (label) => ({
-      title: `Retirer « ${label} » ?`,
+      title: `Retirer «\u00a0${label}\u00a0»\u00a0?`,
       message: 'Elle ne pourra plus servir à signer. Les signatures déjà faites comptent toujours.',
       confirm: 'Retirer la clé d’accès',
     }),

@@ -60,7 +60,7 @@ export const personWords = catalogue(
     role: 'Rôle',
     channel: 'Inviter par',
     contact: { email: 'Adresse e-mail', phone: 'Numéro de mobile' },
-    shownBack: (contact) => `Le lien et les codes iront à : ${contact}.`,
+    shownBack: (contact) => `Le lien et les codes iront à\u00a0: ${contact}.`,
     add: { signer: 'Ajouter le signataire', witness: 'Ajouter le témoin', viewer: 'Ajouter le lecteur' },
     addAndInvite: 'Ajouter et inviter',
     save: 'Enregistrer',
@@ -82,19 +82,19 @@ export const personWords = catalogue(
       remove: 'Retirer',
     },
     resend: (name, contact) => ({
-      title: `Renvoyer à ${name} ?`,
+      title: `Renvoyer à ${name}\u00a0?`,
       message: `Un nouveau lien part vers ${contact}. Les précédents cessent de fonctionner.`,
       confirm: 'Renvoyer',
     }),
     revoke: (name) => ({
-      title: `Révoquer l’invitation envoyée à ${name} ?`,
+      title: `Révoquer l’invitation envoyée à ${name}\u00a0?`,
       message: 'Son lien cesse de fonctionner. Cette personne perd l’accès et en est prévenue.',
       confirm: 'Révoquer',
     }),
     stillNeeded:
       'Sa signature reste nécessaire. Pour conclure sans elle, révisez l’accord et retirez cette personne.',
     remove: (name) => ({
-      title: `Retirer ${name} ?`,
+      title: `Retirer ${name}\u00a0?`,
       message:
         'Déjà invitée, cette personne perd l’accès et en est prévenue. Ses actions restent au dossier.',
       confirm: 'Retirer',

@@ -58,7 +58,7 @@ export const sendingWords = catalogue(
   },
   {
     send: {
-      title: 'Envoyer les invitations ?',
+      title: 'Envoyer les invitations\u00a0?',
       confirm: 'Envoyer maintenant',
       open: 'Envoyer les invitations',
       done: 'Les invitations sont en route.',
@@ -67,28 +67,28 @@ export const sendingWords = catalogue(
     invited: 'Qui est invité',
     asked: { signer: 'Pour signer', witness: 'Pour témoigner', viewer: 'Pour lire' },
     by: { email: 'par e-mail à', phone: 'par SMS au' },
-    notInvited: (names) => `Sans invitation, alors que leur signature reste nécessaire : ${names}.`,
+    notInvited: (names) => `Sans invitation, alors que leur signature reste nécessaire\u00a0: ${names}.`,
     notSigning: 'Vous ne signez pas vous-même.',
     deadline: 'Échéance',
     inDays: (count) => `Dans ${count} jours`,
     expiresOn: (date) => `Si tous n’ont pas signé, l’accord expire le ${date}.`,
     newVersion: {
       open: (number) => `Figer la version ${number}`,
-      title: (number) => `Figer et envoyer la version ${number} ?`,
+      title: (number) => `Figer et envoyer la version ${number}\u00a0?`,
       confirm: 'Figer et envoyer',
-      voids: (names) => `Ces signatures ne compteront plus : ${names}.`,
+      voids: (names) => `Ces signatures ne compteront plus\u00a0: ${names}.`,
       done: (number) => `La version ${number} est figée et envoyée.`,
     },
     revise: {
       open: 'Réviser l’accord',
-      title: 'Réviser cet accord ?',
+      title: 'Réviser cet accord\u00a0?',
       message:
         'La signature est suspendue pendant que vous modifiez le texte ou les participants. Les signatures valent jusqu’à ce que vous figiez une nouvelle version, et vous pouvez reprendre sans en créer.',
       confirm: 'Suspendre et réviser',
     },
     resume: {
       open: 'Reprendre la signature',
-      title: 'Reprendre la signature ?',
+      title: 'Reprendre la signature\u00a0?',
       message: (number) =>
         `La version ${number} repart telle quelle. Ses signatures valent toujours, et ceux dont c’est le tour sont prévenus.`,
       confirm: 'Reprendre',
@@ -97,16 +97,16 @@ export const sendingWords = catalogue(
     dropsEdits: 'Vos modifications du texte seront abandonnées.',
     cancel: {
       open: 'Annuler l’accord',
-      title: 'Annuler cet accord ?',
+      title: 'Annuler cet accord\u00a0?',
       message: 'Plus personne ne pourra le signer, et tous les invités seront prévenus. C’est définitif.',
       confirm: 'L’annuler pour tous',
       decline: 'Le garder',
     },
     delete: {
       open: 'Supprimer le brouillon',
-      title: 'Supprimer ce brouillon ?',
+      title: 'Supprimer ce brouillon\u00a0?',
       message:
-        'Ses versions et ses participants sont effacés pour de bon. Il n’a jamais été envoyé : personne n’est prévenu.',
+        'Ses versions et ses participants sont effacés pour de bon. Il n’a jamais été envoyé\u00a0: personne n’est prévenu.',
       confirm: 'Supprimer pour de bon',
       decline: 'Le garder',
     },

@@ -28,7 +28,8 @@ export const signInWords = catalogue(
     checking: 'Vérification du code',
     codeSent: 'Un nouveau code est en route.',
     ended: {
-      expired: 'Votre session a pris fin. Reconnectez-vous : vos brouillons sont toujours sur cet appareil.',
+      expired:
+        'Votre session a pris fin. Reconnectez-vous\u00a0: vos brouillons sont toujours sur cet appareil.',
       signed_out: 'Votre session est fermée, et vos accords ne sont plus sur cet appareil.',
       deleted: 'Votre compte est fermé et vos données sont supprimées.',
     },

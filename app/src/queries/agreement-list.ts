@@ -7,7 +7,7 @@ import { useSession } from '@/contexts/session';
 
 export type AgreementList = UseInfiniteQueryResult<AgreementSummary[]>;
 
-const REFRESH_EVERY = 30_000;
+const REFETCH_INTERVAL_MS = 30_000;
 
 function joinPages({ pages }: InfiniteData<Outputs['listAgreements']>): AgreementSummary[] {
   return pages.flatMap(({ items }) => items);
@@ -17,12 +17,13 @@ export function useAgreementList(status: Status): AgreementList {
   const { api } = useSession();
   return useInfiniteQuery({
     queryKey: ['agreements', status],
-    queryFn: ({ pageParam }) => api.listAgreements({ status, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => api.listAgreements({ status, cursor: pageParam ?? undefined }),
+    // Page parameters are persisted as a JSON array, which cannot hold undefined.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages,
-    // It rests behind other screens, and is read again on coming back.
+    // Polling stops while another screen is focused, and stale data is refetched on return.
     enabled: useIsFocused(),
-    refetchInterval: REFRESH_EVERY,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
 }

@@ -4,7 +4,7 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import type { Store } from '@/device/store';
 
 /** Queries whose key starts with one of these can be read offline. */
-const KEPT = ['agreements', 'agreement', 'account', 'service'];
+const PERSISTED_KEY_PREFIXES = ['agreements', 'agreement', 'account', 'service'];
 
 /** Android cannot read back a stored value over 2 MB, and a browser must keep room for drafts. */
 const MOST_CHARACTERS = 600_000;
@@ -17,7 +17,7 @@ export function createCache(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  for (const subject of KEPT) cache.setQueryDefaults([subject], { gcTime: Infinity });
+  for (const subject of PERSISTED_KEY_PREFIXES) cache.setQueryDefaults([subject], { gcTime: Infinity });
   return cache;
 }
 
@@ -35,7 +35,7 @@ function serializeNewest(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** A cache that starts from what `storage` holds, and keeps it up to date. */
+/** Creates a query cache that is hydrated from `storage` and persisted to it on each change. */
 export async function restoreCache(storage: Store): Promise<QueryClient> {
   const queryClient = createCache();
   const [, restored] = persistQueryClient({
@@ -45,10 +45,12 @@ export async function restoreCache(storage: Store): Promise<QueryClient> {
     dehydrateOptions: {
       // By default a query whose last refresh failed is dropped, which is every query once offline.
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        KEPT.includes(String(queryKey[0])) && state.data !== undefined,
+        PERSISTED_KEY_PREFIXES.includes(String(queryKey[0])) && state.data !== undefined,
     },
   });
-  // An unreadable cache has been discarded by now, and the server has all that it held.
+  // A rejection means that the stored cache was corrupt and has been removed.
   await Promise.allSettled([restored]);
+  // Restored data is refetched on first use, even if it is younger than `staleTime`.
+  await queryClient.invalidateQueries();
   return queryClient;
 }

@@ -1,7 +1,7 @@
 import type { AgreementSummary } from '@handfast/core/api/views';
 import { showDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import type { Instant } from '@handfast/core/time';
+import { DAY, type Instant } from '@handfast/core/time';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -26,16 +26,25 @@ function lastUpdate(at: Instant, language: Language): string {
   return isYesterday(at) ? words.yesterday : showDate(at, 'day', language);
 }
 
-function standing(summary: AgreementSummary, language: Language): string {
-  const words = agreementsWords[language];
-  const { signedCount, requiredCount, versionNumber, waitingFor, yourTurn, trouble } = summary;
-  const waiting =
-    !yourTurn && !trouble && waitingFor.length > 0 && words.waitingFor(shortNames(waitingFor, language));
-  const parts = [
-    requiredCount && words.signed(signedCount, requiredCount),
-    waiting || (versionNumber && words.version(versionNumber)),
-  ];
-  return parts.filter(Boolean).join(' · ');
+const EXPIRY_WARNING_DAYS = 3;
+
+/** Returns the most urgent of: a near deadline, the people whose turn it is, and the version number. */
+function formatStatusDetail(summary: AgreementSummary, language: Language): string | null {
+  const messages = agreementsWords[language];
+  const { phase, expiresAt, versionNumber, waitingFor, yourTurn, trouble } = summary;
+  if (phase === 'pending' && expiresAt) {
+    const remainingDays = Math.ceil((Date.parse(expiresAt) - Date.now()) / DAY);
+    if (remainingDays <= EXPIRY_WARNING_DAYS) return messages.expiresIn(remainingDays);
+  }
+  if (!yourTurn && !trouble && waitingFor.length > 0)
+    return messages.waitingFor(shortNames(waitingFor, language));
+  return versionNumber ? messages.version(versionNumber) : null;
+}
+
+function formatStatusLine(summary: AgreementSummary, language: Language): string {
+  const { signedCount, requiredCount } = summary;
+  const progress = requiredCount > 0 && agreementsWords[language].signed(signedCount, requiredCount);
+  return [progress, formatStatusDetail(summary, language)].filter(Boolean).join(' · ');
 }
 
 function Badge({ summary }: { summary: AgreementSummary | null }): ReactNode {
@@ -66,7 +75,7 @@ export function AgreementCard({ entry, onPress }: { entry: Entry; onPress(): voi
         )}
         <View style={layout.spread}>
           <Text variant="label" color="muted" style={layout.lead}>
-            {summary ? standing(summary, language) : words.onDevice}
+            {summary ? formatStatusLine(summary, language) : words.onDevice}
           </Text>
           <Text variant="label" color="muted">
             {lastUpdate(entry.updatedAt, language)}

@@ -4,7 +4,7 @@ import { readDraft, type DraftText } from '@handfast/core/text/draft';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice, Problem } from '@/components/notice';
@@ -26,6 +26,9 @@ import { useAutosave } from './use-autosave';
 import { useFreeze } from './use-freeze';
 import { useKeyboardShown } from './use-keyboard-shown';
 
+/** In a shorter window the disclaimer scrolls with the content, to createExitHandler room for the text. */
+const MIN_HEIGHT_FOR_FIXED_DISCLAIMER = 700;
+
 /** `agreement` is null until the first freeze. */
 export function Editor({
   agreement,
@@ -35,53 +38,62 @@ export function Editor({
   initial: Draft;
 }): ReactNode {
   const language = useLanguage();
-  const words = useWords(editorWords);
-  const frozen = agreement?.currentVersion ?? null;
-  const { draft, saveState, change, saveNow, discard } = useAutosave(initial, frozen);
-  const [previewing, setPreviewing] = useState(false);
+  const messages = useWords(editorWords);
+  const frozenVersion = agreement?.currentVersion ?? null;
+  const { draft, saveState, change, saveNow, discard } = useAutosave(initial, frozenVersion);
+  const [isPreviewing, setIsPreviewing] = useState(false);
   const [sheet, setSheet] = useState<'new-version' | 'discard' | null>(null);
-  const typing = useKeyboardShown();
+  const isKeyboardShown = useKeyboardShown();
+  const { height, fontScale } = useWindowDimensions();
+  const isDisclaimerFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_DISCLAIMER;
 
-  const leave = (go: () => void) => (): void => {
+  const createExitHandler = (navigate: () => void) => (): void => {
     setSheet(null);
     discard();
-    go();
+    navigate();
   };
-  const toParticipants = leave(() => router.dismissTo(`/agreements/${draft.id}`));
-  const freezeNow = useFreeze(draft, toParticipants);
-  const askFirst = useMutation({
+  const exitToParticipants = createExitHandler(() => router.dismissTo(`/agreements/${draft.id}`));
+  const directFreeze = useFreeze(draft, exitToParticipants);
+  const confirmedFreeze = useMutation({
     mutationFn: async () => readDraft(draft, language),
     onSuccess: () => setSheet('new-version'),
   });
-  const freeze = agreement?.phase === 'revising' ? askFirst : freezeNow;
-  const errors = useFieldErrors(freeze.error, previewing ? [] : ['title', 'body', 'jurisdiction']);
-  const edit = (text: Partial<DraftText>): void => {
+  const freezeMutation = agreement?.phase === 'revising' ? confirmedFreeze : directFreeze;
+  const errors = useFieldErrors(freezeMutation.error, isPreviewing ? [] : ['title', 'body', 'jurisdiction']);
+  const updateText = (text: Partial<DraftText>): void => {
     change(text);
-    if (freeze.isError) freeze.reset();
+    if (freezeMutation.isError) freezeMutation.reset();
   };
 
-  const trailing = typing ? (
-    <RoundButton filled icon="checkmark" label={words.doneTyping} onPress={Keyboard.dismiss} />
+  const trailing = isKeyboardShown ? (
+    <RoundButton filled icon="checkmark" label={messages.doneTyping} onPress={Keyboard.dismiss} />
   ) : (
     <RoundButton
-      icon={previewing ? 'create-outline' : 'eye-outline'}
-      label={previewing ? words.edit : words.preview}
-      onPress={() => setPreviewing(!previewing)}
+      icon={isPreviewing ? 'create-outline' : 'eye-outline'}
+      label={isPreviewing ? messages.edit : messages.preview}
+      onPress={() => setIsPreviewing(!isPreviewing)}
     />
   );
-  // With the keyboard up, the text needs the room.
-  const footer = !typing && (
+  const disclaimer = (
+    <Text variant="caption" color="muted" center>
+      {terms[language].disclaimer}
+    </Text>
+  );
+  const footer = !isKeyboardShown && (
     <>
-      <Text variant="caption" color="muted" center>
-        {terms[language].disclaimer}
-      </Text>
-      <Problem error={errors.elsewhere} onRetry={freeze.mutate} />
-      <Button icon="lock-closed" label={words.freeze} busy={freeze.isPending} onPress={freeze.mutate} />
+      {isDisclaimerFixed && disclaimer}
+      <Problem error={errors.elsewhere} onRetry={freezeMutation.mutate} />
+      <Button
+        icon="lock-closed"
+        label={messages.freeze}
+        busy={freezeMutation.isPending}
+        onPress={freezeMutation.mutate}
+      />
     </>
   );
   return (
     <Screen
-      title={frozen ? words.draftOf(frozen.number + 1) : words.draft}
+      title={frozenVersion ? messages.draftOf(frozenVersion.number + 1) : messages.draft}
       trailing={trailing}
       footer={footer}
     >
@@ -90,39 +102,45 @@ export function Editor({
           alert
           tone="danger"
           icon="alert-circle"
-          message={words.deviceFull}
+          message={messages.deviceFull}
           action={{ label: common[language].retry, onPress: saveNow }}
         />
       )}
-      {frozen && frozen.number > draft.baseVersion && !isSameText(draft, frozen) && (
-        <Notice tone="warning" message={words.overtaken(draft.baseVersion, frozen.number)} />
+      {frozenVersion && frozenVersion.number > draft.baseVersion && !isSameText(draft, frozenVersion) && (
+        <Notice tone="warning" message={messages.overtaken(draft.baseVersion, frozenVersion.number)} />
       )}
-      {previewing ? (
+      {isPreviewing ? (
         <DraftPreview draft={draft} />
       ) : (
-        <DraftFields draft={draft} errors={errors.at} readOnly={freeze.isPending} onChange={edit}>
+        <DraftFields
+          draft={draft}
+          errors={errors.at}
+          readOnly={freezeMutation.isPending}
+          onChange={updateText}
+        >
           <DraftStatus draft={draft} saveState={saveState} />
           <RoundButton
             icon="trash-outline"
-            label={(frozen ? words.dropEdits : words.deleteDraft).confirm}
+            label={(frozenVersion ? messages.dropEdits : messages.deleteDraft).confirm}
             onPress={() => setSheet('discard')}
           />
         </DraftFields>
       )}
+      {!isKeyboardShown && !isDisclaimerFixed && disclaimer}
       <Sheet onClose={() => setSheet(null)}>
         {sheet === 'discard' ? (
           <ConfirmPage
             danger
-            {...(frozen ? words.dropEdits : words.deleteDraft)}
-            action={{ mutate: leave(goBack) }}
+            {...(frozenVersion ? messages.dropEdits : messages.deleteDraft)}
+            action={{ mutate: createExitHandler(goBack) }}
           />
         ) : (
           sheet &&
           agreement && (
             <NewVersionPage
               agreement={agreement}
-              edits={isSameText(draft, frozen) ? null : draft}
-              onDone={toParticipants}
+              edits={isSameText(draft, frozenVersion) ? null : draft}
+              onDone={exitToParticipants}
             />
           )
         )}

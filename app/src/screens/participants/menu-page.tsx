@@ -4,52 +4,63 @@ import type { ReactNode } from 'react';
 import { Row, RowGroup } from '@/components/rows';
 import { SheetPage } from '@/components/sheet';
 import { useWords } from '@/contexts/preferences';
+import { orderWords } from '@/lang/order';
 import { participantsWords } from '@/lang/participants';
 import { sendingWords } from '@/lang/sending';
 import { useCopyToDraft } from '@/queries/drafts';
 import type { PageProps } from './pages';
 
 export function MenuPage({ agreement, show }: PageProps): ReactNode {
-  const words = useWords(participantsWords);
-  const sending = useWords(sendingWords);
-  const copying = useCopyToDraft();
-  const may = (action: AgreementAction): boolean => agreement.actions.includes(action);
-  const leaveFor = (go: () => void) => (): void => {
+  const messages = useWords(participantsWords);
+  const orderMessages = useWords(orderWords);
+  const sendingMessages = useWords(sendingWords);
+  const copyMutation = useCopyToDraft();
+  const isAllowed = (action: AgreementAction): boolean => agreement.actions.includes(action);
+  const openCaseFile = (): void => {
     show(null);
-    go();
+    router.push(`/agreements/${agreement.id}/case-file`);
+  };
+  const copyAgreement = (): void => {
+    show(null);
+    copyMutation.mutate(agreement);
   };
   return (
     <SheetPage title={agreement.title}>
       <RowGroup>
-        {may('freeze') && (
+        {isAllowed('add_participant') && agreement.requiredCount > 1 && (
+          <Row icon="swap-vertical" label={orderMessages.title} onPress={() => show({ name: 'order' })} />
+        )}
+        {isAllowed('revise') && (
           <Row
             icon="create-outline"
-            label={words.editText}
-            onPress={leaveFor(() => router.push(`/agreements/${agreement.id}/edit`))}
+            label={sendingMessages.revise.open}
+            onPress={() => show({ name: 'revise' })}
           />
         )}
-        {may('revise') && (
-          <Row icon="create-outline" label={sending.revise.open} onPress={() => show({ name: 'revise' })} />
+        {isAllowed('resume') && (
+          <Row
+            icon="play-outline"
+            label={sendingMessages.resume.open}
+            onPress={() => show({ name: 'resume' })}
+          />
         )}
-        {may('resume') && (
-          <Row icon="play-outline" label={sending.resume.open} onPress={() => show({ name: 'resume' })} />
+        {isAllowed('export_pdf') && (
+          <Row icon="folder-outline" label={messages.caseFile} onPress={openCaseFile} />
         )}
-        {may('copy') && (
-          <Row icon="copy-outline" label={words.copy} onPress={leaveFor(() => copying.mutate(agreement))} />
-        )}
-        {may('cancel') && (
+        {isAllowed('copy') && <Row icon="copy-outline" label={messages.copy} onPress={copyAgreement} />}
+        {isAllowed('cancel') && (
           <Row
             icon="close-circle-outline"
             tone="danger"
-            label={sending.cancel.open}
+            label={sendingMessages.cancel.open}
             onPress={() => show({ name: 'cancel' })}
           />
         )}
-        {may('delete') && (
+        {isAllowed('delete') && (
           <Row
             icon="trash-outline"
             tone="danger"
-            label={sending.delete.open}
+            label={sendingMessages.delete.open}
             onPress={() => show({ name: 'delete' })}
           />
         )}

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Disc } from '@/components/disc';
-import { Field } from '@/components/field';
 import { RowGroup } from '@/components/rows';
+import { SearchField } from '@/components/search-field';
+import { Segments } from '@/components/segments';
 import { Heading, Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
@@ -10,12 +11,12 @@ import { layout, space } from '@/theme';
 import { groupsOf, type Group } from './groups';
 import { matches } from './matches';
 import type { PageProps } from './pages';
+import { STATE_FILTERS, matchesStateFilter, type StateFilter } from './participant-filter';
 import { PersonRow } from './person/person-row';
 
-/** From this many people on, finding one by eye means scrolling. */
-const SEARCH_FROM = 10;
+const MIN_COUNT_FOR_FILTERS = 10;
 
-function GroupOfPeople({ group, ...props }: PageProps & { group: Group }): ReactNode {
+function ParticipantGroup({ group, ...props }: PageProps & { group: Group }): ReactNode {
   if (group.people.length === 0) return null;
   return (
     <View style={styles.group}>
@@ -40,43 +41,46 @@ function GroupOfPeople({ group, ...props }: PageProps & { group: Group }): React
 }
 
 export function PeopleList(props: PageProps): ReactNode {
-  const words = useWords(participantsWords);
+  const messages = useWords(participantsWords);
   const language = useLanguage();
-  const [typed, setTyped] = useState('');
-  const { participants } = props.agreement;
+  const [searchText, setSearchText] = useState('');
+  const [stateFilter, setStateFilter] = useState<StateFilter>('all');
+  const { participants, phase } = props.agreement;
   if (participants.length === 0) {
     return (
-      <View style={styles.nobody}>
+      <View style={styles.empty}>
         <Heading level={3} variant="heading">
-          {words.nobody.title}
+          {messages.nobody.title}
         </Heading>
-        <Text color="muted">{words.nobody.message}</Text>
+        <Text color="muted">{messages.nobody.message}</Text>
       </View>
     );
   }
-  const searchable = participants.length >= SEARCH_FROM;
-  const groups = groupsOf(participants, language).map((group) =>
-    searchable && typed
-      ? { ...group, people: group.people.filter((person) => matches(typed, person)) }
-      : group,
-  );
+
+  const hasSearch = participants.length >= MIN_COUNT_FOR_FILTERS;
+  const hasStateFilter = hasSearch && phase === 'pending';
+  const groups = groupsOf(participants, language).map((group) => ({
+    ...group,
+    people: group.people
+      .filter((person) => !hasSearch || matches(searchText, person))
+      .filter((person) => !hasStateFilter || matchesStateFilter(person, stateFilter)),
+  }));
+  const filterOptions = STATE_FILTERS.map((value) => {
+    const matchCount = participants.filter((person) => matchesStateFilter(person, value)).length;
+    return { value, label: `${messages.filters[value]} (${matchCount})` };
+  });
   return (
     <>
-      {searchable && (
-        <Field
-          label={words.search}
-          value={typed}
-          onChangeText={setTyped}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
+      {hasStateFilter && (
+        <Segments<StateFilter> options={filterOptions} value={stateFilter} onChange={setStateFilter} />
       )}
+      {hasSearch && <SearchField label={messages.search} value={searchText} onChangeText={setSearchText} />}
       {groups.map((group, index) => (
-        <GroupOfPeople key={index} group={group} {...props} />
+        <ParticipantGroup key={index} group={group} {...props} />
       ))}
       {groups.every(({ people }) => people.length === 0) && (
         <Text role="status" color="muted" center>
-          {words.noMatch}
+          {messages.noMatch}
         </Text>
       )}
     </>
@@ -86,5 +90,5 @@ export function PeopleList(props: PageProps): ReactNode {
 const styles = StyleSheet.create({
   group: { gap: space.sm },
   header: { ...layout.row, gap: space.sm, paddingHorizontal: space.xs },
-  nobody: { gap: space.xs, paddingHorizontal: space.xs, paddingTop: space.md },
+  empty: { gap: space.xs, paddingHorizontal: space.xs, paddingTop: space.md },
 });

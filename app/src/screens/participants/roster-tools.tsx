@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Problem } from '@/components/notice';
 import { Row, RowGroup } from '@/components/rows';
@@ -10,46 +9,39 @@ import type { PageProps } from './pages';
 import { useAddMe } from './person/use-save-person';
 
 export function RosterTools({ agreement, show }: PageProps): ReactNode {
-  const words = useWords(participantsWords);
-  const order = useWords(orderWords);
-  const addMe = useAddMe(agreement);
-  const { length: stepCount } = stepsOf(agreement.participants);
+  const messages = useWords(participantsWords);
+  const orderMessages = useWords(orderWords);
+  const addMeMutation = useAddMe(agreement);
+  const stepCount = stepsOf(agreement.participants).length;
   return (
     <>
-      <Problem error={addMe.error} onRetry={addMe.mutate} />
+      <Problem error={addMeMutation.error} onRetry={addMeMutation.mutate} />
       <RowGroup>
         {!agreement.participants.some(({ isYou }) => isYou) && (
           <Row
             icon="person-circle-outline"
             tone="primary"
-            label={words.addMe}
-            aria-label={words.addMe}
-            detail={words.addMeDetail}
-            busy={addMe.isPending}
-            onPress={addMe.mutate}
+            label={messages.addMe}
+            aria-label={messages.addMe}
+            detail={messages.addMeDetail}
+            busy={addMeMutation.isPending}
+            onPress={addMeMutation.mutate}
           />
         )}
         <Row
           icon="add-circle-outline"
           tone="primary"
-          label={words.addOther}
+          label={messages.addOther}
           onPress={() => show({ name: 'add' })}
         />
-      </RowGroup>
-      <RowGroup>
         {agreement.requiredCount > 1 && (
           <Row
             icon="swap-vertical"
-            label={order.title}
-            value={stepCount ? order.stepCount(stepCount) : order.off}
+            label={orderMessages.title}
+            value={stepCount ? orderMessages.stepCount(stepCount) : orderMessages.off}
             onPress={() => show({ name: 'order' })}
           />
         )}
-        <Row
-          icon="create-outline"
-          label={words.editText}
-          onPress={() => router.push(`/agreements/${agreement.id}/edit`)}
-        />
       </RowGroup>
     </>
   );

@@ -6,37 +6,53 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { signInWords } from '@/lang/sign-in';
 import { Onward } from '@/navigation/signed-in-only';
+import { useAndroidBack } from '@/navigation/use-android-back';
 import { EligibilityScreen } from '../eligibility/eligibility-screen';
 import { CodeEntry } from './code-entry';
 import { EmailStep } from './email-step';
 import { useAwaitedCode } from './use-awaited-code';
 
-function SignIn(): ReactNode {
-  const words = useWords(signInWords);
+interface CodeStepProps {
+  email: string;
+  onBack(): void;
+  children: ReactNode;
+}
+
+function CodeStep({ email, onBack, children }: CodeStepProps): ReactNode {
+  const messages = useWords(signInWords);
+  useAndroidBack(onBack);
+  return (
+    <Screen leading={<BackButton onPress={onBack} />}>
+      <Hero icon="mail-unread" level={1} title={messages.enterCode} message={messages.sentTo(email)} />
+      {children}
+    </Screen>
+  );
+}
+
+function SignInSteps(): ReactNode {
   const language = useLanguage();
-  const { api, start } = useSession();
-  const [awaited, setAwaited] = useAwaitedCode();
+  const { api, start: startSession } = useSession();
+  const [pendingCode, setPendingCode] = useAwaitedCode();
 
-  async function send(email: string): Promise<void> {
-    setAwaited({ email, ...(await api.requestSignInCode({ email, language })) });
+  async function requestCode(email: string): Promise<void> {
+    setPendingCode({ email, ...(await api.requestSignInCode({ email, language })) });
   }
-  if (!awaited) return <EmailStep send={send} />;
+  if (!pendingCode) return <EmailStep send={requestCode} />;
 
-  const { email, expiresAt } = awaited;
-  async function check(code: string): Promise<void> {
-    await start(await api.signIn({ email, code, language }));
-    setAwaited(null);
+  const { email, expiresAt } = pendingCode;
+  async function verifyCode(code: string): Promise<void> {
+    await startSession(await api.signIn({ email, code, language }));
+    setPendingCode(null);
   }
   return (
-    <Screen leading={<BackButton onPress={() => setAwaited(null)} />}>
-      <Hero icon="mail-unread" level={1} title={words.enterCode} message={words.sentTo(email)} />
-      <CodeEntry expiresAt={expiresAt} check={check} resend={() => send(email)} />
-    </Screen>
+    <CodeStep email={email} onBack={() => setPendingCode(null)}>
+      <CodeEntry expiresAt={expiresAt} check={verifyCode} resend={() => requestCode(email)} />
+    </CodeStep>
   );
 }
 
 export function SignInScreen(): ReactNode {
   const { account } = useSession();
-  if (!account) return <SignIn />;
+  if (!account) return <SignInSteps />;
   return account.user.eligibilityConfirmedAt ? <Onward /> : <EligibilityScreen />;
 }

@@ -11,9 +11,8 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { personWords } from '@/lang/person';
 import { useService } from '@/queries/service';
+import { CHANNEL_ICONS } from './icons';
 import type { PersonValues } from './use-save-person';
-
-const CHANNEL_ICONS = { email: 'mail-outline', phone: 'chatbubble-outline' } as const;
 
 /** The contact as the server will read it, once it is whole. */
 function understood(channel: Channel, typed: string, region?: string): string | null {

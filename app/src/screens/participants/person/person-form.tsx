@@ -1,6 +1,7 @@
 import { ROLES } from '@handfast/core/agreement/model';
 import type { ParticipantView } from '@handfast/core/api/views';
 import { terms } from '@handfast/core/lang/terms';
+import { splitPastedContact } from '@handfast/core/people/email';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
@@ -18,94 +19,109 @@ import { PlaceField } from '../order/place-field';
 import { slotOf, stepsOf, usualSlot } from '../order/steps';
 import type { PageProps } from '../pages';
 import { ContactFields } from './contact-fields';
+import { ROLE_ICONS } from './icons';
 import { Suggestions } from './suggestions';
 import { stepsAround, useSavePerson, type PersonValues } from './use-save-person';
 
-const ROLE_ICONS = { signer: 'create-outline', witness: 'glasses-outline', viewer: 'eye-outline' } as const;
+/** Splits `Name <contact>` pasted into the name field. Any other text is only a name. */
+function parseNameInput(text: string): Partial<PersonValues> {
+  const { name, contact } = splitPastedContact(text);
+  return name ? { name, contact, channel: contact.includes('@') ? 'email' : 'phone' } : { name: text };
+}
 
-/** Adds someone, or changes as much of `person` as may be changed now. */
+/** Adds a participant, or edits the fields of `person` that the agreement's phase allows. */
 export function PersonForm({ agreement, person, show }: PageProps & { person?: ParticipantView }): ReactNode {
-  const words = useWords(personWords);
+  const messages = useWords(personWords);
   const { role: roleNames, roleExplained } = useWords(terms);
   const { crypto } = useServices();
   const toast = useToast();
-  const rosterOpen = agreement.actions.includes('add_participant');
-  const [initial] = useState((): PersonValues => ({
+  const isRosterEditable = agreement.actions.includes('add_participant');
+  const [initialValues] = useState((): PersonValues => ({
     id: person?.id ?? crypto.randomId(),
     name: person?.name ?? '',
-    role: person?.role ?? (rosterOpen ? 'signer' : 'viewer'),
+    role: person?.role ?? (isRosterEditable ? 'signer' : 'viewer'),
     channel: person?.channel ?? 'email',
     contact: person ? contactOf(person, agreement) : '',
     slot: person ? slotOf(stepsOf(agreement.participants), person.id) : null,
   }));
-  const [values, setValues] = useState(initial);
-  const saving = useSavePerson(agreement, values, ({ name, contact }) => {
-    const invited = !rosterOpen && contact !== person?.contact;
-    toast({ message: invited ? words.invited(name ?? '') : person ? words.saved : words.added(name ?? '') });
+  const [values, setValues] = useState(initialValues);
+  const saveMutation = useSavePerson(agreement, values, ({ name, contact }) => {
+    const sendsInvitation = !isRosterEditable && contact !== person?.contact;
+    toast({
+      message: sendsInvitation
+        ? messages.invited(name ?? '')
+        : person
+          ? messages.saved
+          : messages.added(name ?? ''),
+    });
     show(null);
   });
-  const errors = useFieldErrors(saving.error, ['name', 'contact']);
-  const change = (some: Partial<PersonValues>): void => {
-    setValues((earlier) => ({ ...earlier, ...some }));
-    if (saving.isError) saving.reset();
+  const errors = useFieldErrors(saveMutation.error, ['name', 'contact']);
+  const updateValues = (changes: Partial<PersonValues>): void => {
+    setValues((previous) => ({ ...previous, ...changes }));
+    if (saveMutation.isError) saveMutation.reset();
   };
 
   const others = stepsAround(agreement, values);
-  const [submit, submitAndInvite] = person
-    ? [words.save, words.saveAndInvite]
-    : [words.add[values.role], words.addAndInvite];
+  const [submitLabel, inviteLabel] = person
+    ? [messages.save, messages.saveAndInvite]
+    : [messages.add[values.role], messages.addAndInvite];
   const footer = (
     <>
-      <Problem error={errors.elsewhere} onRetry={saving.mutate} />
-      <Button label={rosterOpen ? submit : submitAndInvite} busy={saving.isPending} onPress={saving.mutate} />
+      <Problem error={errors.elsewhere} onRetry={saveMutation.mutate} />
+      <Button
+        label={isRosterEditable ? submitLabel : inviteLabel}
+        busy={saveMutation.isPending}
+        onPress={saveMutation.mutate}
+      />
     </>
   );
   return (
     <SheetPage
-      title={initial.name || (rosterOpen ? words.addParticipant : words.addViewer)}
+      title={initialValues.name || (isRosterEditable ? messages.addParticipant : messages.addViewer)}
       footer={footer}
-      dirty={values.name !== initial.name || values.contact !== initial.contact}
+      dirty={values.name !== initialValues.name || values.contact !== initialValues.contact}
     >
-      {!person && !rosterOpen && (
-        <Text variant="label" color="muted">{`${roleExplained.viewer} ${words.onlyViewers}`}</Text>
+      {!person && !isRosterEditable && (
+        <Text variant="label" color="muted">{`${roleExplained.viewer} ${messages.onlyViewers}`}</Text>
       )}
-      {(!person || rosterOpen) && (
+      {(!person || isRosterEditable) && (
         <Field
-          label={words.name}
+          label={messages.name}
           error={errors.at.name}
           value={values.name}
-          onChangeText={(name) => change({ name })}
+          onChangeText={(name) => updateValues(person ? { name } : parseNameInput(name))}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
         />
       )}
       {!person && !values.contact && (
-        <Suggestions agreement={agreement} typed={values.name} onChoose={change} />
+        <Suggestions agreement={agreement} typed={values.name} onChoose={updateValues} />
       )}
-      {rosterOpen && (
+      {isRosterEditable && (
         <PickerField
-          label={words.role}
+          label={messages.role}
           hint={roleExplained[values.role]}
           options={ROLES.map((value) => ({ value, label: roleNames[value], icon: ROLE_ICONS[value] }))}
           value={values.role}
-          onChange={(role) => change({ role })}
+          onChange={(role) => updateValues({ role })}
         />
       )}
       <ContactFields
         values={values}
         error={errors.at.contact}
         locked={person?.actions.includes('correct_contact') === false}
-        onChange={change}
+        onChange={updateValues}
       />
       {person && person.inviteState !== 'not_sent' && person.actions.includes('correct_contact') && (
-        <Notice message={words.oldLinkDies} />
+        <Notice message={messages.oldLinkDies} />
       )}
-      {rosterOpen && others.length > 0 && (
+      {isRosterEditable && others.length > 0 && (
         <PlaceField
           others={others}
           slot={values.slot ?? usualSlot(others, values.role)}
-          onChange={(slot) => change({ slot })}
+          onChange={(slot) => updateValues({ slot })}
         />
       )}
     </SheetPage>

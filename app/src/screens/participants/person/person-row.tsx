@@ -1,9 +1,10 @@
 import { showDate } from '@handfast/core/lang/dates';
 import { terms } from '@handfast/core/lang/terms';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { Avatar } from '@/components/disc';
+import { Icon } from '@/components/icon';
 import { LABEL_LOOKS, ParticipantPill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
@@ -12,20 +13,49 @@ import { fullName } from '@/lang/people';
 import { layout, radius, space } from '@/theme';
 import { contactOf } from '../contact-of';
 import type { PersonPageProps } from '../pages';
+import { CHANNEL_ICONS } from './icons';
 import { fixOf, troubleOf } from './remark';
 
-export const PersonRow = memo(function PersonRow({ person, agreement, show }: PersonPageProps): ReactNode {
+const MIN_WIDTH_FOR_AVATAR = 350;
+
+/** Shows why this participant cannot sign, with the action that resolves it. */
+function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode {
   const language = useLanguage();
-  const words = useWords(participantsWords);
   const { background } = useColors();
-  const { role, voided } = terms[language];
+  const isShown = person.declineNote !== null || (agreement.isOwner && !agreement.closedAt);
+  const reason = troubleOf(person, language);
+  if (!isShown || !reason) return null;
+  const action = fixOf(person, agreement, language);
+  return (
+    <View style={[styles.blocked, { backgroundColor: background }]}>
+      <View style={styles.reason}>
+        <Text variant="caption" numberOfLines={3}>
+          {reason}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          kind="plain"
+          small
+          label={action.label}
+          spokenLabel={`${action.label}, ${fullName(person.name, language)}`}
+          onPress={() => show(action.page)}
+        />
+      )}
+    </View>
+  );
+}
+
+export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactNode {
+  const { person, agreement, show } = props;
+  const language = useLanguage();
+  const messages = useWords(participantsWords);
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   const name = fullName(person.name, language);
-  const signature = person.signedAt
-    ? words.signedOn(showDate(person.signedAt, 'short', language))
-    : person.voidedVersion && voided(person.voidedVersion);
-  const trouble =
-    (person.declineNote || (agreement.isOwner && !agreement.closedAt)) && troubleOf(person, language);
-  const fix = fixOf(person, agreement, language);
+  const signatureStatus = person.signedAt
+    ? messages.signedOn(showDate(person.signedAt, 'short', language))
+    : person.voidedVersion && terms[language].voided(person.voidedVersion);
   return (
     <View>
       <Pressable
@@ -33,52 +63,54 @@ export const PersonRow = memo(function PersonRow({ person, agreement, show }: Pe
         onPress={() => show({ name: 'person', participantId: person.id })}
         style={({ pressed }) => [styles.row, pressed && layout.pressed]}
       >
-        <Avatar name={person.name} tone={LABEL_LOOKS[person.label].tone} />
-        <View style={styles.words}>
+        {hasAvatar && <Avatar name={person.name} tone={LABEL_LOOKS[person.label].tone} />}
+        <View style={styles.content}>
           <View style={styles.headline}>
             <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {person.isYou ? words.you(name) : name}
+              {person.isYou ? messages.you(name) : name}
             </Text>
             <ParticipantPill label={person.label} />
           </View>
-          <Text variant="caption" color="muted">
-            {[role[person.role], contactOf(person, agreement)].filter(Boolean).join(' · ')}
-          </Text>
-          {signature ? (
+          <View style={styles.details}>
+            <Text variant="captionStrong" color="muted">
+              {terms[language].role[person.role]}
+            </Text>
+            {person.contact ? (
+              <View style={styles.contact}>
+                <Icon name={CHANNEL_ICONS[person.channel]} size={13} color="muted" />
+                <Text
+                  variant="caption"
+                  color="muted"
+                  numberOfLines={1}
+                  ellipsizeMode="middle"
+                  style={layout.shrink}
+                >
+                  {contactOf(person, agreement)}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          {signatureStatus ? (
             <Text variant="caption" color="muted">
-              {signature}
+              {signatureStatus}
             </Text>
           ) : null}
         </View>
       </Pressable>
-      {trouble ? (
-        <View style={[styles.trouble, { backgroundColor: background }]}>
-          <View style={styles.reason}>
-            <Text variant="label" color="muted" numberOfLines={3}>
-              {trouble}
-            </Text>
-          </View>
-          {fix && (
-            <Button
-              kind="plain"
-              small
-              label={fix.label}
-              spokenLabel={`${fix.label}, ${name}`}
-              onPress={() => show(fix.page)}
-            />
-          )}
-        </View>
-      ) : null}
+      <BlockedReason {...props} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { ...layout.row, paddingVertical: space.md },
-  words: { flex: 1, gap: 2 },
+  content: { flex: 1, gap: 3 },
   headline: { ...layout.spread, columnGap: space.sm },
-  name: { ...layout.lead, flexBasis: 96 },
-  trouble: {
+  // A right-to-left name is aligned with the other rows.
+  name: { ...layout.lead, flexBasis: 135, textAlign: 'left' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  contact: { ...layout.row, gap: space.xs, flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  blocked: {
     ...layout.spread,
     rowGap: 0,
     borderRadius: radius.field,
