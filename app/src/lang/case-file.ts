@@ -39,7 +39,7 @@ export const caseFileWords = catalogue(
     enlargeQrCode: 'Agrandir le code QR',
     qrCodeHint:
       'Toute personne qui le scanne voit le titre, le statut et les initiales des signataires, mais jamais le texte.',
-    chainIntact: (events) => `${events}, chaîne intacte`,
+    chainIntact: (events) => `${events} intacts`,
     copyLink: 'Copier le lien de vérification',
     linkCopied: 'Lien copié',
     tabs: { timeline: 'Historique', versions: 'Versions', signatures: 'Signatures' },

@@ -4,7 +4,7 @@ import { checkEvidence } from './check-evidence';
 import { EVIDENCE_FORMAT, type CheckTools, type Evidence } from './evidence';
 import { runCheck, unless, type Check, type Fault } from './faults';
 import { drawingFile, FILES, NotCheckable, type PackageFiles } from './package-files';
-import { unpack } from './unpack';
+import { extractFiles } from './unpack';
 
 export interface Certificate {
   /** The lower-case hex SHA-256 of its DER. */
@@ -68,7 +68,7 @@ export async function checkPackage(
   tools: PackageTools,
   expectedFingerprint?: string,
 ): Promise<PackageReport> {
-  const files = unpack(zip);
+  const files = extractFiles(zip);
   if (!files.has(FILES.agreement) && !files.has(FILES.sumsSeal)) throw new NotCheckable('not_a_package');
   const hashes = new Map([...files].map(([name, bytes]) => [name, tools.sha256(bytes)]));
   const evidence = readEvidence(files, hashes);

@@ -6,6 +6,7 @@ import { verifyWords } from '../lang/verify';
 
 export interface CopyCheckDescription {
   tone: 'success' | 'warning' | 'danger';
+  icon: 'checkmark-circle' | 'time' | 'close-circle';
   title: string;
   text: string;
 }
@@ -15,8 +16,10 @@ export function formatStatusLine(
   { phase, closedAt, versionNumber }: Verification,
   language: Language,
 ): string {
-  const closingDate = closedAt ? ` ${showDate(closedAt, 'day', language)}` : '';
-  return `${terms[language].phase[phase]}${closingDate} · ${verifyWords[language].version(versionNumber)}`;
+  const words = verifyWords[language];
+  const phaseName = terms[language].phase[phase];
+  const status = closedAt ? words.closedOn(phaseName, showDate(closedAt, 'day', language)) : phaseName;
+  return `${status} · ${words.version(versionNumber)}`;
 }
 
 /** A recorded file gets the `warning` tone when its version or status differs from that of `verification`. */
@@ -26,12 +29,18 @@ export function describeCopyCheck(
   language: Language,
 ): CopyCheckDescription {
   const words = verifyWords[language].copy;
-  if (!file) return { tone: 'danger', title: words.altered.title, text: words.altered.explanation };
+  if (!file)
+    return {
+      tone: 'danger',
+      icon: 'close-circle',
+      title: words.altered.title,
+      text: words.altered.explanation,
+    };
   const title = words.genuine[file.kind];
   const creationDate = showDate(file.createdAt, 'day', language);
   const text = words.made(file.versionNumber, creationDate, terms[language].phase[file.status]);
   const isCurrent = file.versionNumber === verification.versionNumber && file.status === verification.status;
   return isCurrent
-    ? { tone: 'success', title, text }
-    : { tone: 'warning', title, text: `${text} ${words.outdated}` };
+    ? { tone: 'success', icon: 'checkmark-circle', title, text }
+    : { tone: 'warning', icon: 'time', title, text: `${text} ${words.outdated}` };
 }

@@ -3,9 +3,11 @@ import { MAX_PACKAGE_BYTES, NotCheckable, type PackageFiles } from './package-fi
 
 const MAX_FILE_COUNT = 10_000;
 const CHUNK_BYTES = 16_384;
+/** Directory entries, and the metadata that macOS adds to an archive. */
+const IGNORED_ENTRY = /\/$|^__MACOSX\/(.+\/)?\._[^/]+$|(^|\/)\.DS_Store$/;
 
 /** Reads only the zip's directory. Two files of one name would let other tools show the one that was not checked. */
-function statedSize(zip: Uint8Array): number {
+function getDeclaredSize(zip: Uint8Array): number {
   const names = new Set<string>();
   let total = 0;
   unzipSync(zip, {
@@ -35,10 +37,19 @@ function requireSize(zip: Uint8Array, stated: number): void {
   }
 }
 
-export function unpack(zip: Uint8Array): PackageFiles {
+/** Zipping an extracted package again usually puts its files under one top-level directory. */
+function stripRootDirectory(entries: [string, Uint8Array][]): PackageFiles {
+  const rootPrefix = entries[0]?.[0].match(/^[^/]+\//)?.[0];
+  if (!rootPrefix || !entries.every(([name]) => name.startsWith(rootPrefix))) return new Map(entries);
+  return new Map(entries.map(([name, bytes]) => [name.slice(rootPrefix.length), bytes]));
+}
+
+/** Throws `NotCheckable` if `zip` is malformed or its content exceeds `MAX_PACKAGE_BYTES`. */
+export function extractFiles(zip: Uint8Array): PackageFiles {
   try {
-    requireSize(zip, statedSize(zip));
-    return new Map(Object.entries(unzipSync(zip, { filter: ({ name }) => !name.endsWith('/') })));
+    requireSize(zip, getDeclaredSize(zip));
+    const files = unzipSync(zip, { filter: ({ name }) => !IGNORED_ENTRY.test(name) });
+    return stripRootDirectory(Object.entries(files));
   } catch (error) {
     throw error instanceof NotCheckable ? error : new NotCheckable('not_a_package');
   }

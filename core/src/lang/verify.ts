@@ -24,6 +24,7 @@ interface VerifyWords {
   result: Record<Verification['result'] | 'no_document', Outcome>;
   /** Shown with a match, so that nobody takes it for a signed agreement. */
   notCompleted: string;
+  closedOn: (status: string, date: string) => string;
   version: (number: number) => string;
   summary: string;
   checks: string;
@@ -39,6 +40,7 @@ interface VerifyWords {
   copy: {
     invite: string;
     action: string;
+    back: string;
     privacy: string;
     unreadable: string;
     genuine: Record<ExportKind, string>;
@@ -92,6 +94,7 @@ export const verifyWords = catalogue<VerifyWords>(
       },
     },
     notCompleted: 'The record is genuine, but this agreement is not completed.',
+    closedOn: (status, date) => `${status} ${date}`,
     version: (number) => `Version ${number}`,
     summary: 'Summary',
     checks: 'Checks',
@@ -138,6 +141,7 @@ export const verifyWords = catalogue<VerifyWords>(
     copy: {
       invite: 'Have the PDF or the evidence package? Check that not one byte has changed.',
       action: 'Check my copy',
+      back: 'Back to the agreement',
       privacy: 'The file stays on this device. Only its hash is sent.',
       unreadable: 'That file could not be read. Choose it again.',
       genuine: { pdf: 'This PDF is a true copy', evidence: 'This evidence package is a true copy' },
@@ -195,6 +199,7 @@ export const verifyWords = catalogue<VerifyWords>(
       },
     },
     notCompleted: 'Le dossier est authentique, mais cet accord n’est pas conclu.',
+    closedOn: (status, date) => `${status} le ${date}`,
     version: (number) => `Version ${number}`,
     summary: 'Résumé',
     checks: 'Contrôles',
@@ -241,6 +246,7 @@ export const verifyWords = catalogue<VerifyWords>(
     copy: {
       invite: 'Vous avez le PDF ou le dossier de preuves\u00A0? Vérifiez qu’aucun octet n’a changé.',
       action: 'Vérifier ma copie',
+      back: 'Revenir à l’accord',
       privacy: 'Le fichier reste sur cet appareil. Seule son empreinte est envoyée.',
       unreadable: 'Ce fichier n’a pas pu être lu. Choisissez-le de nouveau.',
       genuine: { pdf: 'Ce PDF est une copie fidèle', evidence: 'Ce dossier de preuves est une copie fidèle' },

@@ -8,6 +8,8 @@ const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Default_Ignorable_Code_Point}]/u;
 /** What the shaper keeps together, and so takes from one font: a character with its marks, or a whole emoji. */
 const CLUSTER =
   /\p{RI}{2}|[^](?:\u200D\p{Extended_Pictographic}|\p{M}|\p{Grapheme_Extend}|\p{Emoji_Modifier}|\u200D)*/gu;
+/** More marks than any script stacks on one letter. They would be drawn over the adjacent lines. */
+const EXCESS_MARKS = /\p{M}{7}/u;
 const PLAIN = /^[ -~\n]+$/;
 
 function spellOut(character: string): string {
@@ -25,17 +27,20 @@ export interface Printer {
 export function createPrinter(faces: Face[]): Printer {
   const used = new Set(faces.slice(0, 1));
 
-  function isDrawn(cluster: string): boolean {
+  function canRender(cluster: string): boolean {
     const visible = cluster.replace(SHAPING, '');
     if (!visible || PLAIN.test(visible)) return true;
-    const face = UNPRINTABLE.test(visible) ? undefined : faces.find((candidate) => candidate.covers(visible));
+    if (UNPRINTABLE.test(visible) || EXCESS_MARKS.test(visible)) return false;
+    const face = faces.find((candidate) => candidate.covers(visible));
     if (face) used.add(face);
     return Boolean(face);
   }
 
   function printCluster(cluster: string): string {
-    if (isDrawn(cluster)) return cluster;
-    return [...cluster].map((part, index) => (index === 0 && isDrawn(part) ? part : spellOut(part))).join('');
+    if (canRender(cluster)) return cluster;
+    return [...cluster]
+      .map((part, index) => (index === 0 && canRender(part) ? part : spellOut(part)))
+      .join('');
   }
 
   function printRun(run: string): string {

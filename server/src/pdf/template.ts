@@ -23,7 +23,7 @@ export const TEMPLATE = `
 #let rule = line(length: 100%, stroke: 0.6pt + color("line"))
 
 #set document(title: title, author: "Handfast", date: datetime(..made))
-#set text(font: fonts.serif, fallback: false, size: 10.5pt, fill: color("text"), lang: language, hyphenate: false)
+#set text(font: fonts.serif, fallback: false, size: 10pt, fill: color("text"), lang: language, hyphenate: false)
 #set par(leading: 0.8em, spacing: 1em, linebreaks: "simple")
 #pdf.attach(
   "version.json", bytes(sys.inputs.version),

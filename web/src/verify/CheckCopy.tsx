@@ -1,37 +1,42 @@
-import type { CopyCheck, Verification } from '@handfast/core/api/verify-views';
-import { describeCopyCheck } from '@handfast/core/checker/describe-result';
+import type { CopyCheck } from '@handfast/core/api/verify-views';
 import { MAX_PACKAGE_BYTES } from '@handfast/core/checker/package-files';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { VNode } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { api, sha256 } from '../services';
 import { Button } from '../ui/Button';
-import { useLanguage } from '../ui/language';
+import { useWords } from '../ui/language';
 import { Notice } from '../ui/Notice';
 import { useAction } from '../ui/use-action';
 
-/** The file is hashed here, and only its hash is sent. */
-export function CheckCopy({ code, current }: { code: string; current: Verification }): VNode {
-  const language = useLanguage();
-  const words = verifyWords[language].copy;
+interface CheckCopyProps {
+  code: string;
+  /** Called with null when a check starts, then with its result. */
+  onResult: (result: CopyCheck | null) => void;
+}
+
+/** Hashes the selected file in the browser. The request contains only the hash. */
+export function CheckCopy({ code, onResult }: CheckCopyProps): VNode {
+  const words = useWords(verifyWords).copy;
   const picker = useRef<HTMLInputElement>(null);
-  const [outcome, setOutcome] = useState<CopyCheck | 'unreadable' | null>(null);
+  const [isUnreadable, setIsUnreadable] = useState(false);
 
   const check = useAction(async (input: HTMLInputElement) => {
     const [file] = input.files ?? [];
     if (!file) return;
-    // Otherwise choosing the same file again would go unnoticed.
+    // Without this reset, selecting the same file again fires no change event.
     input.value = '';
-    if (file.size > MAX_PACKAGE_BYTES) return setOutcome({ file: null });
-    setOutcome(null);
+    setIsUnreadable(false);
+    if (file.size > MAX_PACKAGE_BYTES) return onResult({ file: null });
+    onResult(null);
     const bytes = await file.arrayBuffer().catch(() => null);
-    setOutcome(bytes ? await api.checkCopy({ code, sha256: await sha256(bytes) }) : 'unreadable');
+    if (!bytes) return setIsUnreadable(true);
+    onResult(await api.checkCopy({ code, sha256: await sha256(bytes) }));
   });
 
   return (
     <>
-      <Notice text={outcome === 'unreadable' ? words.unreadable : check.fault} />
-      {outcome && outcome !== 'unreadable' && <Notice {...describeCopyCheck(outcome, current, language)} />}
+      <Notice text={isUnreadable ? words.unreadable : check.fault} />
       <input
         ref={picker}
         type="file"

@@ -1,7 +1,7 @@
 import { readVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { VNode } from 'preact';
-import { useEffect, useRef, useState } from 'preact/hooks';
+import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Hero } from '../ui/Heading';
@@ -12,13 +12,13 @@ import { Scanner } from './Scanner';
 import type { ScanEnd } from './use-scan';
 
 interface Props {
-  /** What the address held in place of a code, so that it can be put right. */
+  /** The URL's code segment that failed to parse. It prefills the field for correction. */
   unread: string;
   onCode: (code: string) => void;
 }
 
 export function CodeEntry({ unread, onCode }: Props): VNode {
-  const t = useWords(verifyWords);
+  const words = useWords(verifyWords);
   const input = useRef<HTMLInputElement>(null);
   const [typed, setTyped] = useState(unread);
   const [invalid, setInvalid] = useState(unread !== '');
@@ -28,7 +28,13 @@ export function CodeEntry({ unread, onCode }: Props): VNode {
     if (camera && camera !== 'open') input.current?.focus();
   }, [camera]);
 
-  function submit(event: Event): void {
+  // Unmounting the scanner's dialog also reports 'closed', which must not replace the first reason.
+  const endScan = useCallback(
+    (reason: ScanEnd) => setCamera((state) => (state === 'open' ? reason : state)),
+    [],
+  );
+
+  function submitCode(event: Event): void {
     event.preventDefault();
     const code = readVerificationCode(typed);
     if (code) onCode(code);
@@ -37,15 +43,21 @@ export function CodeEntry({ unread, onCode }: Props): VNode {
 
   return (
     <>
-      <Hero icon="shield-checkmark" title={t.title} text={t.intro} />
-      <Notice tone="warning" text={(camera === 'denied' || camera === 'unavailable') && t.scan[camera]} />
-      <form class="screen" onSubmit={submit}>
-        <Field name="code" label={t.type.label} hint={t.type.hint} fault={invalid && t.type.invalid}>
+      <Hero icon="shield-checkmark" title={words.title} text={words.intro} />
+      <Notice tone="warning" text={(camera === 'denied' || camera === 'unavailable') && words.scan[camera]} />
+      <form class="screen" onSubmit={submitCode}>
+        <Field
+          name="code"
+          label={words.type.label}
+          hint={words.type.hint}
+          fault={invalid && words.type.invalid}
+        >
           {(control) => (
             <input
               {...control}
               ref={input}
               class="mono"
+              placeholder="XXXX-XXXX-XXXX"
               value={typed}
               autocomplete="off"
               autocapitalize="characters"
@@ -59,14 +71,14 @@ export function CodeEntry({ unread, onCode }: Props): VNode {
           )}
         </Field>
         <div class="pair">
-          <Button>{t.type.submit}</Button>
+          <Button>{words.type.submit}</Button>
           <Button look="tinted" icon="scan-outline" onPress={() => setCamera('open')}>
-            {t.scan.open}
+            {words.scan.open}
           </Button>
         </div>
       </form>
       <NoticeLinks />
-      {camera === 'open' && <Scanner onCode={onCode} onEnd={setCamera} />}
+      {camera === 'open' && <Scanner onCode={onCode} onEnd={endScan} />}
     </>
   );
 }

@@ -7,35 +7,38 @@ import { Fact, HashFact } from '../ui/Fact';
 import { Icon } from '../ui/Icon';
 import { useLanguage, useWords } from '../ui/language';
 
-export function Summary({ signers, sha256 }: Verification): VNode {
+export function Summary({ signers, sha256, result }: Verification): VNode {
   const language = useLanguage();
-  const t = verifyWords[language];
+  const words = verifyWords[language];
   return (
     <>
       <ul class="card rows">
         {signers.map(({ initials, role, signedAt }) => (
           <li class="row">
-            <Icon name={signedAt ? 'checkmark-circle' : 'time'} tone={signedAt ? 'success' : 'neutral'} />
+            <Icon
+              name={signedAt ? 'checkmark-circle' : 'time'}
+              tone={signedAt && result === 'match' ? 'success' : 'neutral'}
+            />
             <div class="grow">
               <strong>
                 <bdi>{initials ?? terms[language].erasedPerson}</bdi>
               </strong>
-              <p class="hint">{signedAt ? showDate(signedAt, 'full', language) : t.notSigned}</p>
+              <p class="hint">{signedAt ? showDate(signedAt, 'full', language) : words.notSigned}</p>
             </div>
             <span class="hint">{terms[language].role[role]}</span>
           </li>
         ))}
-        {signers.length === 0 && <li class="row muted">{t.noSigners}</li>}
+        {signers.length === 0 && <li class="row muted">{words.noSigners}</li>}
       </ul>
       <dl class="card facts">
-        <HashFact label={t.versionHash} hash={sha256} />
+        <HashFact label={words.versionHash} hash={sha256} />
       </dl>
     </>
   );
 }
 
 export function Checks({ checks, eventCount, sealFingerprint }: Verification): VNode {
-  const t = useWords(verifyWords);
+  const words = useWords(verifyWords);
   return (
     <>
       <ul class="card rows">
@@ -44,17 +47,17 @@ export function Checks({ checks, eventCount, sealFingerprint }: Verification): V
             <Icon name={passed ? 'checkmark-circle' : 'close-circle'} tone={passed ? 'success' : 'danger'} />
             <div class="grow">
               <div class="split">
-                <strong>{t.check[name].title}</strong>
-                <span class={passed ? 'hint' : 'fault'}>{passed ? t.passed : t.failed}</span>
+                <strong>{words.check[name].title}</strong>
+                <span class={passed ? 'hint' : 'fault'}>{passed ? words.passed : words.failed}</span>
               </div>
-              <p class="hint">{t.check[name][passed ? 'passed' : 'failed']}</p>
+              <p class="hint">{words.check[name][passed ? 'passed' : 'failed']}</p>
             </div>
           </li>
         ))}
       </ul>
       <dl class="card facts">
-        <Fact label={t.check.chain.title}>{t.events(eventCount)}</Fact>
-        <HashFact label={t.sealFingerprint} hash={sealFingerprint} />
+        <Fact label={words.check.chain.title}>{words.events(eventCount)}</Fact>
+        <HashFact label={words.sealFingerprint} hash={sealFingerprint} />
       </dl>
     </>
   );

@@ -1,4 +1,5 @@
-import { formatStatusLine } from '@handfast/core/checker/describe-result';
+import type { CopyCheck, Verification } from '@handfast/core/api/verify-views';
+import { describeCopyCheck, formatStatusLine } from '@handfast/core/checker/describe-result';
 import { isRefusal } from '@handfast/core/errors';
 import { showVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
@@ -7,7 +8,7 @@ import { useCallback, useState } from 'preact/hooks';
 import { api } from '../services';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Heading';
-import { useLanguage } from '../ui/language';
+import { useLanguage, useWords } from '../ui/language';
 import { Notice, Pill } from '../ui/Notice';
 import { Pending } from '../ui/Pending';
 import { Segments } from '../ui/Segments';
@@ -15,10 +16,42 @@ import { useLoaded } from '../ui/use-loaded';
 import { CheckCopy } from './CheckCopy';
 import { Checks, Summary } from './Findings';
 
-export function Result({ code, onAnother }: { code: string; onAnother: () => void }): VNode {
+function RecordResult({ verification }: { verification: Verification }): VNode {
   const language = useLanguage();
   const words = verifyWords[language];
-  const [tab, setTab] = useState<number>();
+  const isMatch = verification.result === 'match';
+  const tone = isMatch ? 'success' : 'danger';
+  const [tabIndex, setTabIndex] = useState(isMatch ? 0 : 1);
+  return (
+    <>
+      <Hero icon={isMatch ? 'shield-checkmark' : 'alert-circle'} tone={tone} title={verification.title}>
+        <strong>{formatStatusLine(verification, language)}</strong>
+        <Pill tone={tone} text={words.result[verification.result].title} />
+        <p class="hint">{words.result[verification.result].explanation}</p>
+      </Hero>
+      <Notice tone="warning" text={isMatch && verification.status !== 'completed' && words.notCompleted} />
+      <Segments labels={[words.summary, words.checks]} chosen={tabIndex} onChoose={setTabIndex} />
+      {tabIndex === 0 ? <Summary {...verification} /> : <Checks {...verification} />}
+      <p class="hint centred">
+        {words.copy.invite} {words.copy.privacy}
+      </p>
+    </>
+  );
+}
+
+function CopyResult({
+  copyCheck,
+  verification,
+}: {
+  copyCheck: CopyCheck;
+  verification: Verification;
+}): VNode {
+  return <Hero {...describeCopyCheck(copyCheck, verification, useLanguage())} />;
+}
+
+export function Result({ code, onAnother }: { code: string; onAnother: () => void }): VNode {
+  const words = useWords(verifyWords);
+  const [copyCheck, setCopyCheck] = useState<CopyCheck | null>(null);
   const { value: verification, error, reload } = useLoaded(useCallback(() => api.verify({ code }), [code]));
 
   if (isRefusal(error, 'no_document')) {
@@ -35,26 +68,18 @@ export function Result({ code, onAnother }: { code: string; onAnother: () => voi
   }
   if (!verification) return <Pending error={error} onRetry={reload} />;
 
-  const match = verification.result === 'match';
-  const tone = match ? 'success' : 'danger';
-  const tabIndex = tab ?? (match ? 0 : 1);
+  // The file's result replaces the record's, so that "Match" is never shown beside a forged file.
   return (
     <>
-      <Hero icon={match ? 'shield-checkmark' : 'alert-circle'} tone={tone} title={verification.title}>
-        <strong>{formatStatusLine(verification, language)}</strong>
-        <Pill tone={tone} text={words.result[verification.result].title} />
-        <p class="hint">{words.result[verification.result].explanation}</p>
-      </Hero>
-      <Notice tone="warning" text={match && verification.status !== 'completed' && words.notCompleted} />
-      <Segments labels={[words.summary, words.checks]} chosen={tabIndex} onChoose={setTab} />
-      {tabIndex === 0 ? <Summary {...verification} /> : <Checks {...verification} />}
-      <p class="hint centred">
-        {words.copy.invite} {words.copy.privacy}
-      </p>
+      {copyCheck ? (
+        <CopyResult copyCheck={copyCheck} verification={verification} />
+      ) : (
+        <RecordResult verification={verification} />
+      )}
       <div class="actions">
-        <CheckCopy code={code} current={verification} />
-        <Button look="plain" onPress={onAnother}>
-          {words.another}
+        <CheckCopy code={code} onResult={setCopyCheck} />
+        <Button look="plain" onPress={copyCheck ? () => setCopyCheck(null) : onAnother}>
+          {copyCheck ? words.copy.back : words.another}
         </Button>
       </div>
     </>

@@ -92,7 +92,7 @@ export function Timeline({ agreementId }: { agreementId: string }): ReactNode {
                 <View style={[styles.connector, { backgroundColor: colors.line }]} />
               )}
             </View>
-            <View style={styles.content}>
+            <View style={layout.fill}>
               <EntryContent entry={entry} />
             </View>
           </View>
@@ -118,9 +118,8 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: space.md },
   markerColumn: { alignItems: 'center' },
   connector: { flexGrow: 1, width: 2 },
-  content: { flex: 1, paddingBottom: space.md },
-  summary: { flexDirection: 'row', gap: space.sm, minHeight: size.target },
+  summary: { flexDirection: 'row', gap: space.sm, minHeight: size.target, paddingBottom: space.lg },
   // A sentence that starts with a right-to-left name is still English or French.
   sentence: { writingDirection: 'ltr' },
-  steps: { marginTop: space.xs, padding: space.md, borderRadius: radius.field },
+  steps: { marginBottom: space.lg, padding: space.md, borderRadius: radius.field },
 });

@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
-import { CloseButton } from '@/components/round-button';
+import { BackButton, CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { EmptyState, Hero, Pending } from '@/components/states';
@@ -19,8 +19,8 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { goBack } from '@/navigation/go-back';
 import { useService } from '@/queries/service';
-import { useVerification } from '@/queries/verification';
-import { CopyCheckFooter } from './copy-check-footer';
+import { useCopyCheck, useVerification } from '@/queries/verification';
+import { CopyCheckButton, CopyCheckResult } from './copy-check';
 import { CheckList, Summary } from './result-details';
 import { ShareLinkButton } from './share-link-button';
 
@@ -73,6 +73,7 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
   const { account } = useSession();
   const { data: service } = useService();
   const query = useVerification(code);
+  const copyCheck = useCopyCheck(code);
   const closeResult = (): void => goBack(account ? '/verify' : '/v');
   const closeButton = <CloseButton onPress={closeResult} />;
 
@@ -95,11 +96,20 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
       </Screen>
     );
   }
+  const footer = <CopyCheckButton mutation={copyCheck} />;
+  // The file's result replaces the record's, so that "Match" is never shown beside a forged file.
+  if (typeof copyCheck.data === 'object') {
+    return (
+      <Screen leading={<BackButton onPress={copyCheck.reset} />} footer={footer}>
+        <CopyCheckResult outcome={copyCheck.data} verification={query.data} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       leading={closeButton}
       trailing={service && <ShareLinkButton url={verifyUrl(service.publicUrl, code)} />}
-      footer={<CopyCheckFooter code={code} verification={query.data} />}
+      footer={footer}
     >
       <Result verification={query.data} />
     </Screen>

@@ -55,7 +55,13 @@ export function PreviewScrim(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingTop: space.xl,
+  },
   frame: { alignItems: 'center', justifyContent: 'center' },
   label: { borderRadius: radius.card, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,0 +1,39 @@
+import type { CopyCheck, Verification } from '@handfast/core/api/verify-views';
+import { describeCopyCheck } from '@handfast/core/checker/describe-result';
+import { verifyWords } from '@handfast/core/lang/verify';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { Notice, Problem } from '@/components/notice';
+import { EmptyState } from '@/components/states';
+import { useLanguage, useWords } from '@/contexts/preferences';
+import type { useCopyCheck } from '@/queries/verification';
+
+export function CopyCheckResult({
+  outcome,
+  verification,
+}: {
+  outcome: CopyCheck;
+  verification: Verification;
+}): ReactNode {
+  const { icon, tone, title, text } = describeCopyCheck(outcome, verification, useLanguage());
+  return <EmptyState focus level={1} icon={icon} tone={tone} title={title} message={text} />;
+}
+
+export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useCopyCheck> }): ReactNode {
+  const words = useWords(verifyWords).copy;
+  return (
+    <>
+      <Problem error={mutation.error} />
+      {mutation.data === 'unreadable' && (
+        <Notice alert tone="danger" icon="alert-circle" message={words.unreadable} />
+      )}
+      <Button
+        kind="tinted"
+        icon="document-attach-outline"
+        label={words.action}
+        busy={mutation.isPending}
+        onPress={mutation.mutate}
+      />
+    </>
+  );
+}
