@@ -79,7 +79,7 @@ export function createServer(services: Services): Server {
       await requireDatabase(context);
       await migrateDatabase(context);
       await requireKnownSeals(context);
-      background = await startBackgroundWork(context);
+      background = startBackgroundWork(context);
       return listen(http, settings);
     },
     async stop() {

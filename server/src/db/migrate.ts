@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Context } from '../context';
-import { migrateQueue } from '../jobs/queue';
+import { migrateQueue } from '../jobs/runner';
 
 const MIGRATION_LOCK = 0x48414e44;
 

@@ -1,45 +1,61 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { finishErasure } from '../accounts/deletion';
 import { findAgreement } from '../agreements/store';
 import type { Context } from '../context';
 import { completedFiles } from '../evidence/completed-files';
 import { faultOf } from '../log';
 import { deliver } from '../messages/deliver';
-import { runQueue } from './queue';
+import type { Tasks } from './queue';
+import { runJobs } from './runner';
 import { sweep } from './sweep';
 
 export interface BackgroundWork {
-  /** Waits for what is under way. */
+  /** Waits for running jobs and the running sweep. */
   stop(): Promise<void>;
 }
 
-const SWEEP_EVERY = 30_000;
+const SWEEP_INTERVAL_MS = 30_000;
+const RUNNER_RESTART_DELAY_MS = 1_000;
 
-async function keepSweeping(context: Context, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted) {
-    await sweep(context).catch((error: unknown) =>
-      context.logger.error({ fault: faultOf(error) }, 'sweep failed'),
-    );
-    // The pause rejects only when it is aborted, which the loop then sees.
-    await pause(SWEEP_EVERY, undefined, { signal }).catch(() => undefined);
-  }
-}
-
-export async function startBackgroundWork(context: Context): Promise<BackgroundWork> {
-  const queue = await runQueue(context, {
+function createTasks(context: Context): Tasks {
+  return {
     deliver: (message, attempt) => deliver(context, message, attempt),
     async seal({ agreementId }) {
       if (!(await findAgreement(context.db, agreementId))) return;
       await completedFiles(context, agreementId);
       await finishErasure(context, agreementId);
     },
-  });
-  const stopping = new AbortController();
-  const sweeping = keepSweeping(context, stopping.signal);
+  };
+}
+
+export function startBackgroundWork(context: Context): BackgroundWork {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  async function repeatUntilAborted(
+    name: string,
+    delayMs: number,
+    runOnce: () => Promise<void>,
+  ): Promise<void> {
+    while (!signal.aborted) {
+      await runOnce().catch((error: unknown) =>
+        context.logger.error({ fault: faultOf(error) }, `${name} failed`),
+      );
+      // `sleep` rejects only on abort, which the loop condition handles.
+      await sleep(delayMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const loops = [
+    repeatUntilAborted('job runner', RUNNER_RESTART_DELAY_MS, () =>
+      runJobs(context, createTasks(context), signal),
+    ),
+    repeatUntilAborted('sweep', SWEEP_INTERVAL_MS, () => sweep(context)),
+  ];
   return {
     async stop() {
-      stopping.abort();
-      await Promise.all([sweeping, queue.stop()]);
+      abortController.abort();
+      await Promise.all(loops);
     },
   };
 }
