@@ -16,7 +16,7 @@ const FIELDS: Record<string, string> = {
 };
 
 const subject = ({ field }: ErrorDetails): string =>
-  field ? (FIELDS[field] ?? `Le champ « ${field} »`) : 'La requête';
+  field ? (FIELDS[field] ?? `Le champ «\u00a0${field}\u00a0»`) : 'La requête';
 const most = ({ limit = 0 }: ErrorDetails): string => limit.toLocaleString('fr-FR');
 
 function again({ retryAfterSeconds = 60 }: ErrorDetails): string {
@@ -27,7 +27,7 @@ function again({ retryAfterSeconds = 60 }: ErrorDetails): string {
 
 export const errorsFr: ErrorWording = {
   offline: 'Connexion requise',
-  timeout: 'Le serveur met trop de temps à répondre. Rien n’est perdu : réessayez.',
+  timeout: 'Le serveur met trop de temps à répondre. Rien n’est perdu\u00a0: réessayez.',
   unauthorized: 'Votre connexion a pris fin. Reconnectez-vous pour continuer.',
   wrong_code: ({ attemptsLeft: left }) =>
     left
@@ -47,9 +47,9 @@ export const errorsFr: ErrorWording = {
   link_replaced:
     'Un lien plus récent remplace celui-ci. Utilisez le dernier message, ou demandez un nouveau lien.',
   link_revoked: 'Cette invitation a été retirée.',
-  link_corrected: 'L’expéditeur a modifié cette invitation : ce lien ne fonctionne plus.',
+  link_corrected: 'L’expéditeur a modifié cette invitation\u00a0: ce lien ne fonctionne plus.',
   link_disowned: 'Cette invitation a été signalée comme envoyée à la mauvaise personne.',
-  link_under_age: 'Cette invitation est close : Handfast est réservé aux personnes de 18 ans ou plus.',
+  link_under_age: 'Cette invitation est close\u00a0: Handfast est réservé aux personnes de 18 ans ou plus.',
   ceremony_expired: 'Il ne s’est rien passé pendant une heure. Demandez un nouveau code pour continuer.',
   ceremony_ended:
     'Cette tentative de signature est terminée. Lisez la version actuelle, puis demandez un nouveau code.',
@@ -81,10 +81,10 @@ export const errorsFr: ErrorWording = {
   no_signer: 'Ajoutez au moins un signataire.',
   order_incomplete:
     'Donnez à chaque signataire et témoin une place dans l’ordre de signature, ou désactivez cet ordre.',
-  roster_changed: 'Les signataires ou les témoins ont changé : il faut une nouvelle version.',
+  roster_changed: 'Les signataires ou les témoins ont changé\u00a0: il faut une nouvelle version.',
   not_sent_yet: 'Cet accord n’a pas encore été envoyé.',
   out_for_signature: 'Cet accord est en cours de signature. Révisez-le pour le modifier.',
-  being_revised: 'Cet accord est en révision : la signature est suspendue.',
+  being_revised: 'Cet accord est en révision\u00a0: la signature est suspendue.',
   agreement_completed: 'Cet accord est conclu et ne peut plus changer.',
   agreement_cancelled: 'Cet accord a été annulé.',
   agreement_expired: 'Cet accord a expiré avant que tout le monde ait signé.',
@@ -97,7 +97,7 @@ export const errorsFr: ErrorWording = {
   participant_erased: 'Cette personne a supprimé son compte. Elle ne peut qu’être remplacée.',
   contact_locked:
     'Ce contact fait déjà partie des preuves. Retirez la personne et ajoutez-la de nouveau dans une nouvelle version.',
-  link_still_valid: 'Ce lien fonctionne encore : il n’en faut pas de nouveau.',
+  link_still_valid: 'Ce lien fonctionne encore\u00a0: il n’en faut pas de nouveau.',
   not_claimable: 'Cette invitation ne peut pas être ajoutée à votre compte.',
   not_your_turn: 'D’autres signent avant vous. Nous vous préviendrons quand ce sera votre tour.',
   step_out_of_order:
@@ -112,12 +112,13 @@ export const errorsFr: ErrorWording = {
   image_invalid: 'L’image de la signature est illisible. Tracez-la de nouveau.',
   image_blank: 'L’image de la signature est vide. Tracez-la de nouveau.',
   integrity_error:
-    'Erreur d’intégrité : le dossier de cet accord ne correspond pas à son sceau. Contactez l’exploitant.',
+    'Erreur d’intégrité\u00a0: le dossier de cet accord ne correspond pas à son sceau. Contactez l’exploitant.',
   too_many_codes: (d) => `Seuls ${most(d)} codes peuvent être envoyés en 15 minutes. ${again(d)}`,
   too_many_misses: (d) => `La limite de ${most(d)} codes incorrects par jour est atteinte. ${again(d)}`,
   too_many_resends: (d) => `Une personne peut recevoir ${most(d)} nouveaux liens par jour. ${again(d)}`,
   too_many_invitations: (d) => `Vous pouvez envoyer ${most(d)} invitations par jour. ${again(d)}`,
   too_many_requests: (d) => `Votre réseau a atteint sa limite de ${most(d)} essais. ${again(d)}`,
-  server_error: 'Un problème est survenu de notre côté. Rien n’est perdu : réessayez.',
-  unavailable: 'Le serveur est indisponible pour le moment. Rien n’est perdu : réessayez dans un instant.',
+  server_error: 'Un problème est survenu de notre côté. Rien n’est perdu\u00a0: réessayez.',
+  unavailable:
+    'Le serveur est indisponible pour le moment. Rien n’est perdu\u00a0: réessayez dans un instant.',
 };

@@ -7,6 +7,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { agreements, ceremonies, participants, signatures, versions } from '../db/schema';
+import { canOverwriteRows } from '../evidence/overwrite-guard';
 import { enqueue, type Job } from '../jobs/queue';
 import { spendQuotas } from '../quotas';
 import { appendEvents } from './event-log';
@@ -94,7 +95,9 @@ export async function saveChange(
   const { state: after, events } = change;
   const { agreement } = after;
   if (events.length > 0) {
-    const intact = context.seal.holds(before.agreement, stored.seal);
+    const intact =
+      context.seal.holds(before.agreement, stored.seal) &&
+      (await canOverwriteRows(context, tx, before.agreement, events));
     if (!intact && ifBroken === 'refuse') refuse('integrity_error');
     const seal = intact ? context.seal.sealHead(agreement) : stored.seal;
     await tx
