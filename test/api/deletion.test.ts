@@ -1,0 +1,141 @@
+import { createFrozenDraft, createSentAgreement, sendNextVersion } from '@handfast/dev/scenarios/agreements';
+import { signAsGuest, signAsUser, startGuestCeremony } from '@handfast/dev/scenarios/signing';
+import { buildAdultEligibility, createPerson, signIn, signUp } from '@handfast/dev/scenarios/users';
+import { MINUTE } from '@handfast/core/time';
+import { describe, expect, test } from 'vitest';
+import { registerPasskey } from '../support/authenticator';
+import { findTablesContaining } from '../support/database-search';
+import { createPhonePerson, setUpAgreement, startServerForFile } from '../support/fixtures';
+import { getOutcome } from '../support/outcomes';
+
+const server = await startServerForFile();
+
+/** Creates a user with agreements in every relation to them, then deletes the account. */
+async function setUpDeletedUser() {
+  const user = await signUp(server, createPerson('Zofia Quillfeather'));
+  const phone = createPhonePerson(user.name);
+  const guest = createPerson('Ana');
+  await user.api.confirmEligibility({ ...buildAdultEligibility(user.name), birthDate: '1971-11-23' });
+
+  const completed = await setUpAgreement(server, [user]);
+  await sendNextVersion(server, completed.owner, completed.agreementId, 'Second text.');
+  await signAsUser(server, user, completed.agreementId);
+  const partlySigned = await setUpAgreement(server, [user, createPerson('Ben')]);
+  await signAsUser(server, user, partlySigned.agreementId);
+  const declined = await setUpAgreement(server, [user]);
+  await user.api.decline({ agreementId: declined.agreementId, note: 'A private reason' });
+  const byPhone = await setUpAgreement(server, [phone]);
+  await user.api.claimInvitation({ ceremonyToken: (await startGuestCeremony(server, phone)).token });
+
+  await server.advanceClock(15 * MINUTE);
+  const ownCompleted = await createSentAgreement(server, user, { participants: [user, guest] });
+  await signAsUser(server, user, ownCompleted.id);
+  await signAsGuest(server, guest);
+  const ownPending = await createSentAgreement(server, user, { participants: [user, createPerson('Cleo')] });
+  const ownDraft = await createFrozenDraft(user, { participants: [user] });
+
+  const reauthenticatedUser = await signIn(server, user);
+  await registerPasskey(reauthenticatedUser);
+  await reauthenticatedUser.api.deleteMe();
+  await server.waitForJobs();
+  return {
+    user,
+    phone,
+    guest,
+    completed,
+    partlySigned,
+    declined,
+    byPhone,
+    ownCompleted,
+    ownPending,
+    ownDraft,
+  };
+}
+
+describe('after account deletion', async () => {
+  const fixture = await setUpDeletedUser();
+  const { user, completed, partlySigned } = fixture;
+
+  test.each([
+    ['e-mail address', user.contact],
+    ['phone number', fixture.phone.contact],
+    ['name', 'Quillfeather'],
+    ['birth date', '1971-11-23'],
+    ['decline note', 'A private reason'],
+  ])('no table contains the %s', async (_name, value) => {
+    expect(await findTablesContaining(server, value)).toEqual([]);
+  });
+
+  test('the database search finds a value that is still stored', async () => {
+    expect(await findTablesContaining(server, fixture.guest.contact)).toEqual(['participants', 'signatures']);
+  });
+
+  test('every session is invalid', async () => {
+    expect(await getOutcome(user.api.getMe())).toBe('unauthorized');
+  });
+
+  test('no passkey remains', async () => {
+    expect(await server.queryRows('select from passkeys where user_id = $1', [user.user.id])).toEqual([]);
+  });
+
+  test.each(['completed', 'partlySigned', 'declined', 'byPhone'] as const)(
+    'the %s agreement still verifies',
+    async (name) => {
+      expect((await fixture[name].getVerification()).result).toBe('match');
+    },
+  );
+
+  test('a completed agreement keeps the signature without the initials', async () => {
+    expect(await completed.getVerification()).toMatchObject({
+      status: 'completed',
+      signers: [{ initials: null, signedAt: expect.any(String) }],
+    });
+  });
+
+  test.each(['completed', 'partlySigned'] as const)(
+    'the other party can export the %s agreement',
+    async (name) => {
+      const { owner, agreementId } = fixture[name];
+      expect(await getOutcome(owner.api.exportFile({ agreementId, kind: 'evidence' }))).toBe('ok');
+    },
+  );
+
+  test("a guest can export the deleted owner's completed agreement", async () => {
+    const { api, agreementId } = await startGuestCeremony(server, fixture.guest);
+    expect(await getOutcome(api.exportFile({ agreementId, kind: 'evidence' }))).toBe('ok');
+  });
+
+  test('the signature in an open agreement no longer counts', async () => {
+    expect(await partlySigned.getAgreement()).toMatchObject({
+      status: 'pending',
+      signedCount: 0,
+      trouble: 'erased',
+    });
+  });
+
+  test("the user's pending agreement is cancelled", async () => {
+    expect(await server.api.verify({ code: fixture.ownPending.verificationCode! })).toMatchObject({
+      status: 'cancelled',
+      result: 'match',
+    });
+  });
+
+  test("the user's unsent draft is deleted", async () => {
+    expect(await findTablesContaining(server, fixture.ownDraft.id)).toEqual([]);
+  });
+
+  test('a new account with the same address has no agreements', async () => {
+    const { api } = await signUp(server, user);
+    expect((await api.listAgreements()).items).toEqual([]);
+  });
+});
+
+test('a completed agreement is deleted with its last party', async () => {
+  const user = await signUp(server, createPerson('Jonas'));
+  const { owner, agreementId } = await setUpAgreement(server, [user]);
+  await signAsUser(server, user, agreementId);
+  await server.waitForJobs();
+  await user.api.deleteMe();
+  await owner.api.deleteMe();
+  expect(await findTablesContaining(server, agreementId)).toEqual([]);
+});
