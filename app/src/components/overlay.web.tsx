@@ -1,14 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SCRIM } from '@/theme';
 import type { OverlayProps } from './overlay';
 
-/** react-native-modal listens for a back button that browsers lack, and logs an error each time. */
-export function Overlay({ visible, titleId, onDismiss, onHidden, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    if (!visible) onHidden();
-  }, [visible, onHidden]);
-  if (!visible) return null;
+function OpenOverlay({ titleId, onDismiss, children }: OverlayProps): ReactNode {
+  // Modal records the opener in an effect, by which time the page's heading has taken the focus.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
   return (
     <Modal transparent aria-labelledby={titleId} onRequestClose={onDismiss}>
       <View
@@ -19,6 +17,15 @@ export function Overlay({ visible, titleId, onDismiss, onHidden, children }: Ove
       <View style={styles.bottom}>{children}</View>
     </Modal>
   );
+}
+
+/** Avoids react-native-modal, which calls `BackHandler` and so logs an error in a browser. */
+export function Overlay(props: OverlayProps): ReactNode {
+  const { visible, onHidden } = props;
+  useEffect(() => {
+    if (!visible) onHidden();
+  }, [visible, onHidden]);
+  return visible && <OpenOverlay {...props} />;
 }
 
 const styles = StyleSheet.create({

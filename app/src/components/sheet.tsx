@@ -1,4 +1,4 @@
-import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { createContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useWords } from '@/contexts/preferences';
 import { useRequired } from '@/contexts/required';
@@ -75,7 +75,7 @@ export function SheetPage({ title, footer, dirty = false, children }: SheetPageP
   const colors = useColors();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  useEffect(() => {
+  useLayoutEffect(() => {
     setIsDirty(dirty);
     return () => setIsDirty(false);
   }, [dirty, setIsDirty]);

@@ -26,7 +26,7 @@ import { useAutosave } from './use-autosave';
 import { useFreeze } from './use-freeze';
 import { useKeyboardShown } from './use-keyboard-shown';
 
-/** In a shorter window the disclaimer scrolls with the content, to createExitHandler room for the text. */
+/** In a shorter window the disclaimer scrolls with the content, to leave room for the text. */
 const MIN_HEIGHT_FOR_FIXED_DISCLAIMER = 700;
 
 /** `agreement` is null until the first freeze. */

@@ -1,0 +1,64 @@
+import { hashGroups } from '@handfast/core/evidence/show-hash';
+import { clickButton, expectNoAxeViolations, fillField, getVisibleText, openApp } from './app-actions';
+import { expect, test } from './app-fixtures';
+import { freezeDraft, getAgreementId, submitSheet, writeDraft } from './app-owner-actions';
+
+test.beforeEach(({ page, backend, owner }) => openApp(page, backend, owner));
+
+test('Acceptance check 3: freezing a draft creates version 1 with a 64-character hash', async ({
+  page,
+  owner,
+}) => {
+  await clickButton(page, 'Create');
+  await fillField(page, 'Title', 'Loan of a ladder');
+  await fillField(page, 'Text of the agreement', 'The ladder comes back by Friday.');
+  await expectNoAxeViolations(page);
+
+  await freezeDraft(page);
+
+  const { status, currentVersion } = await owner.api.getAgreement({ agreementId: getAgreementId(page) });
+  expect(status).toBe('draft');
+  expect(currentVersion.sha256).toMatch(/^[\da-f]{64}$/);
+  await expect(getVisibleText(page, 'Version 1 · SHA-256')).toBeVisible();
+  await expect(getVisibleText(page, hashGroups(currentVersion.sha256).join(' '))).toBeVisible();
+  await expect(getVisibleText(page, 'Draft')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('the preview shows headings and the jurisdiction note as sections', async ({ page }) => {
+  await writeDraft(page, 'Loan of a ladder', 'The loan');
+  await clickButton(page, 'Heading');
+  await fillField(page, 'Jurisdiction note', 'Governed by the law of Ireland');
+
+  await clickButton(page, 'Preview');
+
+  await expect(page.getByRole('heading')).toHaveText([
+    'Draft',
+    'Loan of a ladder',
+    'The loan',
+    'Jurisdiction',
+  ]);
+  await expectNoAxeViolations(page);
+});
+
+test('text typed just before a reload is restored', async ({ page }) => {
+  await writeDraft(page, 'Loan of a ladder', 'The ladder comes back by Friday.');
+  await page.reload();
+  await expect(page.getByLabel('Text of the agreement')).toHaveValue('The ladder comes back by Friday.');
+});
+
+test('a body over the length limit is refused and kept', async ({ page }) => {
+  const body = 'word '.repeat(10_001);
+  await writeDraft(page, 'Long terms', body);
+  await clickButton(page, 'Freeze version');
+  await expect(page.getByRole('alert')).toHaveText('The text is over the limit of 50,000 characters.');
+  await expect(page.getByLabel('Text of the agreement')).toHaveValue(body);
+});
+
+test('a deleted local draft leaves the list empty', async ({ page }) => {
+  await writeDraft(page, 'Loan of a ladder', 'The ladder comes back by Friday.');
+  await clickButton(page, 'Delete draft');
+  await expectNoAxeViolations(page);
+  await submitSheet(page, 'Delete draft');
+  await expect(page.getByRole('heading', { name: 'No agreements yet' })).toBeVisible();
+});
