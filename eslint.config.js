@@ -27,7 +27,7 @@ function boundary(workspace) {
 }
 
 export default defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', 'dev/.data/', 'test-results/'] },
+  { ignores: ['**/dist/', 'server/dist-*/', '**/.expo/', 'dev/.data/', 'test-results/'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

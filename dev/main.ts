@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import { users } from '@handfast/server/db/schema';
@@ -18,6 +17,7 @@ import { requireFreePort } from './stack/ports';
 import { ensureDatabase } from './stack/postgres';
 import { ensureSealKey } from './stack/seal-key';
 import { startStack } from './stack/start';
+import { isUrlReady, waitUntil } from './stack/wait';
 
 const DATA_DIRECTORY = process.env.DEV_DATA ?? join(import.meta.dirname, '.data');
 
@@ -41,13 +41,7 @@ function persistMessages({ messages }: Mailbox, isNewDatabase: boolean): void {
 }
 
 async function printUrlWhenReady(what: string, url: string): Promise<void> {
-  while (
-    !(await fetch(url).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  )
-    await sleep(200);
+  await waitUntil(() => isUrlReady(url), 200);
   console.log(`  ${what.padEnd(24)}${url}`);
 }
 

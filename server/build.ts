@@ -1,15 +1,4 @@
-import { rm } from 'node:fs/promises';
-import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+import { join } from 'node:path';
+import { buildServer } from './build-server';
 
-await rm('dist', { recursive: true, force: true });
-await build({
-  entryPoints: { main: 'src/main.ts', 'pdf-worker': 'src/pdf/worker.ts' },
-  outdir: 'dist',
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20',
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@handfast/')),
-});
+await buildServer(join(import.meta.dirname, 'dist'));

@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createHttpClient } from '@handfast/core/api/http-client';
 import { sweep } from '@handfast/server/jobs/sweep';
 import { createSmsSender } from '@handfast/server/messages/sms';
@@ -7,10 +6,12 @@ import { createMailer } from '@handfast/server/messages/smtp';
 import { createPdfRenderer } from '@handfast/server/pdf/renderer';
 import { createServer, type Server } from '@handfast/server/server';
 import { readSettings } from '@handfast/server/settings';
+import type { Pool } from 'pg';
 import { pino, type DestinationStream } from 'pino';
 import type { Inbox } from '../inbox/start';
 import type { Backend } from '../scenarios/backend';
 import type { SealFiles } from './seal-key';
+import { waitUntil } from './wait';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 
@@ -53,6 +54,14 @@ export function buildDevEnvironment({
   };
 }
 
+/** Resolves when no job in the queue is running or due. */
+export function waitForJobs(pool: Pool): Promise<void> {
+  const activeJobQuery = `
+    select from graphile_worker.jobs
+    where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
+  return waitUntil(async () => (await pool.query(activeJobQuery)).rowCount === 0);
+}
+
 /** The real server, with the inbox for its mail and SMS, and a clock that can be moved. */
 export async function startStack(options: StackOptions): Promise<Stack> {
   const settings = readSettings(buildDevEnvironment(options));
@@ -76,23 +85,19 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   });
   await server.start();
 
-  async function waitForJobs(): Promise<void> {
-    const busy =
-      'select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1';
-    while ((await server.context.pool.query(busy)).rowCount) await sleep(5);
-  }
+  const { pool } = server.context;
 
   return {
     server,
     url: settings.publicUrl,
     api: createHttpClient(`http://127.0.0.1:${options.port}`),
     mailbox: options.inbox.mailbox,
-    waitForJobs,
+    waitForJobs: () => waitForJobs(pool),
     async advanceClock(milliseconds) {
-      await waitForJobs();
+      await waitForJobs(pool);
       clockOffset += milliseconds;
       await sweep(server.context);
-      await waitForJobs();
+      await waitForJobs(pool);
     },
   };
 }

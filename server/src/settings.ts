@@ -1,5 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isSupportedCountry } from '@handfast/core/people/contact';
 import * as z from 'zod';
 
 /** A reason not to start, in one line for the operator. */
@@ -10,7 +11,10 @@ export const isLoopback = (hostname: string): boolean =>
 
 const address = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, abort: true, error: `must be an address such as ${example}` });
-const list = (item: RegExp, error: string): z.ZodType<string[], string> =>
+const createListSchema = (
+  isValidItem: (item: string) => boolean,
+  error: string,
+): z.ZodType<string[], string> =>
   z
     .string()
     .transform((text) =>
@@ -19,7 +23,7 @@ const list = (item: RegExp, error: string): z.ZodType<string[], string> =>
         .split(/[\s,;]+/)
         .filter(Boolean),
     )
-    .pipe(z.array(z.string().regex(item, error)));
+    .pipe(z.array(z.string().refine(isValidItem, error)));
 
 /** A setting that names a PEM file, and gives what `read` makes of it. */
 function pemFile<T>(holds: string, read: (pem: string) => T | undefined): z.ZodType<T, string> {
@@ -70,7 +74,10 @@ const environment = z
         ?.map((one) => new X509Certificate(one).toString()),
     ).default([]),
     SMS_URL: address(/^https?$/, 'http://127.0.0.1:13013/cgi-bin/sendsms?username=u&password=p').optional(),
-    SMS_COUNTRIES: list(/^[A-Z]{2}$/, 'must list two-letter country codes, such as GB,FR').optional(),
+    SMS_COUNTRIES: createListSchema(
+      isSupportedCountry,
+      'must list two-letter country codes, such as GB,FR',
+    ).optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
     TRUST_PROXY: z.coerce
@@ -91,8 +98,8 @@ const environment = z
       .string()
       .regex(/^\w+(\.\w+)+$/, 'must be a package name such as org.example.handfast')
       .optional(),
-    ANDROID_CERT_SHA256: list(
-      /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    ANDROID_CERT_SHA256: createListSchema(
+      (fingerprint) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(fingerprint),
       'must list SHA-256 fingerprints, as keytool prints them',
     ).default([]),
   })

@@ -3,6 +3,8 @@ import type { Channel } from '../agreement/model';
 import { refuse } from '../errors';
 import { readEmail, splitPastedContact } from './email';
 
+export { isSupportedCountry };
+
 const field = 'contact';
 
 function readPhone(input: string, region: string): string {
