@@ -1,6 +1,8 @@
 import type { ErrorCode, ErrorDetails } from '../errors';
 
-export type ErrorWording = Record<ErrorCode, string | ((details: ErrorDetails) => string)>;
+type ErrorMessage = string | ((details: ErrorDetails) => string);
+export type AccountErrorWording = Record<keyof typeof accountErrorsEn, ErrorMessage>;
+export type ErrorWording = Record<Exclude<ErrorCode, keyof AccountErrorWording>, ErrorMessage>;
 
 const FIELDS: Record<string, string> = {
   title: 'The title',
@@ -36,8 +38,6 @@ export const errorsEn: ErrorWording = {
       : 'Wrong code, and no tries are left. Ask for a new code.',
   eligibility_needed: 'First confirm that you are an adult acting in your own name.',
   under_age: 'You must be 18 or over to use Handfast.',
-  fresh_code_needed: 'Enter a new code to confirm that it is you.',
-  owner_only: 'Only the person who created the agreement can do this.',
   role_forbids: 'Your role in this agreement does not allow this.',
   not_found: 'This does not exist, or you no longer have access to it.',
   no_document: 'No document found',
@@ -59,16 +59,46 @@ export const errorsEn: ErrorWording = {
   too_long: (d) => `${subject(d)} is over the limit of ${most(d)} characters.`,
   forbidden_character: (d) =>
     `${subject(d)} has a hidden or broken character on line ${d.line}. Type that line again.`,
-  invalid_email: 'Enter one e-mail address, such as sam@example.org.',
-  invalid_phone: 'This is not a whole phone number. Check its digits and its country code.',
-  phone_needs_country: 'Start the number with its country code, such as +44.',
   invalid_code: 'The code has six digits.',
   invalid_birth_date: 'Enter a birth date that exists and is in the past.',
-  invalid_deadline: 'Choose a deadline in the future, at most a year away.',
   confirmation_needed: 'All three statements must be confirmed.',
   sms_unavailable: 'This server cannot send text messages. Invite by e-mail instead.',
   sms_country_refused: 'This server does not send text messages to that country. Invite by e-mail instead.',
   code_not_delivered: 'The code could not be delivered. Check the address or number, and try again.',
+  being_revised: 'This agreement is being revised, so signing is paused.',
+  agreement_completed: 'This agreement is completed and can no longer change.',
+  agreement_cancelled: 'This agreement was cancelled.',
+  agreement_expired: 'This agreement expired before everyone had signed.',
+  participant_signed: 'This invitation has already been used to sign.',
+  participant_declined: 'This invitation was declined. The sender can send it again.',
+  link_still_valid: 'This link still works, so no new one is needed.',
+  not_your_turn: 'Others sign before you. You will be told when it is your turn.',
+  step_out_of_order: 'This step is not the next one. Go back and follow the steps in order.',
+  factor_not_passed: 'The signature lists a step that was not passed.',
+  passkey_required: 'Confirm with your passkey first. If you have lost it, remove it in Account.',
+  passkey_refused: 'The passkey could not be verified. Try again.',
+  hash_mismatch: 'This is not the current version. Read the current one before you sign.',
+  signature_too_short: 'Signature too short',
+  image_invalid: 'The signature image could not be read. Draw it again.',
+  image_blank: 'The signature image is blank. Draw it again.',
+  integrity_error:
+    'Integrity error: the record of this agreement does not match its seal. Contact the operator.',
+  too_many_codes: (d) => `Only ${most(d)} codes can be sent in 15 minutes. ${again(d)}`,
+  too_many_misses: (d) => `The limit of ${most(d)} wrong codes a day is reached. ${again(d)}`,
+  too_many_resends: (d) => `One person can be sent ${most(d)} new links a day. ${again(d)}`,
+  too_many_requests: (d) => `Your network has reached its limit of ${most(d)} tries. ${again(d)}`,
+  server_error: 'Something went wrong on our side. Nothing is lost: try again.',
+  unavailable: 'The server is not available just now. Nothing is lost: try again in a moment.',
+};
+
+/** Errors that only a signed-in account can receive. The guest pages' bundle omits them. */
+export const accountErrorsEn = {
+  fresh_code_needed: 'Enter a new code to confirm that it is you.',
+  owner_only: 'Only the person who created the agreement can do this.',
+  invalid_email: 'Enter one e-mail address, such as sam@example.org.',
+  invalid_phone: 'This is not a whole phone number. Check its digits and its country code.',
+  phone_needs_country: 'Start the number with its country code, such as +44.',
+  invalid_deadline: 'Choose a deadline in the future, at most a year away.',
   duplicate_contact: ({ name }) => `${name} already has this contact. Each person needs their own.`,
   too_many_participants: (d) => `An agreement can have at most ${most(d)} participants.`,
   too_many_versions: (d) => `An agreement can have at most ${most(d)} versions. Copy it to a new draft.`,
@@ -81,38 +111,14 @@ export const errorsEn: ErrorWording = {
   roster_changed: 'The signers or witnesses have changed, so a new version is needed.',
   not_sent_yet: 'This agreement has not been sent yet.',
   out_for_signature: 'This agreement is out for signature. Revise it to make changes.',
-  being_revised: 'This agreement is being revised, so signing is paused.',
-  agreement_completed: 'This agreement is completed and can no longer change.',
-  agreement_cancelled: 'This agreement was cancelled.',
-  agreement_expired: 'This agreement expired before everyone had signed.',
   participant_not_invited: 'This person has not been invited yet.',
-  participant_signed: 'This invitation has already been used to sign.',
-  participant_declined: 'This invitation was declined. The sender can send it again.',
   participant_revoked: 'This invitation has already been revoked.',
   participant_wrong_contact: 'This contact belongs to someone else. Correct it first.',
   participant_cannot_sign: 'This person cannot sign. Revise the agreement to replace them.',
   participant_erased: 'This person deleted their account. They can only be replaced.',
   contact_locked:
     'This contact is already part of the evidence. Remove the person and add them again in a new version.',
-  link_still_valid: 'This link still works, so no new one is needed.',
   not_claimable: 'This invitation cannot be added to your account.',
-  not_your_turn: 'Others sign before you. You will be told when it is your turn.',
-  step_out_of_order: 'This step is not the next one. Go back and follow the steps in order.',
-  factor_not_passed: 'The signature lists a step that was not passed.',
-  passkey_required: 'Confirm with your passkey first. If you have lost it, remove it in Account.',
-  passkey_refused: 'The passkey could not be verified. Try again.',
   device_auth_required: 'Unlock your device first.',
-  hash_mismatch: 'This is not the current version. Read the current one before you sign.',
-  signature_too_short: 'Signature too short',
-  image_invalid: 'The signature image could not be read. Draw it again.',
-  image_blank: 'The signature image is blank. Draw it again.',
-  integrity_error:
-    'Integrity error: the record of this agreement does not match its seal. Contact the operator.',
-  too_many_codes: (d) => `Only ${most(d)} codes can be sent in 15 minutes. ${again(d)}`,
-  too_many_misses: (d) => `The limit of ${most(d)} wrong codes a day is reached. ${again(d)}`,
-  too_many_resends: (d) => `One person can be sent ${most(d)} new links a day. ${again(d)}`,
   too_many_invitations: (d) => `You can send ${most(d)} invitations a day. ${again(d)}`,
-  too_many_requests: (d) => `Your network has reached its limit of ${most(d)} tries. ${again(d)}`,
-  server_error: 'Something went wrong on our side. Nothing is lost: try again.',
-  unavailable: 'The server is not available just now. Nothing is lost: try again in a moment.',
-};
+} satisfies Partial<Record<ErrorCode, ErrorMessage>>;

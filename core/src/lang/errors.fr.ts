@@ -1,5 +1,5 @@
 import type { ErrorDetails } from '../errors';
-import type { ErrorWording } from './errors.en';
+import type { AccountErrorWording, ErrorWording } from './errors.en';
 
 const FIELDS: Record<string, string> = {
   title: 'Le titre',
@@ -35,8 +35,6 @@ export const errorsFr: ErrorWording = {
       : 'Code incorrect, et il ne reste aucun essai. Demandez un nouveau code.',
   eligibility_needed: 'Confirmez d’abord que vous êtes une personne majeure agissant en son nom propre.',
   under_age: 'Il faut avoir 18 ans ou plus pour utiliser Handfast.',
-  fresh_code_needed: 'Saisissez un nouveau code pour confirmer qu’il s’agit de vous.',
-  owner_only: 'Seule la personne qui a créé l’accord peut le faire.',
   role_forbids: 'Votre rôle dans cet accord ne le permet pas.',
   not_found: 'Cet élément n’existe pas, ou vous n’y avez plus accès.',
   no_document: 'Aucun document trouvé',
@@ -60,16 +58,48 @@ export const errorsFr: ErrorWording = {
   too_long: (d) => `${subject(d)} dépasse la limite de ${most(d)} caractères.`,
   forbidden_character: (d) =>
     `${subject(d)} contient un caractère caché ou abîmé à la ligne ${d.line}. Saisissez de nouveau cette ligne.`,
-  invalid_email: 'Saisissez une seule adresse e-mail, par exemple sam@example.org.',
-  invalid_phone: 'Ce numéro de téléphone n’est pas complet. Vérifiez ses chiffres et son indicatif.',
-  phone_needs_country: 'Commencez le numéro par l’indicatif du pays, par exemple +33.',
   invalid_code: 'Le code comporte six chiffres.',
   invalid_birth_date: 'Saisissez une date de naissance réelle et passée.',
-  invalid_deadline: 'Choisissez une échéance à venir, dans un an au plus.',
   confirmation_needed: 'Les trois déclarations doivent être confirmées.',
   sms_unavailable: 'Ce serveur ne peut pas envoyer de SMS. Invitez plutôt par e-mail.',
   sms_country_refused: 'Ce serveur n’envoie pas de SMS vers ce pays. Invitez plutôt par e-mail.',
   code_not_delivered: 'Le code n’a pas pu être remis. Vérifiez l’adresse ou le numéro, puis réessayez.',
+  being_revised: 'Cet accord est en révision\u00a0: la signature est suspendue.',
+  agreement_completed: 'Cet accord est conclu et ne peut plus changer.',
+  agreement_cancelled: 'Cet accord a été annulé.',
+  agreement_expired: 'Cet accord a expiré avant que tout le monde ait signé.',
+  participant_signed: 'Cette invitation a déjà servi à signer.',
+  participant_declined: 'Cette invitation a été refusée. L’expéditeur peut la renvoyer.',
+  link_still_valid: 'Ce lien fonctionne encore\u00a0: il n’en faut pas de nouveau.',
+  not_your_turn: 'D’autres signent avant vous. Nous vous préviendrons quand ce sera votre tour.',
+  step_out_of_order:
+    'Cette étape n’est pas la suivante. Revenez en arrière et suivez les étapes dans l’ordre.',
+  factor_not_passed: 'La signature mentionne une étape qui n’a pas été franchie.',
+  passkey_required:
+    'Confirmez d’abord avec votre clé d’accès. Si vous l’avez perdue, supprimez-la dans Compte.',
+  passkey_refused: 'La clé d’accès n’a pas pu être vérifiée. Réessayez.',
+  hash_mismatch: 'Ce n’est pas la version actuelle. Lisez la version actuelle avant de signer.',
+  signature_too_short: 'Signature trop courte',
+  image_invalid: 'L’image de la signature est illisible. Tracez-la de nouveau.',
+  image_blank: 'L’image de la signature est vide. Tracez-la de nouveau.',
+  integrity_error:
+    'Erreur d’intégrité\u00a0: le dossier de cet accord ne correspond pas à son sceau. Contactez l’exploitant.',
+  too_many_codes: (d) => `Seuls ${most(d)} codes peuvent être envoyés en 15 minutes. ${again(d)}`,
+  too_many_misses: (d) => `La limite de ${most(d)} codes incorrects par jour est atteinte. ${again(d)}`,
+  too_many_resends: (d) => `Une personne peut recevoir ${most(d)} nouveaux liens par jour. ${again(d)}`,
+  too_many_requests: (d) => `Votre réseau a atteint sa limite de ${most(d)} essais. ${again(d)}`,
+  server_error: 'Un problème est survenu de notre côté. Rien n’est perdu\u00a0: réessayez.',
+  unavailable:
+    'Le serveur est indisponible pour le moment. Rien n’est perdu\u00a0: réessayez dans un instant.',
+};
+
+export const accountErrorsFr: AccountErrorWording = {
+  fresh_code_needed: 'Saisissez un nouveau code pour confirmer qu’il s’agit de vous.',
+  owner_only: 'Seule la personne qui a créé l’accord peut le faire.',
+  invalid_email: 'Saisissez une seule adresse e-mail, par exemple sam@example.org.',
+  invalid_phone: 'Ce numéro de téléphone n’est pas complet. Vérifiez ses chiffres et son indicatif.',
+  phone_needs_country: 'Commencez le numéro par l’indicatif du pays, par exemple +33.',
+  invalid_deadline: 'Choisissez une échéance à venir, dans un an au plus.',
   duplicate_contact: ({ name }) => `${name} a déjà ce contact. Chaque personne doit avoir le sien.`,
   too_many_participants: (d) => `Un accord compte au plus ${most(d)} participants.`,
   too_many_versions: (d) =>
@@ -84,41 +114,14 @@ export const errorsFr: ErrorWording = {
   roster_changed: 'Les signataires ou les témoins ont changé\u00a0: il faut une nouvelle version.',
   not_sent_yet: 'Cet accord n’a pas encore été envoyé.',
   out_for_signature: 'Cet accord est en cours de signature. Révisez-le pour le modifier.',
-  being_revised: 'Cet accord est en révision\u00a0: la signature est suspendue.',
-  agreement_completed: 'Cet accord est conclu et ne peut plus changer.',
-  agreement_cancelled: 'Cet accord a été annulé.',
-  agreement_expired: 'Cet accord a expiré avant que tout le monde ait signé.',
   participant_not_invited: 'Cette personne n’a pas encore été invitée.',
-  participant_signed: 'Cette invitation a déjà servi à signer.',
-  participant_declined: 'Cette invitation a été refusée. L’expéditeur peut la renvoyer.',
   participant_revoked: 'Cette invitation a déjà été révoquée.',
   participant_wrong_contact: 'Ce contact appartient à quelqu’un d’autre. Corrigez-le d’abord.',
   participant_cannot_sign: 'Cette personne ne peut pas signer. Révisez l’accord pour la remplacer.',
   participant_erased: 'Cette personne a supprimé son compte. Elle ne peut qu’être remplacée.',
   contact_locked:
     'Ce contact fait déjà partie des preuves. Retirez la personne et ajoutez-la de nouveau dans une nouvelle version.',
-  link_still_valid: 'Ce lien fonctionne encore\u00a0: il n’en faut pas de nouveau.',
   not_claimable: 'Cette invitation ne peut pas être ajoutée à votre compte.',
-  not_your_turn: 'D’autres signent avant vous. Nous vous préviendrons quand ce sera votre tour.',
-  step_out_of_order:
-    'Cette étape n’est pas la suivante. Revenez en arrière et suivez les étapes dans l’ordre.',
-  factor_not_passed: 'La signature mentionne une étape qui n’a pas été franchie.',
-  passkey_required:
-    'Confirmez d’abord avec votre clé d’accès. Si vous l’avez perdue, supprimez-la dans Compte.',
-  passkey_refused: 'La clé d’accès n’a pas pu être vérifiée. Réessayez.',
   device_auth_required: 'Déverrouillez d’abord votre appareil.',
-  hash_mismatch: 'Ce n’est pas la version actuelle. Lisez la version actuelle avant de signer.',
-  signature_too_short: 'Signature trop courte',
-  image_invalid: 'L’image de la signature est illisible. Tracez-la de nouveau.',
-  image_blank: 'L’image de la signature est vide. Tracez-la de nouveau.',
-  integrity_error:
-    'Erreur d’intégrité\u00a0: le dossier de cet accord ne correspond pas à son sceau. Contactez l’exploitant.',
-  too_many_codes: (d) => `Seuls ${most(d)} codes peuvent être envoyés en 15 minutes. ${again(d)}`,
-  too_many_misses: (d) => `La limite de ${most(d)} codes incorrects par jour est atteinte. ${again(d)}`,
-  too_many_resends: (d) => `Une personne peut recevoir ${most(d)} nouveaux liens par jour. ${again(d)}`,
   too_many_invitations: (d) => `Vous pouvez envoyer ${most(d)} invitations par jour. ${again(d)}`,
-  too_many_requests: (d) => `Votre réseau a atteint sa limite de ${most(d)} essais. ${again(d)}`,
-  server_error: 'Un problème est survenu de notre côté. Rien n’est perdu\u00a0: réessayez.',
-  unavailable:
-    'Le serveur est indisponible pour le moment. Rien n’est perdu\u00a0: réessayez dans un instant.',
 };

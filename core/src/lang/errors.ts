@@ -1,13 +1,24 @@
 import { isRefusal } from '../errors';
-import { errorsEn } from './errors.en';
-import { errorsFr } from './errors.fr';
-import { catalogue, type Language } from './language';
+import { accountErrorsEn, errorsEn, type AccountErrorWording, type ErrorWording } from './errors.en';
+import { accountErrorsFr, errorsFr } from './errors.fr';
+import type { Language } from './language';
 
-const wording = catalogue(errorsEn, errorsFr);
+// Object literals instead of `catalogue` calls, so that a bundler can remove an unused one.
+const sharedMessages: Record<Language, ErrorWording> = { en: errorsEn, fr: errorsFr };
+const accountMessages: Record<Language, AccountErrorWording> = { en: accountErrorsEn, fr: accountErrorsFr };
 
-/** Says what went wrong and what to do. Anything but a `Refusal` is our own fault. */
-export function explain(error: unknown, language: Language): string {
+function formatError(error: unknown, messages: ErrorWording & Partial<AccountErrorWording>): string {
   const { code, details } = isRefusal(error) ? error : { code: 'server_error' as const, details: {} };
-  const words = wording[language][code];
-  return typeof words === 'string' ? words : words(details);
+  const message = messages[code] ?? messages.server_error;
+  return typeof message === 'string' ? message : message(details);
+}
+
+/** Returns the localized message for `error`. Anything but a `Refusal` is reported as `server_error`. */
+export function explain(error: unknown, language: Language): string {
+  return formatError(error, { ...sharedMessages[language], ...accountMessages[language] });
+}
+
+/** Like `explain`, for requests that need no account: links, the ceremony and Verify. */
+export function explainGuestError(error: unknown, language: Language): string {
+  return formatError(error, sharedMessages[language]);
 }
