@@ -9,7 +9,7 @@ import { AgreementLine } from './agreement-text';
 import { Card, Labelled } from './card';
 import { Text } from './text';
 
-const LINES_IN_A_BATCH = 100;
+const BATCH_SIZE = 40;
 
 const CHANGE_STYLES = {
   added: { color: 'success', background: 'successTint', decoration: 'underline', role: 'insertion' },
@@ -53,7 +53,7 @@ function Spoken({ spans, children }: { spans: DiffSpan[]; children: ReactNode })
 }
 
 const Batch = memo(function Batch({ lines, start }: { lines: DiffLine[]; start: number }): ReactNode {
-  return lines.slice(start, start + LINES_IN_A_BATCH).map(({ spans, ...line }, index) => {
+  return lines.slice(start, start + BATCH_SIZE).map(({ spans, ...line }, index) => {
     const block = { ...line, text: spans.map(({ text }) => text).join('') };
     if (spans.every(({ change }) => change === 'same')) return <AgreementLine key={index} block={block} />;
     return (
@@ -76,7 +76,7 @@ interface MarkedTextProps {
 export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNode {
   const lines = useMemo(() => splitDiffLines(body), [body]);
   const [batchCount, setBatchCount] = useState(1);
-  const isFullyRendered = batchCount * LINES_IN_A_BATCH >= lines.length;
+  const isFullyRendered = batchCount * BATCH_SIZE >= lines.length;
   useEffect(() => {
     onRenderProgress?.(isFullyRendered);
     if (isFullyRendered) return;
@@ -86,7 +86,7 @@ export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNo
   return (
     <View>
       {Array.from({ length: batchCount }, (_, index) => (
-        <Batch key={index} lines={lines} start={index * LINES_IN_A_BATCH} />
+        <Batch key={index} lines={lines} start={index * BATCH_SIZE} />
       ))}
     </View>
   );

@@ -60,6 +60,6 @@ export const ceremonyWords = catalogue(
     claimText: (contact) =>
       `Si ${contact} est bien votre numéro, cet accord rejoint votre compte et vous pouvez le signer ici.`,
     claim: 'Oui, c’est le mien',
-    notMine: 'Non, continuer dans le navigateur',
+    notMine: 'Non, ouvrir le navigateur',
   },
 );

@@ -1,14 +1,15 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import { createCeremony } from '@handfast/core/ceremony/flow';
 import type { CeremonyFlow, CeremonyServices } from '@handfast/core/ceremony/flow-types';
-import type { CeremonyState } from '@handfast/core/ceremony/state';
+import { isStep, stageOf, type CeremonyState } from '@handfast/core/ceremony/state';
+import { router, useNavigation } from 'expo-router';
 import { zlibSync } from 'fflate';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useAccount, useSession } from '@/contexts/session';
 import { ceremonyWords } from '@/lang/ceremony';
-import { ceremonyStorage } from './ceremony-storage';
+import { CEREMONY_SECRET, ceremonyStorage } from './ceremony-storage';
 
 type Entry = CeremonyServices['entry'];
 
@@ -17,24 +18,29 @@ export interface Ceremony {
   state: CeremonyState;
 }
 
-/** Review begins a ceremony and another screen carries it on, so each sign-in holds on to its latest. */
-const latest = new WeakMap<ApiClient, { key: string; flow: CeremonyFlow }>();
+/** The most recent flow of each session. Review starts a flow and the ceremony screen continues it. */
+const latestFlows = new WeakMap<ApiClient, { key: string; flow: CeremonyFlow }>();
 
-export function useFlowOpener(entry: Entry): () => CeremonyFlow {
+function getAccountPrefix(userId: string): string {
+  return `ceremony/${userId}/`;
+}
+
+export function useFlowOpener(): (entry: Entry) => CeremonyFlow {
   const { crypto, passkeys, secrets, unlock } = useServices();
   const { api } = useSession();
   const { user, storage } = useAccount();
   const language = useLanguage();
-  const name = `ceremony/${user.id}/${'agreementId' in entry ? entry.agreementId : entry.linkToken.slice(0, 8)}/`;
-  const key = name + language;
 
-  return () => {
-    const held = latest.get(api);
-    if (held?.key === key) return held.flow;
+  return (entry) => {
+    const entryId = 'agreementId' in entry ? entry.agreementId : entry.linkToken.slice(0, 8);
+    const storagePrefix = `${getAccountPrefix(user.id)}${entryId}/`;
+    const key = storagePrefix + language;
+    const cached = latestFlows.get(api);
+    if (cached?.key === key) return cached.flow;
     const flow = createCeremony({
       api,
       entry,
-      storage: ceremonyStorage(name, storage, secrets),
+      storage: ceremonyStorage(storagePrefix, storage, secrets),
       language: () => language,
       now: () => Date.now(),
       sha256: crypto.sha256,
@@ -42,13 +48,34 @@ export function useFlowOpener(entry: Entry): () => CeremonyFlow {
       getPasskey: passkeys.get,
       unlock: unlock && (() => unlock(ceremonyWords[language].unlockReason)),
     });
-    latest.set(api, { key, flow });
+    latestFlows.set(api, { key, flow });
     return flow;
   };
 }
 
+/** Reopens a ceremony that was in progress when the system ended the app, e.g. while the user read the code. */
+export function useResumeCeremonyOnLaunch(): void {
+  const { secrets } = useServices();
+  const { api } = useSession();
+  const { user } = useAccount();
+  const openFlow = useFlowOpener();
+  const navigation = useNavigation();
+
+  const resumeCeremony = useEffectEvent(async () => {
+    const storedValue = await secrets.getItem(CEREMONY_SECRET);
+    const agreementId = storedValue?.match(`^${getAccountPrefix(user.id)}([\\da-f-]{36})/`)?.[1];
+    if (!agreementId || latestFlows.has(api) || !navigation.isFocused()) return;
+    const flow = openFlow({ agreementId });
+    await flow.resume();
+    if (isStep(stageOf(flow.getState())) && navigation.isFocused())
+      router.push(`/agreements/${agreementId}/sign`);
+  });
+  useEffect(() => void resumeCeremony(), []);
+}
+
 export function useCeremony(entry: Entry): Ceremony {
-  const [flow] = useState(useFlowOpener(entry));
+  const openFlow = useFlowOpener();
+  const [flow] = useState(() => openFlow(entry));
   useEffect(() => {
     if (!flow.getState().ready) void flow.resume();
   }, [flow]);

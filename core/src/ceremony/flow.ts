@@ -14,7 +14,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
   const { api, entry, now } = services;
   const store = createStore(services.storage);
   const { getState, subscribe, update } = store;
-  const { signer, show, finish, refresh, handleError, attempt } = createSession(api, store);
+  const { signer, show, showReceipt, refresh, handleError, attempt } = createSession(api, store);
   const surface = services.unlock ? 'app' : 'web';
 
   async function sendCode(): Promise<void> {
@@ -109,7 +109,7 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
           drawnImagePng: await signaturePng(drawing, services.deflate),
           strokePoints: countPoints(drawing),
         });
-        await finish(receipt);
+        await showReceipt(receipt);
       }),
 
     cancel: () =>

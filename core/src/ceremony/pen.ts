@@ -8,13 +8,15 @@ export interface PenState {
 }
 
 export interface PenController {
+  getState(): PenState;
+  subscribe(listener: (state: PenState) => void): () => void;
   addPoint(point: Point): void;
   endStroke(): void;
   /** Arrow keys move the cursor; Space and Enter start or end a stroke. Returns false for any other `key`. */
   handleKey(key: string): boolean;
 }
 
-export const INITIAL_PEN_STATE: PenState = { cursor: [PAD.width / 6, PAD.height / 2], stroke: [] };
+const INITIAL_PEN_STATE: PenState = { cursor: [PAD.width / 6, PAD.height / 2], stroke: [] };
 
 const KEY_STEP = 10;
 const KEY_OFFSETS: Record<string, Point> = {
@@ -25,15 +27,13 @@ const KEY_OFFSETS: Record<string, Point> = {
 };
 
 /** Holds the pen's state outside the view, because input events can arrive faster than renders. */
-export function createPenController(
-  onChange: (state: PenState) => void,
-  onStrokeEnd: (stroke: Stroke) => void,
-): PenController {
+export function createPenController(onStrokeEnd: (stroke: Stroke) => void): PenController {
   let state = INITIAL_PEN_STATE;
+  const listeners = new Set<(state: PenState) => void>();
 
   function updateState(change: Partial<PenState>): void {
     state = { ...state, ...change };
-    onChange(state);
+    listeners.forEach((listener) => listener(state));
   }
 
   function addPoint(point: Point): void {
@@ -60,5 +60,14 @@ export function createPenController(
     return true;
   }
 
-  return { addPoint, endStroke, handleKey };
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    addPoint,
+    endStroke,
+    handleKey,
+  };
 }

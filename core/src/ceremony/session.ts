@@ -9,7 +9,7 @@ import type { CeremonyStore } from './store';
 export interface Session {
   signer(): ApiClient;
   show(view: CeremonyView): Promise<void>;
-  finish(receipt: Receipt): Promise<void>;
+  showReceipt(receipt: Receipt): Promise<void>;
   /** Asks the server where the ceremony stands. A token that no longer opens it is forgotten. */
   refresh(): Promise<void>;
   handleError(error: unknown): Promise<void>;
@@ -26,13 +26,13 @@ export function endsAccess(error: unknown): boolean {
 
 export function createSession(api: ApiClient, { getState, update }: CeremonyStore): Session {
   const signer = (): ApiClient => api.as(getState().token ?? refuse('ceremony_expired'));
-  const finish = (receipt: Receipt): Promise<void> =>
-    update({ receipt, drawing: BLANK.drawing, confirming: false });
+  const showReceipt = (receipt: Receipt): Promise<void> =>
+    update({ receipt, reviewed: null, drawing: BLANK.drawing, confirming: false });
   const forgetAccess = (): Promise<void> =>
     update({ token: null, view: null, receipt: null, confirming: false });
 
   async function show(view: CeremonyView): Promise<void> {
-    await Promise.all([update({ view, receipt: view.receipt }), view.receipt && finish(view.receipt)]);
+    await Promise.all([update({ view, receipt: view.receipt }), view.receipt && showReceipt(view.receipt)]);
   }
 
   async function refresh(): Promise<void> {
@@ -47,7 +47,7 @@ export function createSession(api: ApiClient, { getState, update }: CeremonyStor
   async function handleError(error: unknown): Promise<void> {
     if (isRefusal(error) && error.details.receipt) {
       await update({ wasAlreadySigned: true });
-      return finish(error.details.receipt);
+      return showReceipt(error.details.receipt);
     }
     const previousStep = getState().view?.step;
     if (endsAccess(error)) await forgetAccess();
@@ -70,5 +70,5 @@ export function createSession(api: ApiClient, { getState, update }: CeremonyStor
     return !getState().problem;
   }
 
-  return { signer, show, finish, refresh, handleError, attempt };
+  return { signer, show, showReceipt, refresh, handleError, attempt };
 }

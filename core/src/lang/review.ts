@@ -80,7 +80,7 @@ export const review = catalogue(
     goBack: 'Revenir',
     standing: {
       draft: 'Cette version est figée, et n’a pas encore été envoyée.',
-      revising: 'Cet accord est en révision : la signature est suspendue.',
+      revising: 'Cet accord est en révision\u00a0: la signature est suspendue.',
       completed: 'Tout le monde a signé. L’accord est conclu.',
       cancelled: 'Cet accord a été annulé et ne peut plus être signé.',
       expired: 'L’échéance est passée avant que tous aient signé.',

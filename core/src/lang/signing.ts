@@ -53,7 +53,7 @@ export const signing = catalogue(
       passkey_unused: 'Your passkey was not used. It was cancelled, or it is not on this device.',
       unlock_cancelled: 'The device was not unlocked. Try again.',
       no_lock:
-        'This phone has no screen lock. Set one in its settings, or open your invitation link in a browser.',
+        'This phone has no screen lock. Set one in its settings, or press and hold your invitation link to open it in a browser.',
     },
   },
   {
@@ -73,10 +73,10 @@ export const signing = catalogue(
     skipPasskey: 'Continuer sans elle',
     skipPasskeyNote:
       'Si elle est inutilisable dans ce navigateur, vous pouvez continuer sans elle. Votre reçu l’indiquera.',
-    passkeySkipped: (reason) => `Étape de la clé d’accès ignorée : ${reason}.`,
+    passkeySkipped: (reason) => `Étape de la clé d’accès ignorée\u00a0: ${reason}.`,
     drawTitle: 'Tracez votre signature',
     pad: 'Zone de signature',
-    padKeys: 'Au clavier : Espace pose et lève le stylo, et les flèches le déplacent.',
+    padKeys: 'Au clavier\u00a0: Espace pose et lève le stylo, et les flèches le déplacent.',
     penDown: 'Stylo posé.',
     penUp: 'Stylo levé.',
     longEnough: 'Votre signature est assez longue.',
@@ -102,13 +102,13 @@ export const signing = catalogue(
     chainHead: (seq) => `Empreinte du journal, à l’événement ${seq}`,
     sealFingerprint: 'Empreinte du sceau du serveur',
     outcome: { otp: 'Vérifié', passkey: 'Vérifiée', device_auth: 'Rapporté par l’appareil', drawn: 'Tracée' },
-    skipped: (reason) => `Étape ignorée : ${reason}`,
+    skipped: (reason) => `Étape ignorée\u00a0: ${reason}`,
     problems: {
       passkey_unused:
         'Votre clé d’accès n’a pas servi. La demande a été annulée, ou la clé n’est pas sur cet appareil.',
       unlock_cancelled: 'L’appareil n’a pas été déverrouillé. Réessayez.',
       no_lock:
-        'Ce téléphone n’a pas de verrouillage d’écran. Activez-en un dans ses réglages, ou ouvrez votre lien d’invitation dans un navigateur.',
+        'Ce téléphone n’a pas de verrouillage d’écran. Activez-en un dans ses réglages, ou appuyez longuement sur votre lien d’invitation pour l’ouvrir dans un navigateur.',
     },
   },
 );

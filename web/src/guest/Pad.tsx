@@ -7,11 +7,11 @@ import {
   type Point,
   type Stroke,
 } from '@handfast/core/ceremony/drawing';
-import { createPenController, INITIAL_PEN_STATE } from '@handfast/core/ceremony/pen';
+import { createPenController } from '@handfast/core/ceremony/pen';
 import { signing } from '@handfast/core/lang/signing';
 import { LIMITS } from '@handfast/core/limits';
 import type { VNode } from 'preact';
-import { useMemo, useRef, useState } from 'preact/hooks';
+import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
 import { useWords } from '../ui/language';
 
 interface Props {
@@ -28,8 +28,9 @@ function getPadPoint({ clientX, clientY, currentTarget }: PointerEvent): Point {
 
 export function Pad({ drawing, name, onStroke }: Props): VNode {
   const messages = useWords(signing);
-  const [{ cursor, stroke }, setPen] = useState(INITIAL_PEN_STATE);
-  const controller = useMemo(() => createPenController(setPen, onStroke), [onStroke]);
+  const controller = useMemo(() => createPenController(onStroke), [onStroke]);
+  const [{ cursor, stroke }, setPen] = useState(controller.getState);
+  useLayoutEffect(() => controller.subscribe(setPen), [controller]);
   const activePointerId = useRef<number | null>(null);
   const completedPath = useMemo(() => drawing.map(strokePath).join(''), [drawing]);
   const isPenDown = stroke.length > 0;

@@ -1,6 +1,6 @@
 import { stageOf } from '@handfast/core/ceremony/state';
 import { isRefusal, Refusal } from '@handfast/core/errors';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Pending } from '@/components/states';
@@ -18,7 +18,23 @@ function ToReview({ agreementId }: { agreementId: string }): ReactNode {
   return null;
 }
 
+/** iOS would treat a rightward stroke as a swipe back. Both nested stacks have their own gesture recognizer. */
+function useDisableSwipeBack(): void {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      const setGestureEnabled = (gestureEnabled: boolean): void => {
+        navigation.setOptions({ gestureEnabled });
+        navigation.getParent()?.setOptions({ gestureEnabled });
+      };
+      setGestureEnabled(false);
+      return () => setGestureEnabled(true);
+    }, [navigation]),
+  );
+}
+
 export function CeremonyScreen({ agreementId }: { agreementId: string }): ReactNode {
+  useDisableSwipeBack();
   const ceremony = useCeremony({ agreementId });
   const { flow, state } = ceremony;
   const { receipt, reviewed, view, problem } = state;

@@ -1,8 +1,9 @@
 import { PAD, strokePath, type Drawing, type Stroke } from '@handfast/core/ceremony/drawing';
 
+import type { PenController } from '@handfast/core/ceremony/pen';
 import { signing } from '@handfast/core/lang/signing';
 import { palette, PAPER } from '@handfast/core/palette';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -19,9 +20,26 @@ interface PadProps {
   onStroke(stroke: Stroke): void;
 }
 
+/** The only component that renders on every touch event. */
+function ActiveStroke({
+  controller,
+  isCursorVisible,
+}: {
+  controller: PenController;
+  isCursorVisible: boolean;
+}): ReactNode {
+  const { cursor, stroke } = useSyncExternalStore(controller.subscribe, controller.getState);
+  return (
+    <>
+      <Path d={strokePath(stroke)} />
+      {isCursorVisible && <Circle cx={cursor[0]} cy={cursor[1]} r={stroke.length ? 2 : 8} />}
+    </>
+  );
+}
+
 export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
   const messages = { ...useWords(signing), ...useWords(ceremonyWords) };
-  const { pen, isCursorVisible, gesture, viewProps } = usePen(onStroke);
+  const { controller, isCursorVisible, gesture, viewProps } = usePen(onStroke);
 
   const completedPath = useMemo(() => drawing.map(strokePath).join(''), [drawing]);
   // The outline is a shadow because a border would offset the SVG from the gesture's coordinates.
@@ -61,10 +79,7 @@ export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
               strokeLinejoin="round"
             >
               <Path d={completedPath} />
-              <Path d={strokePath(pen.stroke)} />
-              {isCursorVisible && (
-                <Circle cx={pen.cursor[0]} cy={pen.cursor[1]} r={pen.stroke.length ? 2 : 8} />
-              )}
+              <ActiveStroke controller={controller} isCursorVisible={isCursorVisible} />
             </G>
           </Svg>
         </View>

@@ -4,9 +4,9 @@ import { isTransient } from '@handfast/core/api/transient';
 import { shortHash } from '@handfast/core/evidence/show-hash';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
-import { useFocusEffect } from 'expo-router';
+
 import { useCallback, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+
 import { Button } from '@/components/button';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
@@ -16,6 +16,7 @@ import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
+import { useAndroidBack } from '@/navigation/use-android-back';
 import type { Ceremony } from '@/queries/ceremony';
 import { font } from '@/theme';
 
@@ -34,16 +35,7 @@ export function StepScreen({ flow, state, action, secondaryAction, children }: S
   const { stepNumber, stepCount } = getStepProgress(state, flow.surface);
   const { reviewed, problem, busy } = state;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setCancelSheetOpen(true);
-        return true;
-      });
-      return () => subscription.remove();
-    }, []),
-  );
+  useAndroidBack(useCallback(() => setCancelSheetOpen(true), []));
 
   const footer = action && (
     <>

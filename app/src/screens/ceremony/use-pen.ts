@@ -1,16 +1,11 @@
 import { PAD, padPoint, type Stroke } from '@handfast/core/ceremony/drawing';
-import {
-  createPenController,
-  INITIAL_PEN_STATE,
-  type PenController,
-  type PenState,
-} from '@handfast/core/ceremony/pen';
+import { createPenController, type PenController } from '@handfast/core/ceremony/pen';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 
 interface PenBindings {
-  pen: PenState;
+  controller: PenController;
   isCursorVisible: boolean;
   gesture: PanGesture;
   /** Props for the pad's view. Key events fire only in a browser. */
@@ -51,12 +46,11 @@ function createPanGesture(controller: PenController, padWidth: number): PanGestu
 }
 
 export function usePen(onStrokeEnd: (stroke: Stroke) => void): PenBindings {
-  const [pen, setPen] = useState(INITIAL_PEN_STATE);
   const [padWidth, setPadWidth] = useState<number>(PAD.width);
   const [isCursorVisible, setCursorVisible] = useState(false);
-  const controller = useMemo(() => createPenController(setPen, onStrokeEnd), [onStrokeEnd]);
+  const controller = useMemo(() => createPenController(onStrokeEnd), [onStrokeEnd]);
   return {
-    pen,
+    controller,
     isCursorVisible,
     gesture: useMemo(() => createPanGesture(controller, padWidth), [controller, padWidth]),
     viewProps: {

@@ -25,6 +25,7 @@ h2 { font-size: 13pt }
 header { color: ${primary}; font-size: 13pt; font-weight: 700 }
 aside { margin: 8pt 0; padding: 6pt 10pt; border: 1pt solid; border-radius: 6pt; color: ${warning} }
 main { margin: 16pt 0; font: 11pt/1.6 serif; white-space: pre-wrap; tab-size: 4 }
+code { font-size: 8pt }
 small { display: block; margin-top: 4pt; color: ${muted} }
 footer { display: flex; gap: 12pt; margin-top: 16pt; padding-top: 8pt; border-top: 1pt solid ${line}; break-inside: avoid }
 svg { flex: none; width: 34mm; height: 34mm }`;

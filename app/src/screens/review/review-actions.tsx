@@ -30,42 +30,42 @@ export function ReviewActions({
   reachedEnd,
   onRefuse,
 }: ReviewActionsProps): ReactNode {
-  const words = useWords(review);
+  const messages = useWords(review);
   const { notMe } = useWords(links);
   const { id: agreementId, actions } = agreement;
-  const openFlow = useFlowOpener({ agreementId });
-  const signs = actions.includes('sign');
-  useAnnounce(signs && intact && reachedEnd ? words.readyToSign : null);
+  const openFlow = useFlowOpener();
+  const canSign = actions.includes('sign');
+  useAnnounce(canSign && intact && reachedEnd ? messages.readyToSign : null);
 
-  const beginning = useMutation({
+  const startMutation = useMutation({
     async mutationFn() {
-      const flow = openFlow();
+      const flow = openFlow({ agreementId });
       if (!flow.getState().ready) await orReject(flow, flow.resume());
       await orReject(flow, flow.begin(version));
     },
   });
-  const begin = (): void =>
-    beginning.mutate(undefined, { onSuccess: () => router.push(`/agreements/${agreementId}/sign`) });
+  const startSigning = (): void =>
+    startMutation.mutate(undefined, { onSuccess: () => router.push(`/agreements/${agreementId}/sign`) });
 
   return (
     <>
-      <Problem error={beginning.error} onRetry={begin} />
-      {signs && (
+      <Problem error={startMutation.error} onRetry={startSigning} />
+      {canSign && (
         <>
           <Text role="status" variant="label" color="muted" center>
-            {reachedEnd ? intact && words.readyToSign : words.scrollToSign}
+            {reachedEnd ? intact && messages.readyToSign : messages.scrollToSign}
           </Text>
           <Button
-            label={words.sign}
+            label={messages.sign}
             disabled={!reachedEnd || !intact}
-            busy={beginning.isPending}
-            onPress={begin}
+            busy={startMutation.isPending}
+            onPress={startSigning}
           />
         </>
       )}
       <View style={[layout.spread, { justifyContent: 'space-evenly' }]}>
         {actions.includes('decline') && (
-          <Button kind="plain" label={words.decline} onPress={() => onRefuse('decline')} />
+          <Button kind="plain" label={messages.decline} onPress={() => onRefuse('decline')} />
         )}
         {actions.includes('disown') && !agreement.isOwner && (
           <Button kind="plain" label={notMe} onPress={() => onRefuse('disown')} />
