@@ -60,3 +60,20 @@ export async function createLoan(backend: Backend, options: AgreementOptions & {
 }
 
 export type Loan = Awaited<ReturnType<typeof createLoan>>;
+
+/** Restores the clock after `callback`, because all tests of a worker share one backend. */
+export async function runWithClockOffset(backend: Backend, offsetMs: number, callback: () => Promise<void>) {
+  await backend.advanceClock(offsetMs);
+  try {
+    await callback();
+  } finally {
+    await backend.advanceClock(-offsetMs);
+  }
+}
+
+export function replaceInResponses(page: Page, url: string, searchText: string, replacement: string) {
+  return page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: JSON.parse((await response.text()).replace(searchText, replacement)) });
+  });
+}
