@@ -5,7 +5,7 @@ import { signing } from '@handfast/core/lang/signing';
 import { buildLoanBody } from '@handfast/dev/samples/texts';
 import { addParticipant, sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest } from '@handfast/dev/scenarios/signing';
-import { createPerson } from '@handfast/dev/scenarios/users';
+import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import type { Page } from '@playwright/test';
 import { guest as guestMessages } from '../../web/src/lang/guest';
 import {
@@ -18,6 +18,7 @@ import {
   matchMessage,
   openGuestLink,
   openGuestReview,
+  registerVirtualPasskey,
   scrollReviewToEnd,
   startSigningFromReview,
   verifyGuestCode,
@@ -134,6 +135,20 @@ export const GUEST_WALKTHROUGHS: Record<string, Walkthrough> = {
     await page.reload();
     await waitForTitle(page);
     await inspect('landing-cancelled');
+  },
+
+  async 'a failed passkey and the cancel confirmation'(page, backend, inspect) {
+    const user = await signUp(backend, createPerson('Jonas Lindqvist'));
+    await createLoan(backend, { guest: user });
+    await openGuestReview(page, backend, user);
+    const { cdp, authenticatorId } = await registerVirtualPasskey(page, user);
+    await cdp.send('WebAuthn.clearCredentials', { authenticatorId });
+    await startSigningFromReview(page);
+    await clickMessage(page, signing, 'usePasskey');
+    await page.getByRole('alert').waitFor();
+    await inspect('passkey-failed');
+    await clickMessage(page, signing, 'cancel');
+    await inspect('cancel');
   },
 
   async 'the home page and the notices'(page, backend, inspect) {

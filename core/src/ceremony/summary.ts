@@ -2,7 +2,7 @@ import type { Factor } from '../agreement/model';
 import type { CeremonyView } from '../api/ceremony-views';
 import type { Receipt } from '../api/views';
 import { isRefusal } from '../errors';
-import { explain } from '../lang/errors';
+import { explainGuestError } from '../lang/errors';
 import type { Language } from '../lang/language';
 import { signing } from '../lang/signing';
 import { terms } from '../lang/terms';
@@ -47,7 +47,9 @@ export function listFactorRows(
 }
 
 export function explainProblem(problem: Problem, language: Language): string {
-  return typeof problem === 'string' ? signing[language].problems[problem] : explain(problem, language);
+  return typeof problem === 'string'
+    ? signing[language].problems[problem]
+    : explainGuestError(problem, language);
 }
 
 export function codeIsDead(problem: Problem | null): boolean {

@@ -1,6 +1,6 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import { stageOf } from '@handfast/core/ceremony/state';
-import { explain } from '@handfast/core/lang/errors';
+import { explainGuestError } from '@handfast/core/lang/errors';
 import { Refusal } from '@handfast/core/errors';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -70,7 +70,7 @@ export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
           icon="alert-circle"
           tone="warning"
           title={messages.blockedTitle}
-          text={explain(new Refusal(view.blocked), language)}
+          text={explainGuestError(new Refusal(view.blocked), language)}
         />
         <div class="actions">
           <Button onPress={flow.backToReview}>{messages.backToAgreement}</Button>

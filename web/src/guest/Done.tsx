@@ -4,7 +4,7 @@ import { standingOf } from '@handfast/core/ceremony/standing';
 import { Refusal } from '@handfast/core/errors';
 import { showVerificationCode } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
-import { explain } from '@handfast/core/lang/errors';
+import { explainGuestError } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -42,7 +42,9 @@ export function Done({ reader, agreement, receipt, wasAlreadySigned, onRead }: P
   return (
     <>
       <Hero icon="checkmark-circle" tone="success" title={title} text={standingOf(agreement, language)?.text}>
-        {wasAlreadySigned && <Pill tone="success" text={explain(new Refusal('already_signed'), language)} />}
+        {wasAlreadySigned && (
+          <Pill tone="success" text={explainGuestError(new Refusal('already_signed'), language)} />
+        )}
       </Hero>
       <div class="card facts">
         {image && (

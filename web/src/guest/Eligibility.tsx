@@ -1,6 +1,6 @@
 import { showDate } from '@handfast/core/lang/dates';
 import { CONFIRMATIONS, eligibility } from '@handfast/core/lang/eligibility';
-import { explain } from '@handfast/core/lang/errors';
+import { explainGuestError } from '@handfast/core/lang/errors';
 import { terms } from '@handfast/core/lang/terms';
 import { EARLIEST_BIRTH_DATE, localDay } from '@handfast/core/people/age';
 import type { VNode } from 'preact';
@@ -21,7 +21,7 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
   const [faults, setFaults] = useState(new Map<string, unknown>());
   const [ofMinor, setOfMinor] = useState<Answers | null>(null);
   const faultAt = (field: string): string | false =>
-    faults.has(field) && explain(faults.get(field), language);
+    faults.has(field) && explainGuestError(faults.get(field), language);
   const unconfirmed = CONFIRMATIONS.map(faultAt).find(Boolean);
 
   function submit(event: Event): void {

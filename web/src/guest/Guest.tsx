@@ -32,24 +32,26 @@ export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFl
     return flow.subscribe(() => setState(flow.getState()));
   }, [flow]);
 
-  // Only the link itself can say why access has ended.
+  // Reloading the link returns the reason why access ended.
   useLayoutEffect(() => {
     if (endsAccess(problem)) void reload();
   }, [problem, reload]);
 
   const step = { flow, state, errorMessage: problem && explainProblem(problem, language) };
   const onDisowned = (): void => setDisowned(true);
-  const deadPage = (why: DeadLink): VNode => <DeadLinkPage key={why} why={why} linkToken={linkToken} />;
-  const dead = deadLinkOf(error);
+  const renderInvalidLink = (reason: DeadLink): VNode => (
+    <DeadLinkPage key={reason} why={reason} linkToken={linkToken} />
+  );
+  const invalidLinkReason = deadLinkOf(error);
 
-  if (disowned) return deadPage('link_disowned');
-  if (isRefusal(problem, 'under_age')) return deadPage('link_under_age');
+  if (disowned) return renderInvalidLink('link_disowned');
+  if (isRefusal(problem, 'under_age')) return renderInvalidLink('link_under_age');
   if (!ready) return <Pending error={problem} onRetry={() => Promise.all([flow.resume(), reload()])} />;
-  // A ceremony under way may outlast the link that began it.
+  // A ceremony token stays valid after its link has been replaced or has expired.
   if (token && view && view.step !== 'eligibility') {
     return <Admitted {...step} token={token} view={view} onDisowned={onDisowned} />;
   }
-  if (dead) return deadPage(dead);
+  if (invalidLinkReason) return renderInvalidLink(invalidLinkReason);
   if (code) return <CodeStep key={code.ceremonyId} {...step} code={code} />;
   if (!landing) return <Pending error={error} onRetry={reload} />;
   if (view) return <Eligibility {...step} signs={landing.role !== 'viewer'} />;

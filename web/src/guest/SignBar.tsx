@@ -14,46 +14,47 @@ interface Props {
   children: ComponentChildren;
 }
 
-/** Marks the end of the text, and offers Sign once that mark has been reached, by scrolling or by Tab. */
+/** Renders the end marker, and enables Sign once the marker has been scrolled into view or focused. */
 export function SignBar({ end, intact, busy, errorMessage, onSign, children }: Props): VNode {
-  const t = useWords(review);
-  const mark = useRef<HTMLParagraphElement>(null);
-  const bar = useRef<HTMLDivElement>(null);
-  const [share, setShare] = useState(0);
-  const reached = share >= 1;
+  const messages = useWords(review);
+  const markerRef = useRef<HTMLParagraphElement>(null);
+  const barRef = useRef<HTMLDivElement>(null);
+  const [progress, setProgress] = useState(0);
+  const hasReachedEnd = progress >= 1;
 
   useEffect(() => {
-    // The mark's top edge counts, so that the rounding of a zoomed page can never leave the end out of reach.
-    function measure(): void {
-      if (!mark.current || !bar.current) return;
-      const seenTo = Math.min(innerHeight, bar.current.getBoundingClientRect().top);
-      const now = (scrollY + seenTo) / (scrollY + mark.current.getBoundingClientRect().top);
-      setShare((before) => (before >= 1 ? before : now));
+    // Uses the marker's top edge, so that rounding on a zoomed page cannot make the end unreachable.
+    function updateProgress(): void {
+      if (!markerRef.current || !barRef.current) return;
+      const visibleBottom = Math.min(innerHeight, barRef.current.getBoundingClientRect().top);
+      const currentProgress =
+        (scrollY + visibleBottom) / (scrollY + markerRef.current.getBoundingClientRect().top);
+      setProgress((previous) => (previous >= 1 ? previous : currentProgress));
     }
-    const resizes = new ResizeObserver(measure);
-    resizes.observe(document.body);
-    addEventListener('scroll', measure);
-    addEventListener('resize', measure);
+    const resizeObserver = new ResizeObserver(updateProgress);
+    resizeObserver.observe(document.body);
+    addEventListener('scroll', updateProgress);
+    addEventListener('resize', updateProgress);
     return () => {
-      resizes.disconnect();
-      removeEventListener('scroll', measure);
-      removeEventListener('resize', measure);
+      resizeObserver.disconnect();
+      removeEventListener('scroll', updateProgress);
+      removeEventListener('resize', updateProgress);
     };
   }, []);
 
   return (
     <>
-      <p ref={mark} class="end hint" tabIndex={0} onFocus={() => setShare(1)}>
+      <p ref={markerRef} class="end hint" tabIndex={0} onFocus={() => setProgress(1)}>
         {end}
       </p>
-      <div ref={bar} class="actions">
-        <div class="read" style={{ '--share': `${share * 100}%` }} />
+      <div ref={barRef} class="actions">
+        <div class="read" style={{ '--share': `${progress * 100}%` }} />
         <Notice text={errorMessage} />
         <p class="hint centred" role="status">
-          {intact && (reached ? t.readyToSign : t.scrollToSign)}
+          {intact && (hasReachedEnd ? messages.readyToSign : messages.scrollToSign)}
         </p>
-        <Button disabled={!reached || !intact} busy={busy} onPress={onSign}>
-          {t.sign}
+        <Button disabled={!hasReachedEnd || !intact} busy={busy} onPress={onSign}>
+          {messages.sign}
         </Button>
         {children}
       </div>

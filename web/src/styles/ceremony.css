@@ -19,7 +19,7 @@
 /* The outline is a shadow because a border would offset the SVG from the pointer's coordinates. */
 .pad {
   position: relative;
-  width: min(100%, 100svh, 30rem);
+  width: min(100%, 90svh, 30rem);
   margin: 0 auto;
   border-radius: 20px;
   background: var(--sheet);

@@ -1,4 +1,4 @@
-import { explain } from '@handfast/core/lang/errors';
+import { explainGuestError } from '@handfast/core/lang/errors';
 import type { VNode } from 'preact';
 import { site } from '../lang/site';
 import { Button } from './Button';
@@ -12,7 +12,7 @@ export function Pending({ error, onRetry }: { error: unknown; onRetry: () => unk
   if (!error) return <div class="loading spinner" role="progressbar" aria-label={t.loading} />;
   return (
     <>
-      <Hero icon="alert-circle" tone="warning" title={t.failed} text={explain(error, language)} />
+      <Hero icon="alert-circle" tone="warning" title={t.failed} text={explainGuestError(error, language)} />
       <div class="actions">
         <Button onPress={onRetry}>{t.retry}</Button>
       </div>

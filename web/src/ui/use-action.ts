@@ -1,4 +1,4 @@
-import { explain } from '@handfast/core/lang/errors';
+import { explainGuestError } from '@handfast/core/lang/errors';
 import { useState } from 'preact/hooks';
 import { useLanguage } from './language';
 
@@ -25,5 +25,5 @@ export function useAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, busy, fault: error ? explain(error, language) : null };
+  return { run, busy, fault: error ? explainGuestError(error, language) : null };
 }

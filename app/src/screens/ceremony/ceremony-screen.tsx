@@ -4,6 +4,7 @@ import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Pending } from '@/components/states';
+import { useRefreshAgreement } from '@/queries/agreement';
 import { useCeremony } from '@/queries/ceremony';
 import { CodeStep, NewCodeStep } from './code-step';
 import { ConfirmStep } from './confirm-step';
@@ -12,9 +13,15 @@ import { DrawStep } from './draw-step';
 import { ReceiptScreen } from './receipt-screen';
 import { Stopped } from './stopped';
 
-/** Only Review begins a ceremony, so anyone who arrives without one, or cancels theirs, goes there. */
-function ToReview({ agreementId }: { agreementId: string }): ReactNode {
-  useFocusEffect(useCallback(() => router.dismissTo(`/agreements/${agreementId}/review`), [agreementId]));
+/** Only Review starts a ceremony. The agreement is refetched because a change to it may have ended this one. */
+function RedirectToReview({ agreementId }: { agreementId: string }): ReactNode {
+  const refreshAgreement = useRefreshAgreement();
+  useFocusEffect(
+    useCallback(() => {
+      void refreshAgreement(agreementId);
+      router.dismissTo(`/agreements/${agreementId}/review`);
+    }, [agreementId, refreshAgreement]),
+  );
   return null;
 }
 
@@ -48,7 +55,7 @@ export function CeremonyScreen({ agreementId }: { agreementId: string }): ReactN
     );
   }
   if (receipt) return <ReceiptScreen receipt={receipt} wasAlreadySigned={state.wasAlreadySigned} />;
-  if (!reviewed || stage === 'review') return <ToReview agreementId={agreementId} />;
+  if (!reviewed || stage === 'review') return <RedirectToReview agreementId={agreementId} />;
   if (view?.blocked) return <Stopped reason={new Refusal(view.blocked)} onLeave={flow.backToReview} />;
   if (isRefusal(problem, 'not_found', 'link_revoked', 'link_corrected'))
     return <Stopped reason={problem} onLeave={flow.backToReview} />;

@@ -13,25 +13,26 @@ import { Aside } from './device-steps';
 import { Pad } from './pad';
 import { StepScreen } from './step-screen';
 
-/** On a shorter screen the picture would push the pad out of view. */
-const HEIGHT_FOR_PICTURE = 700;
+/** Below these window heights the icon, then the title, would push the pad behind the footer. */
+const MIN_HEIGHT_FOR_ICON = 700;
+const MIN_HEIGHT_FOR_TITLE = 480;
 
 export function DrawStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
   const language = useLanguage();
-  const words = signing[language];
+  const messages = signing[language];
   const { height } = useWindowDimensions();
 
   return (
-    <StepScreen flow={flow} state={state} action={{ label: words.continue, onPress: flow.finishDrawing }}>
-      {height < HEIGHT_FOR_PICTURE ? (
-        <Heading center>{words.drawTitle}</Heading>
+    <StepScreen flow={flow} state={state} action={{ label: messages.continue, onPress: flow.finishDrawing }}>
+      {height >= MIN_HEIGHT_FOR_ICON ? (
+        <Hero icon="create" title={messages.drawTitle} />
       ) : (
-        <Hero icon="create" title={words.drawTitle} />
+        height >= MIN_HEIGHT_FOR_TITLE && <Heading center>{messages.drawTitle}</Heading>
       )}
       <Pad drawing={state.drawing} name={view.declaredName} onStroke={flow.addStroke} />
       <View style={[layout.spread, { justifyContent: 'space-evenly' }]}>
-        <Button kind="plain" icon="arrow-undo-outline" label={words.undo} onPress={flow.undo} />
-        <Button kind="plain" icon="trash-outline" label={words.clear} onPress={flow.clear} />
+        <Button kind="plain" icon="arrow-undo-outline" label={messages.undo} onPress={flow.undo} />
+        <Button kind="plain" icon="trash-outline" label={messages.clear} onPress={flow.clear} />
       </View>
       <Aside text={flow.surface === 'web' && passkeySkipNote(view, language)} />
     </StepScreen>

@@ -17,7 +17,8 @@ import { NotMePage } from '../review/refusal-sheet';
 
 export interface InvitationProps {
   landing: Landing;
-  disown(): Promise<unknown>;
+  /** Omitted for another account's invitation, where "This isn't me" would close it for the right person. */
+  disown?(): Promise<unknown>;
 }
 
 /** `children` are the footer's buttons. */
@@ -46,8 +47,10 @@ export function Invitation({
         <Labelled label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
       </Card>
       {advice && <Notice message={advice} />}
-      {!note && <Button kind="plain" label={messages.notMe} onPress={() => setSheetOpen(true)} />}
-      <Sheet onClose={() => setSheetOpen(false)}>{isSheetOpen && <NotMePage disown={disown} />}</Sheet>
+      {!note && disown && <Button kind="plain" label={messages.notMe} onPress={() => setSheetOpen(true)} />}
+      <Sheet onClose={() => setSheetOpen(false)}>
+        {isSheetOpen && disown && <NotMePage disown={disown} />}
+      </Sheet>
     </Screen>
   );
 }

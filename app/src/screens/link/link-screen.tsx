@@ -17,7 +17,7 @@ import { Invitation } from './invitation';
 
 /** An invitation's link, opened in the app. Nothing is credited to an account that it was not sent to. */
 export function LinkScreen({ linkToken }: { linkToken: string }): ReactNode {
-  const words = useWords(ceremonyWords);
+  const messages = useWords(ceremonyWords);
   const { account, api } = useSession();
   const signInFirst = useSignInFirst();
   const user = account?.user.eligibilityConfirmedAt ? account.user : null;
@@ -27,9 +27,9 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactNode {
     gcTime: 0,
   });
   const { data: landing } = query;
-  const dead = deadLinkOf(query.error);
+  const invalidLinkReason = deadLinkOf(query.error);
 
-  if (dead) return <DeadLinkScreen why={dead} linkToken={linkToken} />;
+  if (invalidLinkReason) return <DeadLinkScreen why={invalidLinkReason} linkToken={linkToken} />;
   if (!landing) {
     return (
       <Screen leading={<CloseButton />}>
@@ -40,17 +40,17 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactNode {
   const invitation = { landing, disown: () => api.disownLink({ linkToken }).then(() => query.refetch()) };
   if (!user) {
     return (
-      <Invitation {...invitation} advice={words.browserNeedsNoAccount}>
-        <Button label={words.signIn} onPress={() => signInFirst(`/s#${linkToken}`)} />
-        <BrowserButton kind="tinted" label={words.useBrowser} linkToken={linkToken} />
+      <Invitation {...invitation} advice={messages.browserNeedsNoAccount}>
+        <Button label={messages.signIn} onPress={() => signInFirst(`/s#${linkToken}`)} />
+        <BrowserButton kind="tinted" label={messages.useBrowser} linkToken={linkToken} />
       </Invitation>
     );
   }
   if (landing.agreementId) return <Redirect href={`/agreements/${landing.agreementId}`} />;
   if (landing.channel === 'phone') return <ClaimNumber {...invitation} linkToken={linkToken} />;
   return (
-    <Invitation {...invitation} advice={words.someoneElses(landing.maskedContact, user.email)}>
-      <BrowserButton label={words.useBrowser} linkToken={linkToken} />
+    <Invitation landing={landing} advice={messages.someoneElses(landing.maskedContact, user.email)}>
+      <BrowserButton label={messages.useBrowser} linkToken={linkToken} />
     </Invitation>
   );
 }

@@ -40,11 +40,12 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
   const participant = yourRow(agreement);
   const hasDeclined = participant?.inviteState === 'declined';
 
-  // The notice that confirms a decline is at the top.
+  // The notice that explains why signing stopped is at the top.
+  const isSigningStopped = hasDeclined || agreement.phase !== 'pending';
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (hasDeclined) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [hasDeclined]);
+    if (isSigningStopped) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isSigningStopped]);
 
   const footer = canRespond && (
     <ReviewActions
@@ -91,7 +92,7 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
           {review[language].end(version.number)}
         </Text>
       </Scroller>
-      {canRespond && (
+      {isCurrent && agreement.actions.includes('sign') && (
         <Animated.View
           style={[
             styles.progress,
