@@ -4,7 +4,7 @@ import { awaitsErasure, depart, eraseDeparted, nobodyRemains } from '@handfast/c
 import type { AccountCaller } from '@handfast/core/agreement/model';
 import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { invitedAs } from '../agreements/list';
+import { buildInviteeCondition } from '../agreements/list';
 import { saveChange } from '../agreements/save';
 import { beginChange, lockAgreement } from '../agreements/store';
 import type { Context } from '../context';
@@ -44,7 +44,7 @@ export function finishErasure(context: Context, agreementId: string): Promise<vo
 async function agreementsOf(tx: Db, account: AccountCaller): Promise<string[]> {
   const rows = await union(
     tx.select({ id: agreements.id }).from(agreements).where(eq(agreements.ownerId, account.userId)),
-    tx.select({ id: participants.agreementId }).from(participants).where(invitedAs(account)),
+    tx.select({ id: participants.agreementId }).from(participants).where(buildInviteeCondition(account)),
   );
   return rows.map(({ id }) => id).sort();
 }

@@ -9,9 +9,9 @@ import { eq } from 'drizzle-orm';
 import { lockAccount } from '../accounts/sessions';
 import { agreements } from '../db/schema';
 import type { Handler, Handlers } from '../http/handler';
-import { appendEvents } from './event-log';
 import { changeAgreement } from './save';
 import { beginChange, findAgreement, readMoment, ruleContext } from './store';
+import { writeChangeRows } from './write-change';
 
 function handlerFor<N extends ActionName>(name: N): Handler<N> {
   return (context, { caller, input }) =>
@@ -42,7 +42,7 @@ export const actionHandlers = {
         .values({ ...agreement, ...context.seal.sealHead(agreement) })
         .onConflictDoNothing({ target: agreements.id });
       if (rowCount) {
-        await appendEvents(tx, change.events);
+        await writeChangeRows(tx, agreement.id, { events: change.events });
         return agreementView(change, caller);
       }
       // The same request again, as after a time-out.

@@ -1,6 +1,7 @@
 import type { AgreementEvent } from '@handfast/core/agreement/events';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
+import { buildInputTable } from '../db/json-rows';
 import { events } from '../db/schema';
 
 const { id, ...hashedColumns } = getTableColumns(events);
@@ -18,6 +19,8 @@ export async function readEvents(db: Db, agreementId: string): Promise<Agreement
   return (await selectEvents(db).execute({ agreementId })) as AgreementEvent[];
 }
 
-export async function appendEvents(tx: Db, chained: AgreementEvent[]): Promise<void> {
-  if (chained.length > 0) await tx.insert(events).values(chained);
+/** Builds the insert of the events that the placeholder `placeholderName` holds as a JSON array. */
+export function buildEventInsert(db: Db, placeholderName: string): SQL {
+  const newEvents = sql`select gen_random_uuid(), * from ${buildInputTable(hashedColumns, placeholderName)}`;
+  return db.insert(events).select(newEvents).getSQL();
 }

@@ -1,18 +1,33 @@
-import type { AccountCaller, Status } from '@handfast/core/agreement/model';
+import { STATUSES, type Status } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { LIMITS } from '@handfast/core/limits';
-import type { Instant } from '@handfast/core/time';
 import { agreementSummary } from '@handfast/core/views/agreement';
-import { and, desc, eq, gt, inArray, isNull, lte, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
-import { agreements, participants } from '../db/schema';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNull,
+  lte,
+  ne,
+  notInArray,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
+import { prepared } from '../db/database';
+import { agreements, participants, users } from '../db/schema';
 import type { Handlers } from '../http/handler';
-import { WITH_STATE } from './store';
+import { STATE_WITHOUT_BODY } from './store';
 
-// These conditions say in SQL what core's `belongsTo`, `hasAccess` and `statusOf` say, so that a page is
-// picked by index. The contract tests hold the two together.
+// These conditions are the SQL equivalents of core's `belongsTo`, `hasAccess` and `statusOf`, so that a page is
+// selected by index. The contract tests check that both agree.
 
-export function invitedAs({ userId, email }: AccountCaller): SQL | undefined {
+export function buildInviteeCondition({
+  userId,
+  email,
+}: Record<'userId' | 'email', string | Placeholder>): SQL | undefined {
   return and(
     or(eq(participants.contact, email), eq(participants.userId, userId)),
     isNull(participants.erasedAt),
@@ -25,91 +40,90 @@ const HAS_ACCESS = and(
   notInArray(participants.inviteState, ['not_sent', 'revoked']),
 );
 
-/** An agreement being revised is a draft to its owner, and still awaits signatures for everyone else. */
-function listedUnder(
-  tab: Status | undefined,
-  now: Instant,
-  revisingAs: 'draft' | 'pending',
-): SQL | undefined {
+/** `revisionTab` is where an agreement under revision is listed: `draft` for its owner, `pending` for others. */
+function buildTabCondition(tab: Status | undefined, revisionTab: 'draft' | 'pending'): SQL | undefined {
   if (!tab) return undefined;
-  const stored = (status: Status): SQL => eq(agreements.status, status);
-  const drafts = tab === revisingAs ? stored('draft') : sql`false`;
-  const expired = or(stored('expired'), and(stored('pending'), lte(agreements.expiresAt, now)));
+  const now = sql.placeholder('now');
+  const hasStatus = (status: Status): SQL => eq(agreements.status, status);
+  const drafts = tab === revisionTab ? hasStatus('draft') : sql`false`;
+  const expired = or(hasStatus('expired'), and(hasStatus('pending'), lte(agreements.expiresAt, now)));
   return {
     draft: drafts,
-    pending: or(drafts, and(stored('pending'), gt(agreements.expiresAt, now))),
-    completed: stored('completed'),
-    cancelled: or(stored('cancelled'), expired),
+    pending: or(drafts, and(hasStatus('pending'), gt(agreements.expiresAt, now))),
+    completed: hasStatus('completed'),
+    cancelled: or(hasStatus('cancelled'), expired),
     expired,
   }[tab];
 }
 
-function after(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [, time, id] =
-    /^(\d{1,13})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(cursor) ??
-    refuse('invalid_input', { field: 'cursor' });
-  return sql`(${agreements.updatedAt}, ${agreements.id}) < (${new Date(Number(time)).toISOString()}, ${id})`;
+/** One extra row shows whether a next page exists. */
+const ROW_LIMIT = LIMITS.pageSize + 1;
+
+function buildPageIdQuery(tab: Status | undefined): SQL {
+  const { id, ownerId, updatedAt } = agreements;
+  const account = { userId: sql.placeholder('userId'), email: sql.placeholder('email') };
+  const isAfterCursor = sql`(${updatedAt}, ${id}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+  const isOwned = and(eq(ownerId, account.userId), buildTabCondition(tab, 'draft'), isAfterCursor);
+  const isInvited = and(
+    buildInviteeCondition(account),
+    HAS_ACCESS,
+    ne(ownerId, account.userId),
+    buildTabCondition(tab, 'pending'),
+    isAfterCursor,
+  );
+  // A literal limit lets PostgreSQL reuse the statement's plan.
+  const newestRows = sql.raw(`order by 1 desc, 2 desc limit ${ROW_LIMIT}`);
+  return sql`
+    select id from (
+      (select ${updatedAt}, ${id} from ${agreements} where ${isOwned} ${newestRows})
+      union all
+      (select ${updatedAt}, ${id} from ${participants} join ${agreements} on ${id} = ${participants.agreementId}
+        where ${isInvited} ${newestRows})
+      ${newestRows}
+    ) as page`;
 }
 
-const NEWEST_FIRST = [desc(agreements.updatedAt), desc(agreements.id)];
+const getPageStatements = prepared(
+  (db) =>
+    new Map(
+      [undefined, ...STATUSES].map((tab) => [
+        tab,
+        db
+          .select(STATE_WITHOUT_BODY)
+          .from(agreements)
+          .innerJoin(users, eq(users.id, agreements.ownerId))
+          .where(sql`${agreements.id} = any(array(${buildPageIdQuery(tab)}))`)
+          .orderBy(desc(agreements.updatedAt), desc(agreements.id))
+          .prepare(`list_agreements_${tab ?? 'all'}`),
+      ]),
+    ),
+);
+
+function parseCursor(cursor: string | undefined): { cursorTime: string; cursorId: string | null } {
+  if (!cursor) return { cursorTime: 'infinity', cursorId: null };
+  const [, timestamp, cursorId = null] =
+    /^(\d{1,13})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(cursor) ??
+    refuse('invalid_input', { field: 'cursor' });
+  return { cursorTime: new Date(Number(timestamp)).toISOString(), cursorId };
+}
 
 export const listHandlers = {
   async listAgreements(context, { caller, input: { status, cursor } }) {
-    const { db } = context;
     const now = context.now();
-    const limit = LIMITS.pageSize + 1;
-    const { id, ownerId } = agreements;
-    const owned = db
-      .select({ id })
-      .from(agreements)
-      .where(and(eq(ownerId, caller.userId), listedUnder(status, now, 'draft'), after(cursor)))
-      .orderBy(...NEWEST_FIRST)
-      .limit(limit);
-    const invited = db
-      .select({ id })
-      .from(participants)
-      .innerJoin(agreements, eq(id, participants.agreementId))
-      .where(
-        and(
-          invitedAs(caller),
-          HAS_ACCESS,
-          ne(ownerId, caller.userId),
-          listedUnder(status, now, 'pending'),
-          after(cursor),
-        ),
-      )
-      .orderBy(...NEWEST_FIRST)
-      .limit(limit);
-    const rows = await db.query.agreements.findMany({
-      where: inArray(id, unionAll(owned, invited)),
-      with: { ...WITH_STATE, version: { columns: { body: false } } },
-      orderBy: NEWEST_FIRST,
-      limit,
+    const statement =
+      getPageStatements(context.db).get(status) ?? refuse('invalid_input', { field: 'status' });
+    const states = await statement.execute({
+      userId: caller.userId,
+      email: caller.email,
+      now,
+      ...parseCursor(cursor),
     });
-
-    const items = rows
-      .slice(0, LIMITS.pageSize)
-      .map(({ owner, version, participants, signatures, ...agreement }) =>
-        // A summary never looks at the text, so it is not fetched.
-        agreementSummary(
-          {
-            state: {
-              agreement,
-              owner,
-              version: version && { ...version, body: '' },
-              participants,
-              signatures,
-            },
-            now,
-          },
-          caller,
-        ),
-      );
-    const last = items.at(-1);
-    return {
-      items,
-      nextCursor: last && rows.length === limit ? `${Date.parse(last.updatedAt)}_${last.id}` : null,
-    };
+    const items = states.slice(0, LIMITS.pageSize).map((state) => {
+      const version = state.version && { ...state.version, body: '' };
+      return agreementSummary({ state: { ...state, version }, now }, caller);
+    });
+    const lastItem = items.at(-1);
+    const hasNextPage = lastItem && states.length === ROW_LIMIT;
+    return { items, nextCursor: hasNextPage ? `${Date.parse(lastItem.updatedAt)}_${lastItem.id}` : null };
   },
 } satisfies Partial<Handlers>;

@@ -3,15 +3,17 @@ import { erasedSignatureFields, rosterWithout } from '@handfast/core/agreement/e
 import type { EventPayloads } from '@handfast/core/agreement/events';
 import type { AgreementState } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { agreements, ceremonies, participants, signatures, versions } from '../db/schema';
+import { buildInputTable } from '../db/json-rows';
+import { ceremonies, participants, signatures, versions } from '../db/schema';
 import { canOverwriteRows } from '../evidence/overwrite-guard';
-import { enqueue, type Job } from '../jobs/queue';
+import type { HeadSeal } from '../evidence/seal';
+import type { Job } from '../jobs/queue';
 import { spendQuotas } from '../quotas';
-import { appendEvents } from './event-log';
 import { beginChange, lockAgreement, type StoredAgreement } from './store';
+import { writeChangeRows } from './write-change';
 
 /** The fields that a rule replaced, or null if none. */
 export function changedFields<T extends object>(before: T, after: T): Partial<T> | null {
@@ -30,18 +32,25 @@ async function saveVersion(
   if (fields) await tx.update(versions).set(fields).where(eq(versions.id, version.id));
 }
 
-async function saveParticipants(tx: Db, before: AgreementState, after: AgreementState): Promise<void> {
-  const rowWith = (id: string): SQL | undefined =>
-    and(eq(participants.agreementId, after.agreement.id), eq(participants.id, id));
-  const gone = new Map(before.participants.map((row) => [row.id, row]));
-  for (const row of after.participants) {
-    const earlier = gone.get(row.id);
-    gone.delete(row.id);
-    const fields = earlier && changedFields(earlier, row);
-    if (!earlier) await tx.insert(participants).values(row);
-    if (fields) await tx.update(participants).set(fields).where(rowWith(row.id));
-  }
-  for (const id of gone.keys()) await tx.delete(participants).where(rowWith(id));
+async function deleteRemovedParticipants(
+  tx: Db,
+  before: AgreementState,
+  after: AgreementState,
+): Promise<void> {
+  const remainingIds = after.participants.map(({ id }) => id);
+  const removedIds = before.participants.map(({ id }) => id).filter((id) => !remainingIds.includes(id));
+  if (removedIds.length === 0) return;
+  await tx
+    .delete(participants)
+    .where(and(eq(participants.agreementId, after.agreement.id), inArray(participants.id, removedIds)));
+}
+
+async function markVoidedSignatures(tx: Db, { events, now }: Change): Promise<void> {
+  const signatureIds = events.flatMap(({ type, payload }) =>
+    type === 'signature_voided' ? payload.signatureId : [],
+  );
+  if (signatureIds.length === 0) return;
+  await tx.update(signatures).set({ voidedAt: now }).where(inArray(signatures.id, signatureIds));
 }
 
 /** Reaches what the rules' state leaves out: whole signatures, earlier rosters and ceremonies. */
@@ -58,18 +67,21 @@ async function applyErasure(
     .update(ceremonies)
     .set({ assertion: null })
     .where(and(eq(ceremonies.agreementId, agreementId), eq(ceremonies.participantId, participantId)));
-  const rosters = await tx
-    .select({ id: versions.id, roster: versions.roster })
+  const rosterColumns = { id: versions.id, roster: versions.roster };
+  const storedRosters = await tx
+    .select(rosterColumns)
     .from(versions)
     .where(eq(versions.agreementId, agreementId));
-  for (const { id, roster } of rosters) {
-    if (roster?.some((entry) => entry.id === participantId && entry.name !== null)) {
-      await tx
-        .update(versions)
-        .set({ roster: rosterWithout(roster, participantId) })
-        .where(eq(versions.id, id));
-    }
-  }
+  const erasedRosters = storedRosters.map(({ id, roster }) => ({
+    id,
+    roster: roster && rosterWithout(roster, participantId),
+  }));
+  await tx
+    .update(versions)
+    .set({ roster: sql`input.roster` })
+    .from(buildInputTable(rosterColumns, 'rosters'))
+    .where(and(eq(versions.agreementId, agreementId), eq(versions.id, sql`input.id`)))
+    .execute({ rosters: JSON.stringify(erasedRosters) });
 }
 
 function jobsOf({ events, messages }: Change): Job[] {
@@ -80,10 +92,22 @@ function jobsOf({ events, messages }: Change): Job[] {
   ];
 }
 
-/**
- * Stores state, events, seal and queued messages together. The seal is renewed only if the old one held,
- * or one ordinary action would launder a rewritten chain.
- */
+/** Returns the seal of the new head, or null if the stored record was tampered with and must not be sealed again. */
+async function renewSeal(
+  context: Context,
+  tx: Db,
+  stored: StoredAgreement,
+  change: Change,
+): Promise<HeadSeal | null> {
+  if (change.events.length === 0) return stored.seal;
+  const { agreement } = stored.state;
+  const isIntact =
+    context.seal.holds(agreement, stored.seal) &&
+    (await canOverwriteRows(context, tx, agreement, change.events));
+  return isIntact ? context.seal.sealHead(change.state.agreement) : null;
+}
+
+/** Stores the state, events, seal, jobs and quota uses of `change` in the transaction `tx`. */
 export async function saveChange(
   context: Context,
   tx: Db,
@@ -94,30 +118,25 @@ export async function saveChange(
   const { state: before } = stored;
   const { state: after, events } = change;
   const { agreement } = after;
-  if (events.length > 0) {
-    const intact =
-      context.seal.holds(before.agreement, stored.seal) &&
-      (await canOverwriteRows(context, tx, before.agreement, events));
-    if (!intact && ifBroken === 'refuse') refuse('integrity_error');
-    const seal = intact ? context.seal.sealHead(agreement) : stored.seal;
-    await tx
-      .update(agreements)
-      .set({ ...changedFields(before.agreement, agreement), ...seal })
-      .where(eq(agreements.id, agreement.id));
-  } else if (agreement.remindAt !== before.agreement.remindAt) {
-    await tx.update(agreements).set({ remindAt: agreement.remindAt }).where(eq(agreements.id, agreement.id));
-  }
+  const renewedSeal = await renewSeal(context, tx, stored, change);
+  if (!renewedSeal && ifBroken === 'refuse') refuse('integrity_error');
+
+  const storedIds = new Set(before.participants.map(({ id }) => id));
+  const changedParticipants = after.participants.filter((row) => !before.participants.includes(row));
+  await writeChangeRows(tx, agreement.id, {
+    updatedAgreements:
+      agreement === before.agreement ? [] : [{ ...agreement, ...(renewedSeal ?? stored.seal) }],
+    addedParticipants: changedParticipants.filter(({ id }) => !storedIds.has(id)),
+    updatedParticipants: changedParticipants.filter(({ id }) => storedIds.has(id)),
+    events,
+    jobs: jobsOf(change),
+  });
   await saveVersion(tx, before, after);
-  await saveParticipants(tx, before, after);
-  const voided = events.flatMap((event) =>
-    event.type === 'signature_voided' ? event.payload.signatureId : [],
-  );
-  if (voided.length > 0)
-    await tx.update(signatures).set({ voidedAt: change.now }).where(inArray(signatures.id, voided));
-  for (const event of events)
+  await deleteRemovedParticipants(tx, before, after);
+  await markVoidedSignatures(tx, change);
+  for (const event of events) {
     if (event.type === 'person_erased') await applyErasure(tx, agreement.id, event.payload);
-  await appendEvents(tx, events);
-  await enqueue(tx, jobsOf(change));
+  }
   await spendQuotas(context, tx, change.quotaUses);
 }
 

@@ -4,10 +4,11 @@ import type { Moment } from '@handfast/core/agreement/guards';
 import type { AgreementState } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { phoneCountries } from '@handfast/core/people/contact';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
-import { agreements } from '../db/schema';
+import { buildJsonObject, selectJsonRow, selectJsonRows } from '../db/json-rows';
+import { agreements, participants, signatures, users, versions } from '../db/schema';
 import type { HeadSeal } from '../evidence/seal';
 import { sha256 } from '../secrets';
 
@@ -16,32 +17,55 @@ export interface StoredAgreement {
   seal: HeadSeal;
 }
 
-/** An agreement's state in one statement, and so from one snapshot. */
-export const WITH_STATE = {
-  owner: { columns: { legalName: true, email: true, language: true } },
-  version: true,
-  participants: true,
-  signatures: {
-    columns: {
-      id: true,
-      participantId: true,
-      versionNumber: true,
-      versionSha256: true,
-      role: true,
-      factors: true,
-      skips: true,
-      signedAt: true,
-      voidedAt: true,
-      headSeq: true,
-      headHash: true,
-      sealFingerprint: true,
-    },
-  },
-} as const;
+const { body, ...versionColumnsWithoutBody } = getTableColumns(versions);
+const { sealSignature, sealFingerprint, ...agreementColumns } = getTableColumns(agreements);
+
+const signatureMarkColumns = {
+  id: signatures.id,
+  participantId: signatures.participantId,
+  versionNumber: signatures.versionNumber,
+  versionSha256: signatures.versionSha256,
+  role: signatures.role,
+  factors: signatures.factors,
+  skips: signatures.skips,
+  signedAt: signatures.signedAt,
+  voidedAt: signatures.voidedAt,
+  headSeq: signatures.headSeq,
+  headHash: signatures.headHash,
+  sealFingerprint: signatures.sealFingerprint,
+};
+
+const fromCurrentVersion = sql`from ${versions} where ${versions.id} = ${agreements.currentVersionId}`;
+
+/** Selects an `AgreementState` without the version's body. The query must join `agreements` to its owner in `users`. */
+export const STATE_WITHOUT_BODY = {
+  agreement: buildJsonObject(agreementColumns),
+  owner: buildJsonObject({ legalName: users.legalName, email: users.email, language: users.language }),
+  version: selectJsonRow(versionColumnsWithoutBody, fromCurrentVersion),
+  participants: selectJsonRows(
+    getTableColumns(participants),
+    sql`from ${participants} where ${participants.agreementId} = ${agreements.id}`,
+  ),
+  signatures: selectJsonRows(
+    signatureMarkColumns,
+    sql`from ${signatures} where ${signatures.agreementId} = ${agreements.id}`,
+  ),
+};
 
 const byId = eq(agreements.id, sql.placeholder('id'));
+
+/** One statement, so that the whole state comes from one snapshot. */
 const selectState = prepared((db) =>
-  db.query.agreements.findFirst({ where: byId, with: WITH_STATE }).prepare('read_agreement'),
+  db
+    .select({
+      ...STATE_WITHOUT_BODY,
+      version: selectJsonRow({ ...versionColumnsWithoutBody, body }, fromCurrentVersion),
+      seal: buildJsonObject({ sealSignature, sealFingerprint }),
+    })
+    .from(agreements)
+    .innerJoin(users, eq(users.id, agreements.ownerId))
+    .where(byId)
+    .prepare('read_agreement'),
 );
 const lockRow = prepared((db) =>
   db
@@ -53,13 +77,10 @@ const lockRow = prepared((db) =>
 );
 
 export async function findAgreement(db: Db, id: string): Promise<StoredAgreement | null> {
-  const row = await selectState(db).execute({ id });
+  const [row] = await selectState(db).execute({ id });
   if (!row) return null;
-  const { owner, version, participants, signatures, sealSignature, sealFingerprint, ...agreement } = row;
-  return {
-    state: { agreement, owner, version, participants, signatures },
-    seal: { sealSignature, sealFingerprint },
-  };
+  const { seal, ...state } = row;
+  return { state, seal };
 }
 
 /** Two statements: one that had waited for the lock would still read the rows as they were before. */

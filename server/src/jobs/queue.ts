@@ -1,5 +1,5 @@
 import type { Message } from '@handfast/core/agreement/messages';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 
 interface Payloads {
@@ -11,12 +11,11 @@ export type Job = { [T in keyof Payloads]: { task: T; payload: Payloads[T] } }[k
 /** A task that throws is retried with exponential backoff, up to 25 attempts over several days. */
 export type Tasks = { [T in keyof Payloads]: (payload: Payloads[T], attempt: number) => Promise<void> };
 
-/** Joins the caller's transaction: the jobs exist exactly if it commits. */
-export async function enqueue(tx: Db, jobs: Job[]): Promise<void> {
-  if (jobs.length === 0) return;
-  await tx.execute(sql`
-    select count(graphile_worker.add_job(job ->> 'task', job -> 'payload'))
-    from json_array_elements(${JSON.stringify(jobs)}::json) as job`);
+/** Builds a set-returning call that enqueues the jobs that the placeholder `placeholderName` holds as a JSON array. */
+export function buildAddJobsCall(placeholderName: string): SQL {
+  return sql`
+    json_to_recordset(${sql.placeholder(placeholderName)}) as job(task text, payload json),
+    graphile_worker.add_job(job.task, job.payload)`;
 }
 
 /** Left to itself, the queue holds a killed server's jobs for four hours. No job of ours runs for two minutes. */
