@@ -3,8 +3,9 @@ import { statusOf } from '@handfast/core/agreement/progress';
 import type { CopyCheck, ExportKind } from '@handfast/core/api/verify-views';
 import { refuse } from '@handfast/core/errors';
 import { canonicalJson } from '@handfast/core/evidence/hashes';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared } from '../db/database';
 import { agreements, exportRecords } from '../db/schema';
 import { sha256 } from '../secrets';
 
@@ -30,21 +31,31 @@ export async function recordExport(
     .values({ ...facts, sealSignature: seal.sign(canonicalJson(facts)).toString('base64') });
 }
 
+const selectExport = prepared((db) =>
+  db
+    .select({ record: exportRecords })
+    .from(agreements)
+    .leftJoin(
+      exportRecords,
+      and(
+        eq(exportRecords.agreementId, agreements.id),
+        eq(exportRecords.fileSha256, sql.placeholder('fileSha256')),
+      ),
+    )
+    .where(
+      and(eq(agreements.verificationCode, sql.placeholder('code')), isNotNull(agreements.currentVersionId)),
+    )
+    .orderBy(exportRecords.createdAt)
+    .limit(1)
+    .prepare('read_export'),
+);
+
 export async function findExport(
   { db, seal }: Context,
   code: string,
   fileSha256: string,
 ): Promise<CopyCheck['file']> {
-  const [row] = await db
-    .select({ record: exportRecords })
-    .from(agreements)
-    .leftJoin(
-      exportRecords,
-      and(eq(exportRecords.agreementId, agreements.id), eq(exportRecords.fileSha256, fileSha256)),
-    )
-    .where(and(eq(agreements.verificationCode, code), isNotNull(agreements.currentVersionId)))
-    .orderBy(exportRecords.createdAt)
-    .limit(1);
+  const [row] = await selectExport(db).execute({ code, fileSha256 });
   const { record } = row ?? refuse('no_document');
   if (!record) return null;
   const { id, sealSignature, ...facts } = record;

@@ -11,7 +11,7 @@ import { completedFiles } from './completed-files';
 import { findExport, recordExport } from './export-records';
 import { asFile, makePdf, openEdition } from './make-files';
 import { makePackage } from './package';
-import { readRecord, toolsFor } from './records';
+import { readRecord, createCheckTools } from './records';
 
 const codeIn = (typed: string): string => readVerificationCode(typed) ?? refuse('no_document');
 
@@ -37,22 +37,22 @@ async function exportUnfinished(
 
 async function exportCompleted(
   context: Context,
-  agreementId: string,
+  situation: Situation,
   kind: ExportKind,
 ): Promise<ExportedFile> {
-  const [files, { state, now }] = await Promise.all([
-    completedFiles(context, agreementId),
-    readMoment(context, agreementId),
-  ]);
-  await recordExport(context, { ...state, now }, kind, files[kind].bytes);
-  return files[kind];
+  const agreementId = situation.state.agreement.id;
+  const file = (await completedFiles(context, agreementId))[kind];
+  // `situation` is stale if the agreement completed after it was read.
+  const { state, now } = situation.phase === 'completed' ? situation : await readMoment(context, agreementId);
+  await recordExport(context, { ...state, now }, kind, file.bytes);
+  return file;
 }
 
 export const evidenceHandlers = {
   verify: (context, { input, ip }) =>
     limitVerifyMisses(context, ip, async () => {
       const record = await readRecord(context.db, codeIn(input.code));
-      return verifyRecord(record, context.now(), toolsFor(record, context.seal));
+      return verifyRecord(record, context.now(), createCheckTools(record, context.seal));
     }),
 
   checkCopy: (context, { input, ip }) =>
@@ -61,7 +61,7 @@ export const evidenceHandlers = {
     })),
 
   async exportFile(context, { caller, input: { agreementId, kind } }) {
-    const at = allow(await readMoment(context, agreementId), caller, `export_${kind}`);
-    return (await exportUnfinished(context, at, kind)) ?? exportCompleted(context, agreementId, kind);
+    const situation = allow(await readMoment(context, agreementId), caller, `export_${kind}`);
+    return (await exportUnfinished(context, situation, kind)) ?? exportCompleted(context, situation, kind);
   },
 } satisfies Partial<Handlers>;

@@ -10,10 +10,16 @@ import sharp from 'sharp';
 import type { Context } from '../context';
 import type { Edition } from './edition';
 import { pdfJob } from './pdf-job';
-import { readDrawings, readRecord, toolsFor } from './records';
+import { readDrawings, readRecord, createCheckTools } from './records';
 
 /** About 300 dots an inch in a signature block. */
-const PRINT_SIZE = { width: 840, height: 220, fit: 'inside', withoutEnlargement: true } as const;
+const PRINT_SIZE = {
+  width: 840,
+  height: 220,
+  fit: 'inside',
+  kernel: 'linear',
+  withoutEnlargement: true,
+} as const;
 
 /** Refuses a record that fails the checker: a seal on a file would vouch for it. */
 export async function openEdition(
@@ -27,7 +33,7 @@ export async function openEdition(
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
   const madeAt = context.now();
-  if (!allPassed(await checkRecord(record, madeAt, toolsFor(record, context.seal))))
+  if (!allPassed(await checkRecord(record, madeAt, createCheckTools(record, context.seal))))
     refuse('integrity_error');
   return {
     record,
@@ -40,18 +46,17 @@ export async function openEdition(
   };
 }
 
-/** Redrawn by the decoder that accepted it, so that no signer's PNG is too odd or too large for Typst. */
-function forPrint(png: Uint8Array): Promise<Uint8Array> {
-  return sharp(png)
-    .flatten({ background: PAPER.sheet })
-    .resize(PRINT_SIZE)
-    .png({ compressionLevel: 1 })
-    .toBuffer();
+/** Typst embeds a JPEG without decoding or compressing it again. The package keeps the original PNG. */
+function convertToPrintJpeg(png: Uint8Array): Promise<Uint8Array> {
+  return sharp(png).flatten({ background: PAPER.sheet }).resize(PRINT_SIZE).jpeg({ quality: 90 }).toBuffer();
 }
 
 export async function makePdf({ pdf }: Context, edition: Edition): Promise<Uint8Array> {
   const job = pdfJob(edition);
-  return pdf.render({ ...job, images: await Promise.all(job.images.map(forPrint)) });
+  const images: Uint8Array[] = [];
+  // Sequential, so that 50 drawings cannot fill the thread pool that also validates new signatures.
+  for (const png of job.images) images.push(await convertToPrintJpeg(png));
+  return pdf.render({ ...job, images });
 }
 
 /** The name is plain ASCII, which every header, mail program and file system takes. */

@@ -5,7 +5,7 @@ import { checkRecord } from '@handfast/core/checker/check-record';
 import { allPassed } from '@handfast/core/checker/faults';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { readRecord, toolsFor } from './records';
+import { readRecord, createCheckTools } from './records';
 
 /** The events that overwrite columns, each with the check that covers those columns. */
 const COVERING_CHECKS: Partial<Record<EventType, CheckName>> = {
@@ -36,6 +36,6 @@ export async function canOverwriteRows(
   const requiredChecks = newEvents.flatMap(({ type }) => COVERING_CHECKS[type] ?? []);
   if (requiredChecks.length === 0 || !agreement.firstSentAt) return true;
   const record = await readRecord(tx, agreement.verificationCode);
-  const checks = await checkRecord(record, context.now(), toolsFor(record, context.seal));
+  const checks = await checkRecord(record, context.now(), createCheckTools(record, context.seal));
   return allPassed(checks.filter(({ name }) => requiredChecks.includes(name)));
 }

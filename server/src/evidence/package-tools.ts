@@ -1,6 +1,6 @@
 import type { PackageTools } from '@handfast/core/checker/check-package';
 import { sha256 } from '../secrets';
-import { assertionHolds } from './assertion';
+import { verifyAssertion } from './assertion';
 import { readCertificate } from './certificate';
 
-export const packageTools: PackageTools = { sha256, assertionHolds, readCertificate };
+export const packageTools: PackageTools = { sha256, assertionHolds: verifyAssertion, readCertificate };

@@ -51,7 +51,10 @@ export async function readDrawings(db: Db, agreementId: string): Promise<Map<str
   return new Map(rows.flatMap(({ id, png }) => (png ? [[id, png]] : [])));
 }
 
-export function toolsFor(record: StoredRecord, { trusted }: Seal): CheckTools {
-  const certificate = trusted.get(record.seal.fingerprint);
-  return { ...packageTools, sealHolds: (text, seal) => certificate?.signed(text, seal) ?? false };
+export function createCheckTools(record: StoredRecord, seal: Seal): CheckTools {
+  const { fingerprint } = record.seal;
+  return {
+    ...packageTools,
+    sealHolds: (text, signature) => seal.verifySignature(fingerprint, text, signature),
+  };
 }

@@ -18,32 +18,37 @@ export interface Seal {
   trusted: ReadonlyMap<string, Certificate>;
   /** ECDSA P-256 with SHA-256, in DER. */
   sign(data: string): Buffer;
+  /** False if no trusted certificate has `fingerprint`. `signature` is DER in base64. */
+  verifySignature(fingerprint: string, data: string, signature: string): boolean;
   sealHead(head: Head): HeadSeal;
   holds(head: Head, seal: HeadSeal): boolean;
 }
 
-function headText({ id, headSeq, headHash }: Head): string {
+function serializeHead({ id, headSeq, headHash }: Head): string {
   return headJson(id, { seq: headSeq, hash: headHash });
 }
 
 export function createSeal({ keyPem, certificatePem, oldCertificatePems }: Settings['seal']): Seal {
   const key = createPrivateKey(keyPem);
-  // Written anew, since it goes into every package and the operator's file may hold the key as well.
+  // Re-encoded, because it goes into every package and `certificatePem` may also contain the private key.
   const pem = new X509Certificate(certificatePem).toString();
   const certificate = { ...readCertificate(pem), pem };
   const trusted = new Map(
-    [certificate, ...oldCertificatePems.map(readCertificate)].map((one) => [one.fingerprint, one]),
+    [certificate, ...oldCertificatePems.map(readCertificate)].map((entry) => [entry.fingerprint, entry]),
   );
   const signData: Seal['sign'] = (data) => sign('sha256', Buffer.from(data), key);
+  const verifySignature: Seal['verifySignature'] = (fingerprint, data, signature) =>
+    trusted.get(fingerprint)?.signed(data, signature) ?? false;
   return {
     certificate,
     trusted,
     sign: signData,
+    verifySignature,
     sealHead: (head) => ({
-      sealSignature: signData(headText(head)).toString('base64'),
+      sealSignature: signData(serializeHead(head)).toString('base64'),
       sealFingerprint: certificate.fingerprint,
     }),
     holds: (head, { sealSignature, sealFingerprint }) =>
-      trusted.get(sealFingerprint)?.signed(headText(head), sealSignature) ?? false,
+      verifySignature(sealFingerprint, serializeHead(head), sealSignature),
   };
 }

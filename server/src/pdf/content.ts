@@ -43,6 +43,7 @@ export interface PdfJob {
   verifyUrl: string;
   /** The exact bytes that the version's hash covers, attached to the file. */
   versionJson: string;
+  /** The drawn signatures, as JPEG. */
   images: Uint8Array[];
 }
 

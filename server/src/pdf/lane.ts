@@ -33,13 +33,14 @@ export function createLane({ path, execArgv, timeout = 60_000, idleTimeout = 300
     deliver?.({ failure });
   }
 
-  function start(): ChildProcess {
+  function startWorker(): ChildProcess {
     const started = fork(path, {
       execArgv,
-      // It needs none of the server's settings. Without this, glibc keeps a heap for each of Typst's threads.
-      env: { MALLOC_ARENA_MAX: '2' },
+      // The worker inherits no settings. One Typst thread uses less CPU time and leaves the other cores free.
+      env: { MALLOC_ARENA_MAX: '2', RAYON_NUM_THREADS: '1' },
       serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      // A Typst panic quotes the agreement's text on stderr, which must not reach the server's log.
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
     return started
       .on('message', (reply: WorkerReply) => child === started && deliver?.(reply))
@@ -56,7 +57,7 @@ export function createLane({ path, execArgv, timeout = 60_000, idleTimeout = 300
     const reply = await new Promise<WorkerReply>((resolve) => {
       deliver = resolve;
       endAfter(timeout);
-      (child ??= start()).send(request);
+      (child ??= startWorker()).send(request);
     }).finally(() => waiting.delete(request));
     endAfter(idleTimeout);
     if ('failure' in reply) throw new Error(`The PDF was not made: ${reply.failure}`);
@@ -67,7 +68,7 @@ export function createLane({ path, execArgv, timeout = 60_000, idleTimeout = 300
     waiting,
     warm() {
       if (waiting.size > 0) return;
-      child ??= start();
+      child ??= startWorker();
       endAfter(idleTimeout);
     },
     run(request) {

@@ -10,11 +10,30 @@ const CLUSTER =
   /\p{RI}{2}|[^](?:\u200D\p{Extended_Pictographic}|\p{M}|\p{Grapheme_Extend}|\p{Emoji_Modifier}|\u200D)*/gu;
 /** More marks than any script stacks on one letter. They would be drawn over the adjacent lines. */
 const EXCESS_MARKS = /\p{M}{7}/u;
+// Typst panics when one line exceeds 65,535 bytes. Zero-width characters and spaces never wrap by themselves.
+const LONG_INVISIBLE_RUN = /\p{Default_Ignorable_Code_Point}{9,}/gu;
+const LONG_SPACE_RUN = /[\p{Zs}\p{Default_Ignorable_Code_Point}]{200}/gu;
+const MAX_CLUSTER_LENGTH = 32;
+/** Each adds up to two bidi levels, and Typst panics at Unicode's maximum level of 125. */
+const BIDI_INITIATOR = /[\u202A\u202B\u2066-\u2068]/g;
+const MAX_BIDI_INITIATORS = 60;
 const PLAIN = /^[ -~\n]+$/;
 
-function spellOut(character: string): string {
+function formatCodePoint(character: string): string {
   const hex = character.codePointAt(0)?.toString(16) ?? '';
   return `[U+${hex.toUpperCase().padStart(4, '0')}]\u200B`;
+}
+
+function replaceInvisibleCharacters(text: string): string {
+  let initiatorCount = 0;
+  return text
+    .replace(BIDI_INITIATOR, (initiator) =>
+      ++initiatorCount > MAX_BIDI_INITIATORS ? formatCodePoint(initiator) : initiator,
+    )
+    .replaceAll('\t', '    ')
+    .replace(/[\u2028\u2029]/g, '\n')
+    .replace(LONG_INVISIBLE_RUN, (run) => [...run].map(formatCodePoint).join(' '))
+    .replace(LONG_SPACE_RUN, '$&\n');
 }
 
 export interface Printer {
@@ -28,6 +47,7 @@ export function createPrinter(faces: Face[]): Printer {
   const used = new Set(faces.slice(0, 1));
 
   function canRender(cluster: string): boolean {
+    if (cluster.length > MAX_CLUSTER_LENGTH) return false;
     const visible = cluster.replace(SHAPING, '');
     if (!visible || PLAIN.test(visible)) return true;
     if (UNPRINTABLE.test(visible) || EXCESS_MARKS.test(visible)) return false;
@@ -39,7 +59,7 @@ export function createPrinter(faces: Face[]): Printer {
   function printCluster(cluster: string): string {
     if (canRender(cluster)) return cluster;
     return [...cluster]
-      .map((part, index) => (index === 0 && canRender(part) ? part : spellOut(part)))
+      .map((part, index) => (index === 0 && canRender(part) ? part : formatCodePoint(part)))
       .join('');
   }
 
@@ -49,11 +69,7 @@ export function createPrinter(faces: Face[]): Printer {
   }
 
   return {
-    printable: (text) =>
-      breakAtSpaces(text.replaceAll('\t', '    ').replace(/[\u2028\u2029]/g, '\n')).replace(
-        /[^ \n]+/g,
-        printRun,
-      ),
+    printable: (text) => breakAtSpaces(replaceInvisibleCharacters(text)).replace(/[^ \n]+/g, printRun),
     families: () => faces.filter((face) => used.has(face)).map(({ family }) => family),
   };
 }

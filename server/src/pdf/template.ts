@@ -14,7 +14,8 @@ export const TEMPLATE = `
 }
 #let written-heading(it, level) = {
   set text(dir: rtl) if it.direction == "rtl"
-  heading(level: level, it.text)
+  // A heading's text is also stored as one PDF string, which PDF/A limits to 32,767 bytes.
+  if it.text.len() > 4000 { par(sans(weight: 600, it.text)) } else { heading(level: level, it.text) }
 }
 #let pill(tone, label) = box(
   fill: color(tone + "Tint"), radius: 9pt, inset: (x: 8pt, y: 5pt),
@@ -30,33 +31,32 @@ export const TEMPLATE = `
   relationship: "source", mime-type: "application/json", description: words.footer.hashLabel,
 )
 
-#let masthead = grid(
-  columns: (auto, 1fr, auto), column-gutter: 6pt, align: horizon,
-  image(bytes(mark), width: 18pt, alt: "Handfast"),
-  sans(size: 11pt, weight: 600, "Handfast"),
-  pill(if words.status.completed { "success" } else { "warning" }, words.status.text),
-)
-#let colophon = {
+// Each static part is one block with no context expression, so Typst lays it out once and reuses it on every page.
+#let header = block(width: 100%, height: 18pt, {
+  place(left + horizon, image(bytes(mark), width: 18pt, alt: "Handfast"))
+  place(left + horizon, dx: 24pt, sans(size: 11pt, weight: 600, "Handfast"))
+  place(right + horizon, pill(if words.status.completed { "success" } else { "warning" }, words.status.text))
+})
+#let footer = {
   set text(font: fonts.sans, size: 7.5pt)
-  rule
-  v(7pt, weak: true)
-  grid(
-    columns: (auto, 1fr, auto), column-gutter: 11pt, align: (top, horizon, bottom),
-    image(bytes(qr), width: 19mm, alt: url),
-    stack(
+  block(width: 100%, height: 22mm, stroke: (top: 0.6pt + color("line")), inset: (top: 3mm), {
+    place(left + top, image(bytes(qr), width: 19mm, alt: url))
+    place(left + horizon, dx: 23mm, stack(
       spacing: 5.5pt,
-      muted(words.footer.codeLabel) + h(5pt) + mono(size: 9.5pt, weight: 600, words.footer.code),
+      muted(words.footer.codeLabel) + h(5pt) + mono(size: 9.5pt, words.footer.code),
       text(fill: color("primary"), url),
       10pt,
       muted(words.footer.hashLabel),
       mono(words.footer.hash),
-    ),
-    pad(bottom: 4pt, context muted[#words.footer.page #here().page() #words.footer.of #counter(page).final().first()]),
-  )
+    ))
+  })
+  place(right + top, dy: 18.7mm, context muted(
+    (words.footer.page, str(here().page()), words.footer.of, str(counter(page).final().first())).join(" "),
+  ))
 }
 #set page(
   paper: "a4", margin: (x: 22mm, top: 30mm, bottom: 40mm),
-  header: masthead, header-ascent: 10mm, footer: colophon, footer-descent: 7mm,
+  header: header, header-ascent: 10mm, footer: footer, footer-descent: 7mm,
 )
 
 #show heading: set text(font: fonts.sans, weight: 600, size: 10.5pt)
@@ -94,7 +94,7 @@ export const TEMPLATE = `
   {
     strong(size: 8pt, fill: color("primary"), it.role)
     block(height: 52pt, width: 100%, above: 6pt, below: 4pt, if it.drawing != none {
-      image("/" + str(it.drawing.index) + ".png", width: 100%, height: 100%, fit: "contain", alt: it.drawing.alt)
+      image("/" + str(it.drawing.index) + ".jpg", width: 100%, height: 100%, fit: "contain", alt: it.drawing.alt)
     })
     rule
     strong(size: 10pt, written(it.name))

@@ -37,7 +37,9 @@ export async function typeset(job: PdfJob): Promise<Uint8Array> {
     qr: await QRCode.toString(job.verifyUrl, { type: 'svg', margin: 0 }),
   });
   try {
-    job.images.forEach((png, index) => compiler.mapShadow(join(workspace, `${index}.png`), Buffer.from(png)));
+    job.images.forEach((jpeg, index) =>
+      compiler.mapShadow(join(workspace, `${index}.jpg`), Buffer.from(jpeg)),
+    );
     return compiler.pdf(
       { mainFileContent: TEMPLATE, inputs: { content, setup, version: job.versionJson } },
       { pdfStandard: 'a-3a', pdfTags: true },
