@@ -1,61 +1,78 @@
 import { isRefusal } from '@handfast/core/errors';
 import { spend, type QuotaUse } from '@handfast/core/quotas';
-import { eq, sql } from 'drizzle-orm';
+import type { Instant } from '@handfast/core/time';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import type { Context } from './context';
 import { prepared, type Db } from './db/database';
+import { buildInputTable } from './db/json-rows';
 import { quotas } from './db/schema';
 import { hmac } from './secrets';
 
-const key = sql.placeholder('key');
-
 const readUses = prepared((db) =>
-  db.select({ uses: quotas.uses }).from(quotas).where(eq(quotas.key, key)).prepare('read_quota'),
+  db
+    .select({ uses: quotas.uses })
+    .from(quotas)
+    .where(eq(quotas.key, sql.placeholder('key')))
+    .prepare('read_quota'),
 );
 
-const lockUses = prepared((db) =>
+const inputRows = buildInputTable(getTableColumns(quotas), 'rows');
+
+const getLockStatement = prepared((db) =>
   db
     .insert(quotas)
-    .values({ key, uses: [], lastUsedAt: sql.placeholder('now') })
+    .select(sql`select * from ${inputRows}`)
     .onConflictDoUpdate({ target: quotas.key, set: { lastUsedAt: sql`excluded.last_used_at` } })
-    .returning({ uses: quotas.uses })
-    .prepare('lock_quota'),
+    .returning({ key: quotas.key, uses: quotas.uses })
+    .prepare('lock_quotas'),
 );
 
-const writeUses = prepared((db) =>
+const getWriteStatement = prepared((db) =>
   db
-    .update(quotas)
-    .set({ uses: sql`${sql.placeholder('uses')}` })
-    .where(eq(quotas.key, key))
-    .prepare('write_quota'),
+    .insert(quotas)
+    .select(sql`select * from ${inputRows}`)
+    .onConflictDoUpdate({ target: quotas.key, set: { uses: sql`excluded.uses` } })
+    .prepare('write_quotas'),
 );
 
-function keyOf({ settings }: Context, { quota, subject }: QuotaUse): { key: string } {
-  return { key: hmac(settings, 'quota', quota, subject) };
+function getQuotaKey({ settings }: Context, { quota, subject }: QuotaUse): string {
+  return hmac(settings, 'quota', quota, subject);
 }
 
-async function rewrite(
+/** Locks the row of each of `quotaUses`, which must have distinct keys, and replaces its timestamps. */
+async function updateQuotas(
   context: Context,
   tx: Db,
-  use: QuotaUse,
-  next: (uses: number[]) => number[],
+  quotaUses: QuotaUse[],
+  getNewTimestamps: (use: QuotaUse, timestamps: number[], now: Instant) => number[],
 ): Promise<void> {
-  const [row] = await lockUses(tx).execute({ ...keyOf(context, use), now: context.now() });
-  await writeUses(tx).execute({ ...keyOf(context, use), uses: JSON.stringify(next(row?.uses ?? [])) });
+  if (quotaUses.length === 0) return;
+  const now = context.now();
+  const usesByKey = new Map(quotaUses.map((use) => [getQuotaKey(context, use), use]));
+  const emptyRows = [...usesByKey.keys()].map((key) => ({ key, uses: [], lastUsedAt: now }));
+  const storedRows = await getLockStatement(tx).execute({ rows: JSON.stringify(emptyRows) });
+  const newRows = [...usesByKey].map(([key, use]) => {
+    const timestamps = storedRows.find((row) => row.key === key)?.uses ?? [];
+    return { key, uses: getNewTimestamps(use, timestamps, now), lastUsedAt: now };
+  });
+  await getWriteStatement(tx).execute({ rows: JSON.stringify(newRows) });
 }
 
 /** Spends within the caller's transaction, so that a refused action costs nothing. */
-export async function spendQuotas(context: Context, tx: Db, uses: QuotaUse[]): Promise<void> {
-  for (const use of uses) await rewrite(context, tx, use, (earlier) => spend(use, earlier, context.now()));
+export function spendQuotas(context: Context, tx: Db, uses: QuotaUse[]): Promise<void> {
+  return updateQuotas(context, tx, uses, spend);
 }
 
 export function refundQuota(context: Context, use: QuotaUse): Promise<void> {
-  return context.transaction((tx) => rewrite(context, tx, use, (earlier) => earlier.slice(0, -1)));
+  return context.transaction((tx) =>
+    updateQuotas(context, tx, [use], (_use, timestamps) => timestamps.slice(0, -1)),
+  );
 }
 
 /** Refuses if the quota is used up, and spends nothing. */
 export async function requireQuota(context: Context, db: Db, use: QuotaUse): Promise<void> {
-  const [row] = await readUses(db).execute(keyOf(context, use));
+  const [row] = await readUses(db).execute({ key: getQuotaKey(context, use) });
   spend(use, row?.uses ?? [], context.now());
 }
 

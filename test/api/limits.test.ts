@@ -141,3 +141,18 @@ describe('a signature image', async () => {
     );
   });
 });
+
+test.each([
+  ['opaque greyscale', (image) => image.flatten({ background: 'white' }).toColourspace('b-w')],
+  ['greyscale with alpha', (image) => image.toColourspace('b-w')],
+  ['opaque RGB', (image) => image.flatten({ background: 'white' })],
+  ['16-bit RGBA', (image) => image.toColourspace('rgb16')],
+])('a signature image in %s is accepted', async (_name, convertImage) => {
+  const ana = createPerson('Ana');
+  await setUpAgreement(server, [ana, createPerson('Ben')]);
+  const { api, signRequest } = await startGuestCeremony(server, ana);
+  const png = await convertImage(sharp(Buffer.from(signRequest.drawnImagePng, 'base64')))
+    .png({ palette: false })
+    .toBuffer();
+  expect(await getOutcome(api.sign({ ...signRequest, drawnImagePng: png.toString('base64') }))).toBe('ok');
+});

@@ -1,5 +1,6 @@
-import { sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { getTableColumns, getTableName, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { prepared, type Db } from './database';
 
 // These fragments move any number of rows as one JSON value, so that one prepared statement serves every row count.
 // Reading is also several times faster than Drizzle's relational queries, which map each value in JavaScript.
@@ -53,4 +54,18 @@ export function buildInputTable(columns: Columns, placeholderName: string): SQL 
 /** Builds the argument of `update().set()` that copies `columns` from the table of `buildInputTable`. */
 export function buildInputAssignments(columns: Columns): Record<string, SQL> {
   return Object.fromEntries(Object.keys(columns).map((key) => [key, sql`input.${sql.identifier(key)}`]));
+}
+
+/** Returns a function that inserts one row into `table` with a prepared statement. Omitted columns are null. */
+export function prepareInsert<T extends PgTable>(
+  table: T,
+): (db: Db, row: T['$inferInsert']) => Promise<unknown> {
+  const inputRows = buildInputTable(getTableColumns(table), 'rows');
+  const getStatement = prepared((db) =>
+    db
+      .insert(table)
+      .select(sql`select * from ${inputRows}`)
+      .prepare(`insert_${getTableName(table)}`),
+  );
+  return (db, row) => getStatement(db).execute({ rows: JSON.stringify([row]) });
 }

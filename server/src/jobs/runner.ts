@@ -5,7 +5,9 @@ import { faultOf } from '../log';
 import type { Tasks } from './queue';
 
 const WORKER_OPTIONS = {
-  concurrentJobs: 8,
+  concurrentJobs: 12,
+  // Fetches jobs in batches, instead of with one query per worker and notification.
+  localQueue: { size: 12 },
   // Without batching, a database error while storing a job's result is an unhandled rejection in graphile-worker.
   completeJobBatchDelay: 10,
   failJobBatchDelay: 10,

@@ -1,5 +1,7 @@
 import type { ExportedFile } from '@handfast/core/api/verify-views';
 import { createTransport } from 'nodemailer';
+import MailComposer from 'nodemailer/lib/mail-composer';
+import type MimeNode from 'nodemailer/lib/mime-node';
 import { isLoopback, type Settings } from '../settings';
 import { Undelivered } from './undelivered';
 
@@ -34,6 +36,20 @@ function undelivered({
   throw new Undelivered(final ? 'refused' : 'unreachable', `${code} ${responseCode}`);
 }
 
+function composeMimeMessage(from: string, { to, attachments, ...content }: Mail): MimeNode {
+  return new MailComposer({
+    ...content,
+    from,
+    to: { name: '', address: to },
+    headers: { 'Auto-Submitted': 'auto-generated' },
+    attachments: attachments.map(({ name, mediaType, bytes }) => ({
+      filename: name,
+      contentType: mediaType,
+      content: Buffer.from(bytes),
+    })),
+  }).compile();
+}
+
 export function createMailer({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): Mailer {
   const { protocol, hostname, port, username, password } = new URL(smtpUrl);
   const local = isLoopback(hostname);
@@ -54,19 +70,11 @@ export function createMailer({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | '
     socketTimeout: TIMEOUT,
   });
   return {
-    async send({ to, attachments, ...content }) {
+    async send(mail) {
+      const message = composeMimeMessage(mailFrom, mail);
+      // Sent as one buffer: streaming the message costs a socket write for every MIME header and boundary.
       await transport
-        .sendMail({
-          ...content,
-          from: mailFrom,
-          to: { name: '', address: to },
-          headers: { 'Auto-Submitted': 'auto-generated' },
-          attachments: attachments.map(({ name, mediaType, bytes }) => ({
-            filename: name,
-            contentType: mediaType,
-            content: Buffer.from(bytes),
-          })),
-        })
+        .sendMail({ envelope: message.getEnvelope(), raw: await message.build() })
         .catch(undelivered);
     },
     close: () => transport.close(),

@@ -7,6 +7,7 @@ import { changeAgreement } from '../agreements/save';
 import { readMoment } from '../agreements/store';
 import type { Context } from '../context';
 import { prepared } from '../db/database';
+import { prepareInsert } from '../db/json-rows';
 import { inviteTokens } from '../db/schema';
 import { accountIfAny } from '../http/bearer';
 import type { Handlers } from '../http/handler';
@@ -20,6 +21,8 @@ const selectLink = prepared((db) =>
     .prepare('find_link'),
 );
 
+const insertLink = prepareInsert(inviteTokens);
+
 export async function findLink({ db }: Context, linkToken: string): Promise<Link> {
   const [link] = await selectLink(db).execute({ tokenHash: sha256(linkToken.trim()) });
   return link ?? refuse('not_found');
@@ -28,7 +31,7 @@ export async function findLink({ db }: Context, linkToken: string): Promise<Link
 /** The token travels in the fragment, which browsers send to no server. */
 export async function mintLink({ db, now, settings }: Context, row: Participant): Promise<string> {
   const { token, tokenHash } = mintToken();
-  await db.insert(inviteTokens).values({ ...newLink(randomUUID(), row, now()), tokenHash });
+  await insertLink(db, { ...newLink(randomUUID(), row, now()), tokenHash });
   return `${settings.publicUrl}/s#${token}`;
 }
 

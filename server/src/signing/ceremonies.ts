@@ -9,6 +9,7 @@ import { eq, or, sql } from 'drizzle-orm';
 import { changeAgreement, changedFields } from '../agreements/save';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
+import { prepareInsert } from '../db/json-rows';
 import { ceremonies, passkeys, users } from '../db/schema';
 import { sha256 } from '../secrets';
 
@@ -44,6 +45,8 @@ const accountOfRow = prepared((db) =>
     .where(or(eq(users.email, sql.placeholder('contact')), eq(users.id, sql.placeholder('userId'))))
     .prepare('account_of_row'),
 );
+
+export const insertCeremony = prepareInsert(ceremonies);
 
 export function isCeremonyToken(token: string | null): token is `${typeof CEREMONY_TOKEN_PREFIX}${string}` {
   return token?.startsWith(CEREMONY_TOKEN_PREFIX) ?? false;

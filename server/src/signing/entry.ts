@@ -8,7 +8,6 @@ import { sendCode, useCode, type CodeAddress } from '../accounts/codes';
 import { changeAgreement } from '../agreements/save';
 import { readMoment, ruleContext } from '../agreements/store';
 import type { Context } from '../context';
-import { ceremonies } from '../db/schema';
 import { authenticate } from '../http/bearer';
 import type { Call, Handlers } from '../http/handler';
 import { findLink } from '../participants/links';
@@ -17,6 +16,7 @@ import {
   CEREMONY_TOKEN_PREFIX,
   duringCeremony,
   findCeremony,
+  insertCeremony,
   isCeremonyToken,
   resumeCeremony,
   saveCeremony,
@@ -62,7 +62,7 @@ export const entryHandlers = {
     const { ceremony, invitee } = rules.startCeremony(ruleContext(context), state, from, call.input);
     const to = codeAddress(ceremony, invitee);
     const expiresAt = await sendCode(context, to, ceremony.language, call.ip);
-    await context.db.insert(ceremonies).values(ceremony);
+    await insertCeremony(context.db, ceremony);
     context.pdf.warm();
     return {
       ceremonyId: ceremony.id,

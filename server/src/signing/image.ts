@@ -3,13 +3,24 @@ import { LIMITS } from '@handfast/core/limits';
 import sharp from 'sharp';
 
 const field = 'drawnImagePng';
-/** On white paper, a grey level below this is ink. */
-const INK_LEVEL = 200;
-const LEAST_INK_PIXELS = 20;
+/** A pixel is ink if, composited on white, it is darker than white by more than this, out of 255. */
+const MIN_INK_DARKNESS = 55;
+const MIN_INK_PIXEL_COUNT = 20;
 /** A browser that blocks canvas reading gives noise or one flat colour, either of which is mostly "ink". */
-const MOST_INK_SHARE = 0.6;
+const MAX_INK_RATIO = 0.6;
 
 const invalid = (): never => refuse('image_invalid', { field });
+
+function countInkPixels(rgbaBytes: Buffer): number {
+  let inkPixelCount = 0;
+  for (let offset = 0; offset < rgbaBytes.length; offset += 4) {
+    // The green channel approximates luminance.
+    const green = rgbaBytes[offset + 1] as number;
+    const alpha = rgbaBytes[offset + 3] as number;
+    if ((255 - green) * alpha > MIN_INK_DARKNESS * 255) inkPixelCount++;
+  }
+  return inkPixelCount;
+}
 
 /** Decodes the whole image, so that what is stored can always be printed, and shows a mark. */
 export async function readSignatureImage(base64: string): Promise<Buffer> {
@@ -21,15 +32,14 @@ export async function readSignatureImage(base64: string): Promise<Buffer> {
   const { width, height } = await sharp(png, { limitInputPixels: false }).metadata().catch(invalid);
   if (Math.max(width, height) > LIMITS.imageSide)
     refuse('image_too_large', { field, limit: LIMITS.imageSide });
-  const pixels = await sharp(png, { limitInputPixels: LIMITS.imageSide ** 2 })
-    .flatten({ background: 'white' })
-    .toColourspace('b-w')
+  const rgbaBytes = await sharp(png, { limitInputPixels: LIMITS.imageSide ** 2 })
+    .ensureAlpha()
     .raw()
     .toBuffer()
     .catch(invalid);
 
-  let ink = 0;
-  for (let index = 0; index < pixels.length; index++) if ((pixels[index] as number) < INK_LEVEL) ink++;
-  if (ink < LEAST_INK_PIXELS || ink === pixels.length) refuse('image_blank', { field });
-  return ink > pixels.length * MOST_INK_SHARE ? invalid() : png;
+  const inkPixelCount = countInkPixels(rgbaBytes);
+  if (inkPixelCount < MIN_INK_PIXEL_COUNT || inkPixelCount === width * height)
+    refuse('image_blank', { field });
+  return inkPixelCount > width * height * MAX_INK_RATIO ? invalid() : png;
 }
