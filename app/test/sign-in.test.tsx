@@ -1,7 +1,7 @@
 import { createPerson, signIn } from '@handfast/dev/scenarios/users';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createPhone, createPhoneWithOwner, expectText, fillField, pressButton, pressControl } from './phone';
 
 const CODE_LABEL = 'Six-digit code';
@@ -50,6 +50,14 @@ test('a restart returns to code entry without sending another code', async () =>
   await launchApp();
   await expectText(`We sent six digits to ${EMAIL}`);
   expect(backend.mailbox.messages).toHaveLength(1);
+});
+
+test('going back from code entry returns to the e-mail field', async () => {
+  await createPhone().launchApp();
+  await requestCode(EMAIL);
+  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await pressButton('Back');
+  await expectText('Send me a code');
 });
 
 test('the correct code is refused after five wrong codes', async () => {

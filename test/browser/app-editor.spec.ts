@@ -41,6 +41,14 @@ test('the preview shows headings and the jurisdiction note as sections', async (
   await expectNoAxeViolations(page);
 });
 
+test('Enter in the title moves to the body without adding a line', async ({ page }) => {
+  await writeDraft(page, 'Loan of a ladder', '');
+  await page.getByLabel('Title').press('Enter');
+  await expect(page.getByLabel('Text of the agreement')).toBeFocused();
+  await expect(page.getByLabel('Title')).toHaveValue('Loan of a ladder');
+  await expect(page.getByLabel('Text of the agreement')).toHaveValue('');
+});
+
 test('text typed just before a reload is restored', async ({ page }) => {
   await writeDraft(page, 'Loan of a ladder', 'The ladder comes back by Friday.');
   await page.reload();

@@ -31,6 +31,7 @@ test('Participants of a draft', async ({ page, backend, owner, language }) => {
 
   await clickButton(page, messages.add.witness);
   await getSheet(page).waitFor({ state: 'hidden' });
+  await getVisibleText(page, messages.added('Priya Raman')).waitFor({ state: 'hidden' });
   await captureScreenshots(page, 'app-participants-draft');
 
   await getVisibleText(page, orderWords[language].title).click();

@@ -12,6 +12,7 @@ import { createPerson } from '@handfast/dev/scenarios/users';
 import { clickButton, fillField, getSheet, getVisibleText, openApp } from '../browser/app-actions';
 import { createLoanInProgress } from '../browser/app-scenarios';
 import { addVirtualAuthenticator } from '../browser/fixtures';
+import { RIGHT_TO_LEFT_BODY } from '../browser/signing-scenarios';
 import { captureScreenshots, test } from './runner';
 
 test('Sign-in and Eligibility', async ({ page, backend, language }) => {
@@ -31,8 +32,13 @@ test('Sign-in and Eligibility', async ({ page, backend, language }) => {
 });
 
 test('Agreements list', async ({ page, backend, owner, language }) => {
-  await page.route('**/api/agreements?*', (route) => route.fulfill({ status: 503 }));
+  await page.route('**/api/agreements?*', () => undefined);
   await openApp(page, backend, owner);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreenshots(page, 'app-list-loading');
+
+  await page.route('**/api/agreements?*', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
   await page.getByRole('alert').waitFor();
   await captureScreenshots(page, 'app-list-error');
 
@@ -80,6 +86,11 @@ test('Editor', async ({ page, backend, owner, language }) => {
 
   await clickButton(page, messages.preview);
   await captureScreenshots(page, 'app-editor-preview');
+
+  await clickButton(page, messages.edit);
+  await fillField(page, messages.title, 'Sharing the cost of the new roof at Mill Road');
+  await fillField(page, messages.body, RIGHT_TO_LEFT_BODY);
+  await captureScreenshots(page, 'app-editor-right-to-left');
 });
 
 test('Account', async ({ page, backend, owner, language }) => {

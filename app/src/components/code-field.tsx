@@ -1,4 +1,5 @@
-import { CODE_LENGTH, codeDigits } from '@handfast/core/people/one-time-code';
+import { parseCodeInput } from '@handfast/core/ceremony/code-input';
+import { CODE_LENGTH } from '@handfast/core/people/one-time-code';
 import type { Instant } from '@handfast/core/time';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -26,17 +27,15 @@ interface CodeFieldProps {
   error?: string | null;
 }
 
-/** One real input lies over the six boxes, so that autofill, paste and screen readers meet an ordinary field. */
+/** One transparent input covers the six boxes, so autofill, paste and screen readers use a standard field. */
 export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
-  const take = (text: string): void => {
-    const digits = codeDigits(text);
-    const pastedAfterTyping = digits.length === value.length + CODE_LENGTH;
-    const code = pastedAfterTyping ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH);
+  const handleChangeText = (text: string): void => {
+    const code = parseCodeInput(text, value);
     onChange(code);
     if (code.length === CODE_LENGTH && code !== value) onComplete(code);
   };
-  const cursor = Math.min(value.length, CODE_LENGTH - 1);
+  const cursorIndex = Math.min(value.length, CODE_LENGTH - 1);
   return (
     <View style={layout.stack}>
       <View style={styles.boxes}>
@@ -44,7 +43,7 @@ export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps
           <Box
             key={index}
             digit={value[index]}
-            active={focused && index === cursor}
+            active={focused && index === cursorIndex}
             invalid={Boolean(error)}
           />
         ))}
@@ -52,7 +51,7 @@ export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps
           aria-label={useWords(common).code}
           aria-invalid={Boolean(error)}
           value={value}
-          onChangeText={take}
+          onChangeText={handleChangeText}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           inputMode="numeric"

@@ -1,12 +1,14 @@
 import type { ApiClient, Outputs } from '@handfast/core/api/client';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useSession } from '@/contexts/session';
 
 const queryKey = ['account', 'passkeys'];
 
 export function usePasskeys(): UseQueryResult<Outputs['listPasskeys']> {
   const { api } = useSession();
-  return useQuery({ queryKey, queryFn: () => api.listPasskeys() });
+  // Native tabs mount every screen at startup, so fetching waits for focus.
+  return useQuery({ queryKey, queryFn: () => api.listPasskeys(), enabled: useIsFocused() });
 }
 
 export function usePasskeyChange(

@@ -1,12 +1,15 @@
 import type { DraftText } from '@handfast/core/text/draft';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
 import { Button } from '@/components/button';
 import { Field, FieldError } from '@/components/field';
 import { useColors, useWords } from '@/contexts/preferences';
 import { editorWords } from '@/lang/editor';
 import { NO_OUTLINE, layout, size, space, typography } from '@/theme';
 import { toggleHeading } from './toggle-heading';
+
+/** A multiline input grows with its text on a phone. A browser needs this CSS property. */
+const AUTO_HEIGHT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 interface DraftFieldsProps {
   draft: DraftText;
@@ -18,15 +21,15 @@ interface DraftFieldsProps {
 }
 
 export function DraftFields({ draft, errors, readOnly, onChange, children }: DraftFieldsProps): ReactNode {
-  const words = useWords(editorWords);
+  const messages = useWords(editorWords);
   const colors = useColors();
   const bodyInput = useRef<TextInput>(null);
   const caret = useRef(draft.body.length);
-  // Set only for as long as it takes to put the caret back after a heading's mark has come or gone.
+  // Controlled only from a heading toggle until the next selection change, to restore the caret.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
-  const bare = { readOnly, placeholderTextColor: colors.muted };
+  const sharedInputProps = { readOnly, placeholderTextColor: colors.muted };
 
-  const markHeading = (): void => {
+  const toggleCurrentHeading = (): void => {
     const next = toggleHeading(draft.body, caret.current);
     caret.current = next.caret;
     onChange({ body: next.body });
@@ -37,31 +40,35 @@ export function DraftFields({ draft, errors, readOnly, onChange, children }: Dra
     <>
       <View style={layout.tight}>
         <TextInput
-          {...bare}
-          aria-label={words.title}
+          {...sharedInputProps}
+          aria-label={messages.title}
           aria-invalid={Boolean(errors.title)}
-          placeholder={words.title}
+          placeholder={messages.title}
           value={draft.title}
           onChangeText={(title) => onChange({ title })}
           onSubmitEditing={() => bodyInput.current?.focus()}
           enterKeyHint="next"
-          style={[styles.title, { color: colors.text }]}
+          multiline
+          submitBehavior="submit"
+          // React Native for Web reads this prop instead of `submitBehavior`.
+          blurOnSubmit
+          style={[styles.title, AUTO_HEIGHT, { color: colors.text }]}
         />
         <FieldError error={errors.title} />
         <View style={styles.toolbar}>
-          <Button kind="tinted" small icon="text" label={words.heading} onPress={markHeading} />
+          <Button kind="tinted" small icon="text" label={messages.heading} onPress={toggleCurrentHeading} />
           {children}
         </View>
       </View>
       <FieldError error={errors.body} />
       <View style={[styles.page, { borderColor: colors.line }]}>
         <TextInput
-          {...bare}
+          {...sharedInputProps}
           ref={bodyInput}
           multiline
-          aria-label={words.body}
+          aria-label={messages.body}
           aria-invalid={Boolean(errors.body)}
-          placeholder={words.bodyPlaceholder}
+          placeholder={messages.bodyPlaceholder}
           value={draft.body}
           selection={selection}
           onChangeText={(body) => onChange({ body })}
@@ -73,8 +80,8 @@ export function DraftFields({ draft, errors, readOnly, onChange, children }: Dra
         />
       </View>
       <Field
-        label={words.jurisdiction}
-        placeholder={words.jurisdictionPlaceholder}
+        label={messages.jurisdiction}
+        placeholder={messages.jurisdictionPlaceholder}
         error={errors.jurisdiction}
         readOnly={readOnly}
         value={draft.jurisdiction}
@@ -85,7 +92,14 @@ export function DraftFields({ draft, errors, readOnly, onChange, children }: Dra
 }
 
 const styles = StyleSheet.create({
-  title: { ...typography.title, ...NO_OUTLINE, lineHeight: undefined, minHeight: size.target, padding: 0 },
+  title: {
+    ...typography.title,
+    ...NO_OUTLINE,
+    minHeight: size.target,
+    padding: 0,
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+  },
   toolbar: { ...layout.row, gap: space.sm },
   page: { flexGrow: 1, minHeight: 180, borderTopWidth: 1 },
   body: { ...typography.prose, ...NO_OUTLINE, padding: 0, paddingTop: space.md, textAlignVertical: 'top' },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Disc } from '@/components/disc';
 import { RowGroup } from '@/components/rows';
@@ -15,6 +15,8 @@ import { STATE_FILTERS, matchesStateFilter, type StateFilter } from './participa
 import { PersonRow } from './person/person-row';
 
 const MIN_COUNT_FOR_FILTERS = 10;
+/** Enough rows to fill a phone's screen. The others follow in a deferred render. */
+const INITIAL_ROW_COUNT = 8;
 
 function ParticipantGroup({ group, ...props }: PageProps & { group: Group }): ReactNode {
   if (group.people.length === 0) return null;
@@ -46,6 +48,7 @@ export function PeopleList(props: PageProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [stateFilter, setStateFilter] = useState<StateFilter>('all');
   const { participants, phase } = props.agreement;
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   if (participants.length === 0) {
     return (
       <View style={styles.empty}>
@@ -62,6 +65,7 @@ export function PeopleList(props: PageProps): ReactNode {
   const groups = groupsOf(participants, language).map((group) => ({
     ...group,
     people: group.people
+      .filter((person) => participants.indexOf(person) < rowCount)
       .filter((person) => !hasSearch || matches(searchText, person))
       .filter((person) => !hasStateFilter || matchesStateFilter(person, stateFilter)),
   }));
