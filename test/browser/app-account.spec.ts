@@ -117,6 +117,7 @@ test('the language setting persists and is sent to the server', async ({ page, b
 test('the appearance setting overrides the system color scheme', async ({ page, backend, owner }) => {
   await openApp(page, backend, owner, '/account');
   await clickButton(page, /^Appearance/);
+  await expectNoAxeViolations(page);
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(11, 13, 16)');
 });
@@ -125,6 +126,14 @@ test('the privacy notice names the operator and needs no sign-in', async ({ page
   await openApp(page, backend, null);
   await clickButton(page, 'Privacy');
   await expect(page.getByRole('main')).toContainText((await backend.api.getService()).operator.name);
+  await expectNoAxeViolations(page);
+});
+
+test('an unknown agreement shows an error instead of a spinner', async ({ page, backend, owner }) => {
+  await openApp(page, backend, owner, `/agreements/${crypto.randomUUID()}`);
+  await expect(page.getByRole('alert')).toHaveText(
+    'This does not exist, or you no longer have access to it.',
+  );
   await expectNoAxeViolations(page);
 });
 

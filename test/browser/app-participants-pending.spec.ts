@@ -93,6 +93,7 @@ test('a viewer added to a pending agreement is invited at once', async ({ page, 
   const sam = createPerson('Sam Whitlock');
   await clickButton(page, 'Add a viewer');
   await fillParticipantForm(page, sam);
+  await expectNoAxeViolations(page);
   await submitSheet(page, 'Add and invite');
   await expect(getParticipantRow(page, sam)).toContainText(/Sent.*Viewer/);
   await expect

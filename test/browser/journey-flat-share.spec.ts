@@ -1,6 +1,6 @@
 import { FLAT_SHARE } from '@handfast/dev/samples/texts';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
-import { clickButton, getSheet, getVisibleText, openApp } from './app-actions';
+import { clickButton, expectNoAxeViolations, getSheet, getVisibleText, openApp } from './app-actions';
 import { expect, test } from './app-fixtures';
 import {
   addOwnerAsSigner,
@@ -66,6 +66,7 @@ test('three flatmates over four versions, where one declines and one is replaced
     await startRevision(page);
     await getParticipantRow(page, theo).click();
     await clickButton(getSheet(page), 'Remove');
+    await expectNoAxeViolations(page);
     await submitSheet(page, 'Remove');
     await addParticipantInApp(page, priya);
     await clickButton(page, 'Freeze version 4');

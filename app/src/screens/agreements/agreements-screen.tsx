@@ -10,6 +10,7 @@ import { EmptyState, Loading, Pending, StaleBanner } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { common } from '@/lang/common';
+import { useResumeCeremonyOnLaunch } from '@/queries/ceremony';
 import { useCreateDraft } from '@/queries/drafts';
 import { AgreementCard } from './agreement-card';
 import { LIST_TABS, useTabs, type Entry } from './use-tabs';
@@ -22,56 +23,57 @@ function routeOf(entry: Entry): string {
 }
 
 export function AgreementsScreen(): ReactNode {
-  const words = useWords(agreementsWords);
+  const messages = useWords(agreementsWords);
   const { tabs } = useWords(common);
   const { tab, list, entries, allEmpty, choose, follow } = useTabs();
-  const creating = useCreateDraft();
-  const [pulled, setPulled] = useState(false);
+  const createMutation = useCreateDraft();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useResumeCeremonyOnLaunch();
 
-  const create = (): void => creating.mutate(undefined, { onSuccess: follow });
-  const open = (entry: Entry): void => {
+  const createDraft = (): void => createMutation.mutate(undefined, { onSuccess: follow });
+  const openEntry = (entry: Entry): void => {
     follow(entry.id);
     router.push(routeOf(entry));
   };
-  const refresh = (): void => {
-    setPulled(true);
-    void list.refetch().finally(() => setPulled(false));
+  const refreshList = (): void => {
+    setIsRefreshing(true);
+    void list.refetch().finally(() => setIsRefreshing(false));
   };
 
   const pinned = (
     <>
       <Segments
-        options={LIST_TABS.map((value) => ({ value, label: words.tabs[value] }))}
+        options={LIST_TABS.map((value) => ({ value, label: messages.tabs[value] }))}
         value={tab}
         onChange={choose}
       />
       {(list.data || entries.length > 0) && <StaleBanner query={list} />}
     </>
   );
-  const empty = (
-    <EmptyState icon="documents" {...(allEmpty ? words.none : words.empty[tab])}>
-      <Button icon="add" label={words.create} onPress={create} />
+  const emptyState = (
+    <EmptyState icon="documents" {...(allEmpty ? messages.none : messages.empty[tab])}>
+      <Button icon="add" label={messages.create} onPress={createDraft} />
     </EmptyState>
   );
   return (
     <Screen
       large
       title={tabs.agreements}
-      trailing={<RoundButton filled icon="add" label={words.newAgreement} onPress={create} />}
+      trailing={<RoundButton filled icon="add" label={messages.newAgreement} onPress={createDraft} />}
       pinned={pinned}
       scroll={false}
     >
       <FlatList
         key={tab}
         data={entries}
-        renderItem={({ item }) => <AgreementCard entry={item} onPress={() => open(item)} />}
+        renderItem={({ item }) => <AgreementCard entry={item} onPress={() => openEntry(item)} />}
         contentContainerStyle={columnContent}
-        refreshing={pulled}
-        onRefresh={refresh}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
         onEndReached={() =>
           list.hasNextPage && !list.isFetchingNextPage && !list.isError && list.fetchNextPage()
         }
-        ListEmptyComponent={list.data ? empty : <Pending query={list} />}
+        ListEmptyComponent={list.data ? emptyState : <Pending query={list} />}
         ListFooterComponent={list.isFetchingNextPage ? <Loading /> : null}
       />
     </Screen>
