@@ -76,6 +76,7 @@ test.each([
     `x${'\u0301'.repeat(20)}`,
     'x[U+0301][U+0301]',
   ],
+  ['a mark with no base letter as its code point', 'a \u0BCD', '[U+0BCD]'],
   ['Typst markup literally', '#panic("x") $a^2$ *b* @c', '#panic("x") $a^2$ *b* @c'],
   ['HTML literally', '<b>bold</b> &amp;', '<b>bold</b> &amp;'],
 ])('The PDF prints %s', async (_name, body, expectedText) => {

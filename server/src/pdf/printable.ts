@@ -2,14 +2,15 @@ import type { Face } from './fonts';
 import { breakAtSpaces, joinBreakably, LONGEST_WORD } from './line-breaks';
 
 /** Joiners, direction marks and variation selectors: they shape their neighbours and need no glyph. */
-const SHAPING = /[\u00AD\u061C\u200B-\u200F\u202A-\u202C\u2060\u2066-\u2069]|\p{Variation_Selector}/gu;
+const SHAPING =
+  /[\u00AD\u061C\u200B-\u200F\u202A-\u202C\u2060\u2066-\u2069]|[\uFE00-\uFE0F]|[\u{E0100}-\u{E01EF}]/gu;
 /** PDF/A refuses these, or they would leave no trace on the page. */
 const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Default_Ignorable_Code_Point}]/u;
 /** What the shaper keeps together, and so takes from one font: a character with its marks, or a whole emoji. */
 const CLUSTER =
   /\p{RI}{2}|[^](?:\u200D\p{Extended_Pictographic}|\p{M}|\p{Grapheme_Extend}|\p{Emoji_Modifier}|\u200D)*/gu;
-/** More marks than any script stacks on one letter. They would be drawn over the adjacent lines. */
-const EXCESS_MARKS = /\p{M}{7}/u;
+/** A mark with no base is shaped in the wrong font. Seven or more are drawn over the adjacent lines. */
+const INVALID_MARKS = /^[\p{M}\p{Emoji_Modifier}]|\p{M}{7}/u;
 // Typst panics when one line exceeds 65,535 bytes. Zero-width characters and spaces never wrap by themselves.
 const LONG_INVISIBLE_RUN = /\p{Default_Ignorable_Code_Point}{9,}/gu;
 const LONG_SPACE_RUN = /[\p{Zs}\p{Default_Ignorable_Code_Point}]{200}/gu;
@@ -50,7 +51,7 @@ export function createPrinter(faces: Face[]): Printer {
     if (cluster.length > MAX_CLUSTER_LENGTH) return false;
     const visible = cluster.replace(SHAPING, '');
     if (!visible || PLAIN.test(visible)) return true;
-    if (UNPRINTABLE.test(visible) || EXCESS_MARKS.test(visible)) return false;
+    if (UNPRINTABLE.test(visible) || INVALID_MARKS.test(visible)) return false;
     const face = faces.find((candidate) => candidate.covers(visible));
     if (face) used.add(face);
     return Boolean(face);
