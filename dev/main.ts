@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import { users } from '@handfast/server/db/schema';
-import { sha256 } from '@handfast/server/secrets';
 import { StartError } from '@handfast/server/settings';
 import { buildWeb } from '@handfast/web/build';
 import type { Mailbox, ReceivedMessage } from './inbox/mailbox';
@@ -14,7 +13,7 @@ import { createLoginRouter } from './samples/logins';
 import { seedSamples, SAMPLE_PERIOD_MS } from './samples/seed';
 import { runExpo } from './stack/expo';
 import { requireFreePort } from './stack/ports';
-import { ensureDatabase } from './stack/postgres';
+import { ensureDatabase, getDevDatabaseName } from './stack/postgres';
 import { ensureSealKey } from './stack/seal-key';
 import { startStack } from './stack/start';
 import { isUrlReady, waitUntil } from './stack/wait';
@@ -54,10 +53,7 @@ async function main(): Promise<void> {
     await requireFreePort('INBOX_PORT', 8025),
   ];
   const sealFiles = await ensureSealKey(DATA_DIRECTORY);
-  // Named after the key, since data sealed by another checkout's key could not be opened with this one.
-  const databaseUrl = await ensureDatabase(
-    `handfast_dev_${sha256(readFileSync(sealFiles.SEAL_CERT_FILE)).slice(0, 8)}`,
-  );
+  const databaseUrl = await ensureDatabase(getDevDatabaseName(sealFiles));
 
   const expo = runExpo(
     ['start', '--dev-client', '--port', String(appPort), phone ? '--lan' : '--localhost'],

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { sha256 } from '@handfast/server/secrets';
 import { StartError } from '@handfast/server/settings';
 import pg from 'pg';
+import type { SealFiles } from './seal-key';
 
 /** The PostgreSQL server to make databases on, and a database there to connect to while doing so. */
 function getAdminUrl(): URL {
@@ -47,4 +50,9 @@ export async function dropDatabase(name: string): Promise<void> {
   await withAdminClient((client) =>
     client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
   );
+}
+
+/** Derived from the certificate, because the server refuses a database sealed with another checkout's key. */
+export function getDevDatabaseName({ SEAL_CERT_FILE }: SealFiles): string {
+  return `handfast_dev_${sha256(readFileSync(SEAL_CERT_FILE)).slice(0, 8)}`;
 }
