@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Moment } from '@handfast/core/agreement/guards';
 import { statusOf } from '@handfast/core/agreement/progress';
 import type { CopyCheck, ExportKind } from '@handfast/core/api/verify-views';
@@ -6,19 +7,22 @@ import { canonicalJson } from '@handfast/core/evidence/hashes';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/database';
+import { prepareInsert } from '../db/json-rows';
 import { agreements, exportRecords } from '../db/schema';
 import { sha256 } from '../secrets';
 
 type Subject = Pick<Moment['state'], 'agreement' | 'version'> & Pick<Moment, 'now'>;
 
-/** Each record is sealed, or a row added to the table would make a forged file pass for a true copy. */
+const insertExportRecord = prepareInsert(exportRecords);
+
+/** Signs each record, so that a row written directly to the table cannot validate a forged file. */
 export async function recordExport(
   { db, seal }: Pick<Context, 'db' | 'seal'>,
   { agreement, version, now }: Subject,
   kind: ExportKind,
   bytes: Uint8Array,
 ): Promise<void> {
-  const facts = {
+  const signedFields = {
     agreementId: agreement.id,
     kind,
     fileSha256: sha256(bytes),
@@ -26,9 +30,8 @@ export async function recordExport(
     status: statusOf(agreement, now),
     createdAt: now,
   };
-  await db
-    .insert(exportRecords)
-    .values({ ...facts, sealSignature: seal.sign(canonicalJson(facts)).toString('base64') });
+  const sealSignature = seal.sign(canonicalJson(signedFields)).toString('base64');
+  await insertExportRecord(db, { ...signedFields, id: randomUUID(), sealSignature });
 }
 
 const selectExport = prepared((db) =>
@@ -58,10 +61,10 @@ export async function findExport(
   const [row] = await selectExport(db).execute({ code, fileSha256 });
   const { record } = row ?? refuse('no_document');
   if (!record) return null;
-  const { id, sealSignature, ...facts } = record;
-  const { kind, versionNumber, status, createdAt } = facts;
+  const { id, sealSignature, ...signedFields } = record;
+  const { kind, versionNumber, status, createdAt } = signedFields;
   const isSealed = [...seal.trusted.values()].some(({ signed }) =>
-    signed(canonicalJson(facts), sealSignature),
+    signed(canonicalJson(signedFields), sealSignature),
   );
   return isSealed ? { kind, versionNumber, status, createdAt } : null;
 }

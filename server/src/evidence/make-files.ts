@@ -12,10 +12,10 @@ import type { Edition } from './edition';
 import { pdfJob } from './pdf-job';
 import { readDrawings, readRecord, createCheckTools } from './records';
 
-/** About 300 dots an inch in a signature block. */
+/** About 220 dpi in a signature block. */
 const PRINT_SIZE = {
-  width: 840,
-  height: 220,
+  width: 620,
+  height: 160,
   fit: 'inside',
   kernel: 'linear',
   withoutEnlargement: true,
@@ -48,7 +48,7 @@ export async function openEdition(
 
 /** Typst embeds a JPEG without decoding or compressing it again. The package keeps the original PNG. */
 function convertToPrintJpeg(png: Uint8Array): Promise<Uint8Array> {
-  return sharp(png).flatten({ background: PAPER.sheet }).resize(PRINT_SIZE).jpeg({ quality: 90 }).toBuffer();
+  return sharp(png).flatten({ background: PAPER.sheet }).resize(PRINT_SIZE).jpeg({ quality: 80 }).toBuffer();
 }
 
 export async function makePdf({ pdf }: Context, edition: Edition): Promise<Uint8Array> {

@@ -2,45 +2,54 @@ import type { AgreementEvent } from '@handfast/core/agreement/events';
 import type { CheckTools } from '@handfast/core/checker/evidence';
 import type { StoredRecord } from '@handfast/core/checker/record';
 import { refuse } from '@handfast/core/errors';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
-import { agreements, events, signatures, versions } from '../db/schema';
+import { buildJsonObject, selectJsonRows } from '../db/json-rows';
+import { agreements, events, participants, signatures, versions } from '../db/schema';
 import { packageTools } from './package-tools';
 import type { Seal } from './seal';
 
-/** One statement, and so one snapshot. PostgreSQL hashes the drawings, so that they need not travel. */
+const { sealSignature, sealFingerprint, ...agreementColumns } = getTableColumns(agreements);
+const { drawnImagePng, ...signatureColumns } = getTableColumns(signatures);
+const { id: eventId, ...eventColumns } = getTableColumns(events);
+
+function buildChildClause(
+  table: typeof versions | typeof participants | typeof signatures | typeof events,
+): SQL {
+  return sql`from ${table} where ${table.agreementId} = ${agreements.id}`;
+}
+
+/** One statement, so that all rows come from one snapshot. PostgreSQL hashes the drawings to avoid sending them. */
 const selectRecord = prepared((db) =>
-  db.query.agreements
-    .findFirst({
-      where: eq(agreements.verificationCode, sql.placeholder('code')),
-      with: {
-        versions: { orderBy: versions.number },
-        participants: true,
-        events: { columns: { id: false }, orderBy: events.seq },
-        signatures: {
-          columns: { drawnImagePng: false },
-          extras: ({ drawnImagePng }) => ({
-            drawing: sql<string | null>`encode(sha256(${drawnImagePng}), 'hex')`.as('drawing'),
-          }),
-          orderBy: signatures.headSeq,
-        },
-      },
+  db
+    .select({
+      agreement: buildJsonObject(agreementColumns),
+      seal: buildJsonObject({ signature: sealSignature, fingerprint: sealFingerprint }),
+      versions: selectJsonRows(
+        getTableColumns(versions),
+        sql`${buildChildClause(versions)} order by ${versions.number}`,
+      ),
+      participants: selectJsonRows(getTableColumns(participants), buildChildClause(participants)),
+      signatures: selectJsonRows(
+        signatureColumns,
+        sql`${buildChildClause(signatures)} order by ${signatures.headSeq}`,
+      ),
+      events: selectJsonRows(eventColumns, sql`${buildChildClause(events)} order by ${events.seq}`) as SQL<
+        AgreementEvent[]
+      >,
+      drawingHashes: sql<Record<string, string | null> | null>`(
+        select json_object_agg(${signatures.id}, encode(sha256(${drawnImagePng}), 'hex'))
+        ${buildChildClause(signatures)})`,
     })
+    .from(agreements)
+    .where(eq(agreements.verificationCode, sql.placeholder('code')))
     .prepare('read_record'),
 );
 
 export async function readRecord(db: Db, code: string): Promise<StoredRecord> {
-  const row = (await selectRecord(db).execute({ code })) ?? refuse('no_document');
-  const { versions, participants, events, signatures, sealSignature, sealFingerprint, ...agreement } = row;
-  return {
-    agreement,
-    seal: { signature: sealSignature, fingerprint: sealFingerprint },
-    versions,
-    participants,
-    signatures,
-    events: events as AgreementEvent[],
-    drawingSha256: (signatureId) => signatures.find(({ id }) => id === signatureId)?.drawing ?? null,
-  };
+  const [row] = await selectRecord(db).execute({ code });
+  const { drawingHashes, ...record } = row ?? refuse('no_document');
+  return { ...record, drawingSha256: (signatureId) => drawingHashes?.[signatureId] ?? null };
 }
 
 export async function readDrawings(db: Db, agreementId: string): Promise<Map<string, Uint8Array>> {
