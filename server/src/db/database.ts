@@ -1,9 +1,8 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import * as schema from './schema';
 
-export type Db = NodePgDatabase<typeof schema>;
+export type Db = NodePgDatabase;
 
 export interface Database {
   pool: pg.Pool;
@@ -24,9 +23,7 @@ function memoize<K extends object, V>(make: (key: K) => V): (key: K) => V {
 /** Builds a hot statement once for each connection, so that inside a transaction it runs in that transaction. */
 export const prepared: <Statement>(build: (db: Db) => Statement) => (db: Db) => Statement = memoize;
 
-const handleOf = memoize((client: pg.Pool | pg.PoolClient): Db =>
-  drizzle(client, { schema, casing: 'snake_case' }),
-);
+const handleOf = memoize((client: pg.Pool | pg.PoolClient): Db => drizzle(client, { casing: 'snake_case' }));
 
 export function openDatabase(url: string, onLostConnection: (error: Error) => void): Database {
   const pool = new pg.Pool({

@@ -4,10 +4,9 @@ import type { Context } from '../context';
 import { faultOf } from '../log';
 import type { Tasks } from './queue';
 
+// `localQueue` must stay off: a database error while it returns jobs is an unhandled rejection.
 const WORKER_OPTIONS = {
   concurrentJobs: 12,
-  // Fetches jobs in batches, instead of with one query per worker and notification.
-  localQueue: { size: 12 },
   // Without batching, a database error while storing a job's result is an unhandled rejection in graphile-worker.
   completeJobBatchDelay: 10,
   failJobBatchDelay: 10,
