@@ -7,7 +7,11 @@ export async function buildServer(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     absWorkingDir: import.meta.dirname,
-    entryPoints: { main: 'src/main.ts', 'pdf-worker': 'src/pdf/worker.ts' },
+    entryPoints: {
+      main: 'src/main.ts',
+      'mail-worker': 'src/messages/mail-worker.ts',
+      'pdf-worker': 'src/pdf/worker.ts',
+    },
     outdir: outputDirectory,
     bundle: true,
     splitting: true,

@@ -29,6 +29,8 @@ export class Mailbox {
   isUnavailable = false;
   /** Delay before each SMTP or SMS response. */
   responseDelayMs = 0;
+  /** An e-mail is received whole, but only this prefix of it is parsed. */
+  maxParsedBytes = Infinity;
 
   getMessagesTo(contact: string): ReceivedMessage[] {
     return this.messages.filter(({ to }) => to === contact);

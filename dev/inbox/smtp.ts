@@ -12,7 +12,8 @@ async function storeMessage(
   stream: SMTPServerDataStream,
   session: SMTPServerSession,
 ): Promise<void> {
-  const parsed = await simpleParser(stream, { skipTextToHtml: true, skipHtmlToText: true });
+  const source = Buffer.concat(await stream.toArray()).subarray(0, mailbox.maxParsedBytes);
+  const parsed = await simpleParser(source, { skipTextToHtml: true, skipHtmlToText: true });
   const attachments = parsed.attachments.map(({ filename = '', contentType, content }) => ({
     name: filename,
     mediaType: contentType,

@@ -1,13 +1,13 @@
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { createSmsSender } from './messages/sms';
-import { createMailer } from './messages/smtp';
+import { createThreadedMailer } from './messages/threaded-mailer';
 import { createPdfRenderer } from './pdf/renderer';
 import { createServer } from './server';
 import { readSettings, StartError } from './settings';
 
 /** This file runs as server/dist/main.js. */
-const fromHere = (path: string): string => join(import.meta.dirname, path);
+const resolveBuildPath = (path: string): string => join(import.meta.dirname, path);
 
 async function main(): Promise<void> {
   const settings = readSettings();
@@ -16,14 +16,17 @@ async function main(): Promise<void> {
     settings,
     logger,
     now: () => new Date().toISOString(),
-    mail: createMailer(settings),
+    mail: createThreadedMailer(resolveBuildPath('mail-worker.js'), settings),
     sms: settings.smsUrl ? createSmsSender(settings.smsUrl) : null,
-    pdf: createPdfRenderer({ worker: { path: fromHere('pdf-worker.js'), execArgv: [] }, ...settings.seal }),
+    pdf: createPdfRenderer({
+      worker: { path: resolveBuildPath('pdf-worker.js'), execArgv: [] },
+      ...settings.seal,
+    }),
     appOrigins: [],
     paths: {
-      migrations: fromHere('../migrations'),
-      web: fromHere('../../web/dist'),
-      app: fromHere('../../app/dist'),
+      migrations: resolveBuildPath('../migrations'),
+      web: resolveBuildPath('../../web/dist'),
+      app: resolveBuildPath('../../app/dist'),
     },
   });
   const signal = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));

@@ -2,12 +2,10 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { isSupportedCountry } from '@handfast/core/people/contact';
 import * as z from 'zod';
+import { isLoopback } from './loopback';
 
 /** A reason not to start, in one line for the operator. */
 export class StartError extends Error {}
-
-export const isLoopback = (hostname: string): boolean =>
-  /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
 
 const address = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, abort: true, error: `must be an address such as ${example}` });

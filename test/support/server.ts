@@ -9,10 +9,14 @@ import { dropDatabase, ensureDatabase } from '@handfast/dev/stack/postgres';
 import { ensureSealKey } from '@handfast/dev/stack/seal-key';
 import { startStack, type StackOptions } from '@handfast/dev/stack/start';
 
+/** Returns a value for X-Forwarded-For from the range reserved for benchmarks. */
+export function generateClientAddress(): string {
+  return `198.18.${randomInt(256)}.${randomInt(256)}`;
+}
+
 /** Adds a random X-Forwarded-For header, so that per-address rate limits treat each request as another client. */
 export function fetchWithRandomAddress(url: string | URL | Request, init?: RequestInit): Promise<Response> {
-  const address = `198.18.${randomInt(256)}.${randomInt(256)}`;
-  return fetch(url, { ...init, headers: { 'x-forwarded-for': address, ...init?.headers } });
+  return fetch(url, { ...init, headers: { 'x-forwarded-for': generateClientAddress(), ...init?.headers } });
 }
 
 /** Creates a database, a seal key, an inbox and a temporary directory for one test file. */

@@ -4,6 +4,18 @@ import { createClient, type ApiClient } from './client';
 import { ROUTES, type Operation } from './routes';
 import type { ExportedFile } from './verify-views';
 
+export interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
+export type HttpResponse = Pick<Response, 'ok' | 'json' | 'arrayBuffer'> & { headers: Pick<Headers, 'get'> };
+
+/** The subset of `fetch` that the client uses. */
+type SendRequest = (url: string, request: HttpRequest) => Promise<HttpResponse>;
+
 function toRequest(operation: Operation, input: object): { method: string; path: string; body?: string } {
   const [method, pattern] = ROUTES[operation];
   const fields = new Map<string, unknown>(Object.entries(input).filter(([, value]) => value !== undefined));
@@ -17,7 +29,7 @@ function toRequest(operation: Operation, input: object): { method: string; path:
   return { method, path: query ? `${path}?${query}` : path };
 }
 
-async function readAnswer(response: Response): Promise<unknown> {
+async function readAnswer(response: HttpResponse): Promise<unknown> {
   const mediaType = response.headers.get('content-type') ?? '';
   const name = /filename="([^"]+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1];
   if (response.ok && name) {
@@ -32,7 +44,7 @@ async function readAnswer(response: Response): Promise<unknown> {
     : new Refusal('server_error');
 }
 
-export function createHttpClient(baseUrl: string, send: typeof fetch = fetch): ApiClient {
+export function createHttpClient(baseUrl: string, send: SendRequest = fetch): ApiClient {
   return createClient(async (operation, input, token) => {
     const { method, path, body } = toRequest(operation, input);
     const headers = {

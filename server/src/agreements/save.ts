@@ -84,11 +84,11 @@ async function applyErasure(
     .execute({ rosters: JSON.stringify(erasedRosters) });
 }
 
-function jobsOf({ events, messages }: Change): Job[] {
-  const sealing = events.filter(({ type }) => type === 'agreement_completed');
+function buildJobs({ events, messages }: Change): Job[] {
+  const completions = events.filter(({ type }) => type === 'agreement_completed');
   return [
-    ...sealing.map(({ agreementId }): Job => ({ task: 'seal', payload: { agreementId } })),
-    ...messages.map((payload): Job => ({ task: 'deliver', payload })),
+    ...completions.map(({ agreementId }): Job => ({ identifier: 'seal', payload: { agreementId } })),
+    ...messages.map((payload): Job => ({ identifier: 'deliver', payload })),
   ];
 }
 
@@ -129,7 +129,7 @@ export async function saveChange(
     addedParticipants: changedParticipants.filter(({ id }) => !storedIds.has(id)),
     updatedParticipants: changedParticipants.filter(({ id }) => storedIds.has(id)),
     events,
-    jobs: jobsOf(change),
+    jobs: buildJobs(change),
   });
   await saveVersion(tx, before, after);
   await deleteRemovedParticipants(tx, before, after);

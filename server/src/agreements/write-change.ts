@@ -53,6 +53,7 @@ const getWriteStatement = prepared((db) => {
     )
     .select({ jobCount: sql`count(*)` })
     .from(buildAddJobsCall('jobs'))
+    .where(sql`json_array_length(${sql.placeholder('jobs')}) > 0`)
     .prepare('write_change');
 });
 

@@ -7,15 +7,15 @@ interface Payloads {
   seal: { agreementId: string };
 }
 
-export type Job = { [T in keyof Payloads]: { task: T; payload: Payloads[T] } }[keyof Payloads];
+export type Job = { [T in keyof Payloads]: { identifier: T; payload: Payloads[T] } }[keyof Payloads];
 /** A task that throws is retried with exponential backoff, up to 25 attempts over several days. */
 export type Tasks = { [T in keyof Payloads]: (payload: Payloads[T], attempt: number) => Promise<void> };
 
 /** Builds a set-returning call that enqueues the jobs that the placeholder `placeholderName` holds as a JSON array. */
 export function buildAddJobsCall(placeholderName: string): SQL {
   return sql`
-    json_to_recordset(${sql.placeholder(placeholderName)}) as job(task text, payload json),
-    graphile_worker.add_job(job.task, job.payload)`;
+    graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder(placeholderName)})))`;
 }
 
 /** Left to itself, the queue holds a killed server's jobs for four hours. No job of ours runs for two minutes. */

@@ -6,7 +6,8 @@ import type { Tasks } from './queue';
 
 // `localQueue` must stay off: a database error while it returns jobs is an unhandled rejection.
 const WORKER_OPTIONS = {
-  concurrentJobs: 12,
+  // Several jobs wait for each PDF, so a lower value would leave the renderer idle under load.
+  concurrentJobs: 32,
   // Without batching, a database error while storing a job's result is an unhandled rejection in graphile-worker.
   completeJobBatchDelay: 10,
   failJobBatchDelay: 10,

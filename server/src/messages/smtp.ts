@@ -2,7 +2,8 @@ import type { ExportedFile } from '@handfast/core/api/verify-views';
 import { createTransport } from 'nodemailer';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import type MimeNode from 'nodemailer/lib/mime-node';
-import { isLoopback, type Settings } from '../settings';
+import { isLoopback } from '../loopback';
+import type { Settings } from '../settings';
 import { Undelivered } from './undelivered';
 
 export interface Mail {
@@ -12,6 +13,8 @@ export interface Mail {
   html: string;
   attachments: ExportedFile[];
 }
+
+export type MailSettings = Pick<Settings, 'smtpUrl' | 'mailFrom'>;
 
 export interface Mailer {
   /** Rejects with `Undelivered`. */
@@ -50,12 +53,12 @@ function composeMimeMessage(from: string, { to, attachments, ...content }: Mail)
   }).compile();
 }
 
-export function createMailer({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): Mailer {
+export function createMailer({ smtpUrl, mailFrom }: MailSettings): Mailer {
   const { protocol, hostname, port, username, password } = new URL(smtpUrl);
   const local = isLoopback(hostname);
   const transport = createTransport({
     pool: true,
-    // More than the queue runs at once, so that a code never waits behind it.
+    // Half the queue's concurrency, so that a one-time code waits for at most two messages on its connection.
     maxConnections: 16,
     // The queue does the retrying.
     maxRequeues: 1,

@@ -1,16 +1,15 @@
 import type { Change } from '@handfast/core/agreement/change';
-import type { Moment } from '@handfast/core/agreement/guards';
 import type { Ceremony } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { requireActive } from '@handfast/core/signing/entry';
 import type { Attempt } from '@handfast/core/signing/steps';
 import { later } from '@handfast/core/time';
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { changeAgreement, changedFields } from '../agreements/save';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
-import { prepareInsert } from '../db/json-rows';
-import { ceremonies, passkeys, users } from '../db/schema';
+import { buildJsonObject, prepareInsert, selectJsonRows } from '../db/json-rows';
+import { ceremonies, participants, passkeys, users } from '../db/schema';
 import { sha256 } from '../secrets';
 
 /** With what the invited person's account, if there is one, brings to it. */
@@ -37,13 +36,28 @@ const byId = prepared((db) =>
     .where(eq(ceremonies.id, sql.placeholder('id')))
     .prepare('ceremony_by_id'),
 );
-const accountOfRow = prepared((db) =>
+
+const getAttemptStatement = prepared((db) =>
   db
-    .select({ legalName: users.legalName, passkey: passkeys })
-    .from(users)
-    .leftJoin(passkeys, eq(passkeys.userId, users.id))
-    .where(or(eq(users.email, sql.placeholder('contact')), eq(users.id, sql.placeholder('userId'))))
-    .prepare('account_of_row'),
+    .select({
+      ceremony: buildJsonObject(getTableColumns(ceremonies)),
+      accountName: users.legalName,
+      passkeys: selectJsonRows(
+        getTableColumns(passkeys),
+        sql`from ${passkeys} where ${passkeys.userId} = ${users.id}`,
+      ),
+    })
+    .from(ceremonies)
+    .innerJoin(
+      participants,
+      and(
+        eq(participants.agreementId, ceremonies.agreementId),
+        eq(participants.id, ceremonies.participantId),
+      ),
+    )
+    .leftJoin(users, or(eq(users.email, participants.contact), eq(users.id, participants.userId)))
+    .where(eq(ceremonies.id, sql.placeholder('ceremonyId')))
+    .prepare('read_attempt'),
 );
 
 export const insertCeremony = prepareInsert(ceremonies);
@@ -78,17 +92,10 @@ export async function resumeCeremony(context: Context, token: string | null): Pr
   return ceremony;
 }
 
-export async function attemptOf(db: Db, { state }: Moment, ceremony: Ceremony): Promise<AccountAttempt> {
-  const { contact, userId } =
-    state.participants.find(({ id }) => id === ceremony.participantId) ?? refuse('not_found');
-  const rows = await accountOfRow(db).execute({ contact, userId });
-  const registered = rows.flatMap(({ passkey }) => passkey ?? []);
-  return {
-    ceremony,
-    accountName: rows[0]?.legalName ?? null,
-    passkeys: registered,
-    hasPasskey: registered.length > 0,
-  };
+export async function readAttempt(db: Db, ceremonyId: string): Promise<AccountAttempt> {
+  const [attempt] = await getAttemptStatement(db).execute({ ceremonyId });
+  if (!attempt) refuse('ceremony_expired');
+  return { ...attempt, hasPasskey: attempt.passkeys.length > 0 };
 }
 
 /** The agreement's lock guards its ceremonies too, so the ceremony is read again under it. */
@@ -98,6 +105,6 @@ export function duringCeremony<T>(
   apply: (change: Change, attempt: AccountAttempt, tx: Db) => T | Promise<T>,
 ): Promise<T> {
   return changeAgreement(context, agreementId, async (change, tx) =>
-    apply(change, await attemptOf(tx, change, await findCeremony(tx, id)), tx),
+    apply(change, await readAttempt(tx, id), tx),
   );
 }

@@ -9,6 +9,9 @@ const MIN_INK_PIXEL_COUNT = 20;
 /** A browser that blocks canvas reading gives noise or one flat colour, either of which is mostly "ink". */
 const MAX_INK_RATIO = 0.6;
 
+// Each image is decoded once, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
 const invalid = (): never => refuse('image_invalid', { field });
 
 function countInkPixels(rgbaBytes: Buffer): number {

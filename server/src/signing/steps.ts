@@ -21,7 +21,7 @@ import type { Db } from '../db/database';
 import { passkeys } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { sha256 } from '../secrets';
-import { attemptOf, duringCeremony, saveCeremony, type AccountAttempt } from './ceremonies';
+import { duringCeremony, readAttempt, saveCeremony, type AccountAttempt } from './ceremonies';
 
 type Step = (change: Change, attempt: AccountAttempt, tx: Db) => Ceremony | Promise<Ceremony>;
 
@@ -41,12 +41,12 @@ function challengeFor(moment: Moment, attempt: Attempt): string {
 export const stepHandlers = {
   async getCeremony(context, { caller }) {
     const moment = await readMoment(context, caller.agreementId);
-    return ceremonyView(moment, await attemptOf(context.db, moment, caller));
+    return ceremonyView(moment, await readAttempt(context.db, caller.id));
   },
 
   async challengePasskey(context, { caller }) {
     const moment = await readMoment(context, caller.agreementId);
-    const attempt = await attemptOf(context.db, moment, caller);
+    const attempt = await readAttempt(context.db, caller.id);
     return requestOptions({
       rpId: relyingPartyId(context),
       challenge: challengeFor(moment, attempt),
