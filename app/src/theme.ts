@@ -34,6 +34,9 @@ export const font = {
   mono: family('JetBrainsMono_600SemiBold', 'monospace'),
 };
 
+/** iOS scales text by up to 3.6, where fixed bars would fill the screen. An agreement's text has no limit. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: font.bold, fontSize: 28, lineHeight: 35 },
   title: { fontFamily: font.semibold, fontSize: 20, lineHeight: 26 },

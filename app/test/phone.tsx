@@ -23,6 +23,17 @@ export function advanceTimers(milliseconds: number) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** React Native rejects a string outside `Text`, and the test renderer does not. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(findStringsOutsideText);
+}
+
+async function waitForRender() {
+  await advanceTimers(RENDER_DELAY_MS);
+  expect(findStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
+}
+
 /** Creates a device with empty storage whose app calls the in-memory `ApiClient`. */
 export function createPhone(serviceOverrides = {}) {
   const backend = createMemoryApi();
@@ -47,7 +58,7 @@ export function createPhone(serviceOverrides = {}) {
         initialUrl: url,
         wrapper: ({ children }) => <Providers services={services}>{children}</Providers>,
       });
-      await advanceTimers(RENDER_DELAY_MS);
+      await waitForRender();
       return app;
     },
   };
@@ -62,7 +73,7 @@ export async function createPhoneWithOwner(serviceOverrides = {}) {
 /** If several controls match, presses the last, which is the one in the open sheet. */
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await advanceTimers(RENDER_DELAY_MS);
+  await waitForRender();
 }
 
 export function pressButton(name: string | RegExp) {
@@ -71,7 +82,7 @@ export function pressButton(name: string | RegExp) {
 
 export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTimers(RENDER_DELAY_MS);
+  await waitForRender();
 }
 
 export async function expectText(text: string | RegExp) {

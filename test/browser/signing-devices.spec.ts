@@ -167,6 +167,21 @@ for (const surface of ['guest pages', 'app']) {
   });
 }
 
+test('app: Sign stays disabled if only the first rendered batch fits the window', async ({
+  page,
+  backend,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 1366 });
+  await openReview(
+    'app',
+    page,
+    backend,
+    `Cover page${'\n'.repeat(40)}${'A clause.\n'.repeat(38)}Last clause.`,
+  );
+  await page.getByText('Last clause.').waitFor();
+  await expect(getButton(page, 'Sign')).toBeDisabled();
+});
+
 test('app: the pad works with the keyboard alone', async ({ page, backend }) => {
   await openDrawStep('app', page, backend);
   await drawAndConfirmWithKeyboard(page);

@@ -3,9 +3,9 @@ import { splitDiffLines, visibleSpan, type DiffLine } from '@handfast/core/cerem
 import { partyChanges } from '@handfast/core/ceremony/standing';
 import { review } from '@handfast/core/lang/review';
 import { Fragment, memo, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Platform, Text as NativeText, View, type Role } from 'react-native';
+import { Platform, Text as NativeText, useWindowDimensions, View, type Role } from 'react-native';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
-import { AgreementLine } from './agreement-text';
+import { AgreementLine } from './agreement-line';
 import { Card, Labelled } from './card';
 import { Text } from './text';
 
@@ -75,6 +75,7 @@ interface MarkedTextProps {
 /** A text, plain or with its changes. A long one shows its start at once, and the rest follows in batches. */
 export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNode {
   const lines = useMemo(() => splitDiffLines(body), [body]);
+  const { height: windowHeight } = useWindowDimensions();
   const [batchCount, setBatchCount] = useState(1);
   const isFullyRendered = batchCount * BATCH_SIZE >= lines.length;
   useEffect(() => {
@@ -88,6 +89,8 @@ export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNo
       {Array.from({ length: batchCount }, (_, index) => (
         <Batch key={index} lines={lines} start={index * BATCH_SIZE} />
       ))}
+      {/* Without this spacer, Review could measure a partly rendered text as fitting the window. */}
+      {!isFullyRendered && <View style={{ height: windowHeight }} />}
     </View>
   );
 }

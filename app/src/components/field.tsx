@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useColors } from '@/contexts/preferences';
-import { NO_OUTLINE, layout, radius, size, space, typography } from '@/theme';
+import { MAX_FONT_SCALE, NO_OUTLINE, layout, radius, size, space, typography } from '@/theme';
 import { Text } from './text';
 import { useAnnounce } from './use-announce';
 
@@ -96,6 +96,7 @@ export function Field({
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SCRIM } from '@/theme';
 import { useReducedMotion } from './use-reduced-motion';
 
 export interface OverlayProps {
@@ -19,12 +20,22 @@ export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps
   return (
     <Modal
       isVisible={visible}
-      onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
-      backdropOpacity={0.5}
+      // The default backdrop is an unlabelled control, and the first that a screen reader reaches.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          testID="backdrop"
+          onPress={onDismiss}
+          style={styles.backdrop}
+        />
+      }
+      backdropOpacity={1}
       // With either dimension set, the library stops tracking rotation, so both are needed.
       deviceHeight={frame.height}
       deviceWidth={frame.width}
@@ -32,7 +43,13 @@ export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps
       useNativeDriverForBackdrop
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.bottom}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onDismiss}
+        // A flattened view has no native counterpart to receive the escape gesture.
+        collapsable={false}
+        style={styles.bottom}
+      >
         {children}
       </KeyboardAvoidingView>
     </Modal>
@@ -41,5 +58,6 @@ export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: SCRIM },
   bottom: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

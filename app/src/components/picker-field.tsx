@@ -28,8 +28,10 @@ export function PickerField<T extends string>({
   const items = options.map((option) => (
     <Picker.Item key={option.value} value={option.value} label={option.label} style={androidItemStyle} />
   ));
+  const labelWithValue = `${fieldProps.label}, ${selectedOption?.label}`;
   const pickerProps = {
-    accessibilityLabel: fieldProps.label,
+    // TalkBack reads the label instead of the selected item.
+    accessibilityLabel: Platform.OS === 'android' ? labelWithValue : fieldProps.label,
     selectedValue: value,
     onValueChange: (next: T) => onChange(next),
   };
@@ -67,12 +69,7 @@ export function PickerField<T extends string>({
   };
   return (
     <FieldFrame {...fieldProps}>
-      <Pressable
-        role="button"
-        aria-label={`${fieldProps.label}, ${selectedOption?.label}`}
-        aria-expanded={isActive}
-        onPress={toggleWheel}
-      >
+      <Pressable role="button" aria-label={labelWithValue} aria-expanded={isActive} onPress={toggleWheel}>
         {valueBox}
       </Pressable>
       {isActive && (
@@ -86,5 +83,12 @@ export function PickerField<T extends string>({
 
 const styles = StyleSheet.create({
   valueBox: { ...layout.row, gap: space.sm, paddingVertical: space.sm },
-  transparent: { position: 'absolute', width: '100%', height: '100%', opacity: 0, fontSize: 16 },
+  transparent: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+    fontSize: 16,
+  },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
-import { NO_OUTLINE, layout, typography } from '@/theme';
+import { MAX_FONT_SCALE, NO_OUTLINE, layout, typography } from '@/theme';
 import { useFieldBox } from './field';
 import { Icon } from './icon';
 
@@ -22,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

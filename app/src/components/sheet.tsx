@@ -1,5 +1,5 @@
 import { createContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors, useWords } from '@/contexts/preferences';
 import { useRequired } from '@/contexts/required';
 import { common } from '@/lang/common';
@@ -11,6 +11,9 @@ import { Overlay } from './overlay';
 import { CloseButton } from './round-button';
 import { Scroller } from './scroller';
 import { Heading } from './text';
+
+/** In a shorter window, a fixed footer and the keyboard would leave no room for the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 interface SheetControls {
   titleId: string;
@@ -42,7 +45,12 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
   if (children && children !== page) setPage(children);
   if (isConfirmingDiscard && !isDirty) setIsConfirmingDiscard(false);
 
-  const dismiss = (): void => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const isOpen = Boolean(children);
+  const dismiss = (): void => {
+    Keyboard.dismiss();
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  };
   const discardPrompt = isConfirmingDiscard && (
     <>
       <Notice alert tone="warning" icon="warning" message={messages.discardQuestion} />
@@ -52,9 +60,14 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
   );
   const safeArea = { marginTop: insets.top + space.lg, paddingBottom: insets.bottom };
   return (
-    <Overlay visible={Boolean(children)} titleId={titleId} onDismiss={dismiss} onHidden={() => setPage(null)}>
+    <Overlay visible={isOpen} titleId={titleId} onDismiss={dismiss} onHidden={() => setPage(null)}>
       <View
-        style={[styles.sheet, safeArea, { backgroundColor: colors.background, borderColor: colors.line }]}
+        style={[
+          styles.sheet,
+          safeArea,
+          { backgroundColor: colors.background, borderColor: colors.line },
+          !isOpen && styles.closing,
+        ]}
       >
         <SheetContext value={{ titleId, dismiss, setIsDirty, discardPrompt }}>{page}</SheetContext>
       </View>
@@ -79,7 +92,9 @@ export function SheetPage({ title, footer, dirty = false, children }: SheetPageP
     setIsDirty(dirty);
     return () => setIsDirty(false);
   }, [dirty, setIsDirty]);
-  const footerContent = discardPrompt || footer;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isFooterFixed = windowHeight / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const fixedFooter = discardPrompt || (isFooterFixed && footer);
   const isContentClipped = contentHeight - space.lg > viewportHeight;
   return (
     <>
@@ -96,10 +111,11 @@ export function SheetPage({ title, footer, dirty = false, children }: SheetPageP
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
+        {!fixedFooter && footer}
       </Scroller>
-      {footerContent && (
+      {fixedFooter && (
         <View style={[styles.footer, { borderColor: isContentClipped ? colors.line : colors.background }]}>
-          {footerContent}
+          {fixedFooter}
         </View>
       )}
     </>
@@ -116,6 +132,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     borderTopWidth: 1,
   },
+  // A second tap during the closing animation would repeat the page's action.
+  closing: { pointerEvents: 'none' },
   header: { ...layout.row, padding: space.lg, paddingBottom: space.sm },
   content: { paddingBottom: space.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },

@@ -61,7 +61,7 @@ export function Loading(): ReactNode {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const message = explain(error, useLanguage());
   const messages = useWords(common);
   useAnnounce(message);

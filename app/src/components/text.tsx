@@ -2,7 +2,7 @@ import { useEffect, useRef, type ComponentProps, type ReactNode, type Ref } from
 import { Text as NativeText } from 'react-native';
 import { useColors } from '@/contexts/preferences';
 import { moveFocus } from '@/navigation/frame';
-import { typography, type ColorName } from '@/theme';
+import { MAX_FONT_SCALE, typography, type ColorName } from '@/theme';
 
 interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: keyof typeof typography;
@@ -12,8 +12,14 @@ interface TextProps extends ComponentProps<typeof NativeText> {
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...rest }: TextProps): ReactNode {
-  const look = [typography[variant], { color: useColors()[color] }];
-  return <NativeText {...rest} style={[look, center && { textAlign: 'center' }, style]} />;
+  const baseStyle = [typography[variant], { color: useColors()[color] }];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...rest}
+      style={[baseStyle, center && { textAlign: 'center' }, style]}
+    />
+  );
 }
 
 interface HeadingProps extends TextProps {

@@ -18,7 +18,6 @@ export function Tabs(): ReactNode {
   return (
     <AboveTabBar value={Platform.OS === 'android'}>
       <WindowInsetsContext value={windowInsets}>
-        {' '}
         <NativeTabs
           backgroundColor={colors.card}
           indicatorColor={colors.primaryTint}

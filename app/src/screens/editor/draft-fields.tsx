@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Field, FieldError } from '@/components/field';
 import { useColors, useWords } from '@/contexts/preferences';
 import { editorWords } from '@/lang/editor';
-import { NO_OUTLINE, layout, size, space, typography } from '@/theme';
+import { MAX_FONT_SCALE, NO_OUTLINE, layout, size, space, typography } from '@/theme';
 import { toggleHeading } from './toggle-heading';
 
 /** A multiline input grows with its text on a phone. A browser needs this CSS property. */
@@ -48,6 +48,7 @@ export function DraftFields({ draft, errors, readOnly, onChange, children }: Dra
           onChangeText={(title) => onChange({ title })}
           onSubmitEditing={() => bodyInput.current?.focus()}
           enterKeyHint="next"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           submitBehavior="submit"
           // React Native for Web reads this prop instead of `submitBehavior`.

@@ -1,7 +1,7 @@
 import { normalizeText } from '@handfast/core/text/clean';
 import { joinJurisdiction, type DraftText } from '@handfast/core/text/draft';
 import type { ReactNode } from 'react';
-import { AgreementText } from '@/components/agreement-text';
+import { MarkedText } from '@/components/diff-view';
 import { Heading, Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
@@ -14,7 +14,7 @@ export function DraftPreview({ draft }: { draft: DraftText }): ReactNode {
     <>
       <Heading>{draft.title.trim() || agreementsWords[language].untitled}</Heading>
       {body ? (
-        <AgreementText body={body} />
+        <MarkedText body={body} />
       ) : (
         <Text color="muted">{editorWords[language].nothingToPreview}</Text>
       )}

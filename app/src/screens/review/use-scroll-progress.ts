@@ -12,8 +12,8 @@ interface ScrollProgress {
   setFullyRendered(isFullyRendered: boolean): void;
 }
 
-/** The padding below the last line. It also absorbs rounding errors on a zoomed screen. */
-const END_TOLERANCE = space.xl;
+/** Exceeds the padding below the last line, because a screen reader scrolls only until that line is visible. */
+const END_TOLERANCE = space.xl + space.sm;
 
 export function useScrollProgress(): ScrollProgress {
   const [hasReachedEnd, setReachedEnd] = useState(false);

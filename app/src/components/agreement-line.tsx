@@ -1,17 +1,19 @@
-import { toBlocks, type Block } from '@handfast/core/text/blocks';
-import { memo, type ReactNode } from 'react';
+import type { Block } from '@handfast/core/text/blocks';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Heading, Text } from './text';
 
 const HEADINGS = { 1: 'heading', 2: 'strong', 3: 'labelStrong' } as const;
 
-/** One line of an agreement. Children stand in for its text, as a diff's marked spans do. */
+const UNLIMITED_FONT_SCALE = 0;
+
+/** Renders one line of an agreement. `children`, such as a diff's spans, replace `block.text`. */
 export function AgreementLine({ block, children }: { block: Block; children?: ReactNode }): ReactNode {
   const { level, text, direction } = block;
   if (!text && !children) return <View style={styles.blank} />;
   return level === 0 ? (
-    <Text variant="prose" selectable style={styles[direction]}>
+    <Text variant="prose" selectable maxFontSizeMultiplier={UNLIMITED_FONT_SCALE} style={styles[direction]}>
       {children ?? text}
     </Text>
   ) : (
@@ -19,22 +21,13 @@ export function AgreementLine({ block, children }: { block: Block; children?: Re
       level={level + 1}
       variant={HEADINGS[level]}
       selectable
+      maxFontSizeMultiplier={UNLIMITED_FONT_SCALE}
       style={[styles.heading, styles[direction]]}
     >
       {children ?? text}
     </Heading>
   );
 }
-
-export const AgreementText = memo(function AgreementText({ body }: { body: string }): ReactNode {
-  return (
-    <View>
-      {toBlocks(body).map((block, index) => (
-        <AgreementLine key={index} block={block} />
-      ))}
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({
   blank: { height: space.md },
