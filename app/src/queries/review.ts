@@ -1,5 +1,5 @@
 import type { VersionDiff, VersionView } from '@handfast/core/api/views';
-import { loadComparisons } from '@handfast/core/ceremony/comparisons';
+import { loadComparisons, type ComparisonRequest } from '@handfast/core/ceremony/comparisons';
 import { versionJson } from '@handfast/core/evidence/hashes';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -18,14 +18,12 @@ export function useEarlierVersion(
   });
 }
 
-export function useComparisons(
-  version: VersionView,
-  signedVersion: number | null,
-): UseQueryResult<VersionDiff[]> {
+export function useComparisons(request: ComparisonRequest): UseQueryResult<VersionDiff[]> {
+  const { version, signedVersion } = request;
   const { api } = useSession();
   return useQuery({
     queryKey: agreementKey(version.agreementId, 'comparisons', version.number, signedVersion),
-    queryFn: () => loadComparisons(api, version, signedVersion),
+    queryFn: () => loadComparisons(api, request),
   });
 }
 

@@ -70,7 +70,12 @@ export function Review({
       <Title key={participant?.inviteState === 'declined' ? 'declined' : 'open'} text={version.title} />
       <Notice {...standingOf(agreement, language)} />
       <VersionCard version={version} computed={hash.value} />
-      <VersionText reader={reader} version={version} signedVersion={participant?.voidedVersion ?? null} />
+      <VersionText
+        reader={reader}
+        agreement={agreement}
+        version={version}
+        signedVersion={participant?.voidedVersion ?? null}
+      />
       <Parties agreement={agreement} />
       <p class="hint">{terms[language].disclaimer}</p>
       {actions.includes('sign') && !state.receipt ? (

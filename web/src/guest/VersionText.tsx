@@ -1,6 +1,5 @@
 import type { ApiClient } from '@handfast/core/api/client';
-import type { VersionView } from '@handfast/core/api/views';
-import { loadComparisons } from '@handfast/core/ceremony/comparisons';
+import { loadComparisons, type ComparisonRequest } from '@handfast/core/ceremony/comparisons';
 import { review } from '@handfast/core/lang/review';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -10,17 +9,16 @@ import { Segments } from '../ui/Segments';
 import { useLoaded } from '../ui/use-loaded';
 import { Lines, OtherChanges } from './Lines';
 
-interface Props {
+interface Props extends ComparisonRequest {
   reader: ApiClient;
-  version: VersionView;
-  signedVersion: number | null;
 }
 
 /** The frozen text, plain or with its changes. Someone who signed an earlier version starts on the changes. */
-export function VersionText({ reader, version, signedVersion }: Props): VNode {
+export function VersionText(props: Props): VNode {
+  const { reader, version, signedVersion } = props;
   const messages = useWords(review);
   // A version never changes, so its comparisons load once however often the agreement is refreshed.
-  const [load] = useState(() => () => loadComparisons(reader, version, signedVersion));
+  const [load] = useState(() => () => loadComparisons(reader, props));
   const { value: diffs = [], error, reload } = useLoaded(load);
   const [tabIndex, setTabIndex] = useState(signedVersion ? 1 : 0);
   const [baseVersion, setBaseVersion] = useState<number>();

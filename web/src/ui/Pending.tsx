@@ -8,13 +8,18 @@ import { useLanguage } from './language';
 /** Stands in for a screen that is still loading, or that failed to. */
 export function Pending({ error, onRetry }: { error: unknown; onRetry: () => unknown }): VNode {
   const language = useLanguage();
-  const t = site[language];
-  if (!error) return <div class="loading spinner" role="progressbar" aria-label={t.loading} />;
+  const messages = site[language];
+  if (!error) return <div class="loading spinner" role="progressbar" aria-label={messages.loading} />;
   return (
     <>
-      <Hero icon="alert-circle" tone="warning" title={t.failed} text={explainGuestError(error, language)} />
+      <Hero
+        icon="alert-circle"
+        tone="warning"
+        title={messages.failed}
+        text={explainGuestError(error, language)}
+      />
       <div class="actions">
-        <Button onPress={onRetry}>{t.retry}</Button>
+        <Button onPress={onRetry}>{messages.retry}</Button>
       </div>
     </>
   );

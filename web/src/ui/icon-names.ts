@@ -12,7 +12,6 @@ export const ICON_NAMES = [
   'create-outline',
   'document-text',
   'download-outline',
-  'eye',
   'finger-print-outline',
   'flash-outline',
   'information-circle',

@@ -80,6 +80,7 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
         )}
         <VersionCard version={version} computed={hash} />
         <VersionText
+          agreement={agreement}
           version={version}
           signedVersion={(isCurrent && participant?.voidedVersion) || null}
           onRenderProgress={scrollProgress.setFullyRendered}

@@ -1,4 +1,4 @@
-import type { VersionView } from '@handfast/core/api/views';
+import type { ComparisonRequest } from '@handfast/core/ceremony/comparisons';
 import { review } from '@handfast/core/lang/review';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,16 +9,15 @@ import { Text } from '@/components/text';
 import { useWords } from '@/contexts/preferences';
 import { useComparisons } from '@/queries/review';
 
-interface VersionTextProps {
-  version: VersionView;
-  signedVersion: number | null;
+interface VersionTextProps extends ComparisonRequest {
   onRenderProgress(isFullyRendered: boolean): void;
 }
 
 /** The frozen text, plain or with its changes. Someone who signed an earlier version starts on the changes. */
-export function VersionText({ version, signedVersion, onRenderProgress }: VersionTextProps): ReactNode {
+export function VersionText({ onRenderProgress, ...request }: VersionTextProps): ReactNode {
+  const { version, signedVersion } = request;
   const messages = useWords(review);
-  const { data: diffs = [], isLoadingError, refetch } = useComparisons(version, signedVersion);
+  const { data: diffs = [], isLoadingError, refetch } = useComparisons(request);
   const [tab, setTab] = useState(signedVersion ? 'changes' : 'text');
   const [baseVersion, setBaseVersion] = useState<number>();
   const diff = diffs.find(({ from }) => from === baseVersion) ?? diffs[0];
