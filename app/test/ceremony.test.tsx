@@ -1,5 +1,7 @@
-import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
+import { review } from '@handfast/core/lang/review';
+import { createSentAgreement, sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { getLinkToken } from '@handfast/dev/scenarios/signing';
+import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { printAsync } from 'expo-print';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -87,6 +89,30 @@ test('the ceremony passes all five steps and records four factors', async () => 
   ]);
 });
 
+test('a receipt that the clipboard refuses is not reported as copied', async () => {
+  const { services } = await passCodeStep();
+  jest.spyOn(services.clipboard, 'copy').mockResolvedValueOnce(false);
+  await pressButton('Unlock');
+  await drawStroke();
+  await pressButton('Continue');
+  await pressButton('Confirm and sign');
+  await pressButton('Copy the receipt');
+  await expectText('The receipt could not be copied.');
+});
+
+test('a viewer of version 2 is not offered a diff that the server would refuse', async () => {
+  const { backend, owner, launchApp } = await createPhoneWithOwner();
+  const viewer = await signUp(backend, createPerson('Tom Weller'));
+  const { id } = await createSentAgreement(backend, owner, {
+    participants: [owner, { ...viewer, role: 'viewer' }],
+  });
+  await sendNextVersion(backend, owner, id, 'Agreed.');
+  await launchApp(`/agreements/${id}/review`, viewer);
+  await expectText('End of version 2');
+  await advanceTimers(100);
+  expect(screen.queryByText(review.en.loadChanges)).toBeNull();
+});
+
 test('a phone with a passcode and no biometrics is asked for the passcode', async () => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
   await passCodeStep();
@@ -120,6 +146,15 @@ test('a lost passkey leads to Account and cannot be skipped', async () => {
   await expectText('Passkeys');
 });
 
+if (Platform.OS === 'ios') {
+  test('a failed passkey points to the Face ID setting', async () => {
+    jest.mocked(getPasskey).mockRejectedValue(new Error('BiometricException'));
+    await passCodeStep({ hasPasskey: true });
+    await pressButton('Use my passkey');
+    await expectText(/needs Face ID or Touch ID/);
+  });
+}
+
 if (Platform.OS === 'android') {
   test('the back button asks before it cancels the ceremony', async () => {
     await passCodeStep();
@@ -146,6 +181,8 @@ test('the reading copy escapes the agreement text', async () => {
 test('a link in the app scheme keeps its fragment and opens the invitation', async () => {
   const { backend, owner, launchApp } = await createPhoneWithOwner();
   await createSentAgreement(backend, owner, { participants: [owner] });
-  await launchApp(redirectSystemPath({ path: `handfast://s#${getLinkToken(backend, owner)}` }));
+  await launchApp(
+    redirectSystemPath({ path: `handfast://s#${getLinkToken(backend, owner)}`, initial: false }),
+  );
   await expectText('Marta Okafor invites you to sign');
 });

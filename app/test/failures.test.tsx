@@ -1,5 +1,5 @@
 import { createFrozenDraft, createSentAgreement } from '@handfast/dev/scenarios/agreements';
-import { createPerson } from '@handfast/dev/scenarios/users';
+import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import { screen } from 'expo-router/testing-library';
 import * as nextStep from '@/screens/participants/next-step';
 import { advanceTimers, createPhoneWithOwner, expectText, fillField, pressButton } from './phone';
@@ -118,6 +118,20 @@ describe('Retry after a lost response', () => {
     await expectText('The invitations are on their way.');
     expect(backend.mailbox.getMessagesTo(jonas.contact)).toHaveLength(1);
   });
+});
+
+test('an agreement whose access was revoked is not restored from the cache', async () => {
+  const invitee = await signUp(backend, jonas);
+  const { id: agreementId, participants } = await createSentAgreement(backend, owner, {
+    participants: [jonas],
+  });
+  await launchApp(`/agreements/${agreementId}`, invitee);
+  await expectText(TITLE);
+  await owner.api.revoke({ agreementId, participantId: participants[0].id });
+  await advanceTimers(6_000);
+  backend.network.offline = true;
+  await launchApp(`/agreements/${agreementId}`);
+  await expectText('Connection needed');
 });
 
 test('a failed autosave is reported', async () => {

@@ -2,8 +2,8 @@ import { DAY } from '@handfast/core/time';
 import { createFrozenDraft, createSentAgreement } from '@handfast/dev/scenarios/agreements';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, FlatList, Modal, Platform } from 'react-native';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Dimensions, FlatList, Modal, Platform, ScrollView } from 'react-native';
 import {
   advanceTimers,
   createPhoneWithOwner,
@@ -13,6 +13,7 @@ import {
   pressControl,
 } from './phone';
 
+const SHEET_ANIMATION_MS = 400;
 const jonas = createPerson('Jonas Lindqvist');
 const priya = createPerson('Priya Raman');
 
@@ -23,7 +24,9 @@ beforeEach(async () => {
 
 async function selectPickerValue(label, value) {
   if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}, `));
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel.startsWith(label));
   fireEvent(picker, 'valueChange', value);
 }
 
@@ -53,6 +56,13 @@ describe('Agreements list', () => {
     const { title } = await createSentAgreement(backend, owner, { participants: [jonas] });
     await launchApp();
     await expectText(title);
+  });
+
+  test('does not claim "No agreements yet" if a list failed to load', async () => {
+    await createFrozenDraft(owner);
+    backend.failNext('listAgreements', 'server_error');
+    await launchApp('/', owner);
+    await expectText(/^Something went wrong on our side/);
   });
 
   test('refetches on pull to refresh', async () => {
@@ -145,6 +155,41 @@ describe('Participants', () => {
     await fillField('Full name', priya.name);
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
     await expectText('Discard your changes?');
+  });
+
+  test('a screen reader gets a picker’s label and value from a visible element', async () => {
+    await pressButton('Add a participant');
+    await advanceTimers(SHEET_ANIMATION_MS);
+    expect(screen.getByLabelText('Role, Signer')).toBeVisible();
+  });
+
+  test('the backdrop, which screen readers skip, closes the sheet', async () => {
+    await pressButton('Send invitations');
+    await advanceTimers(SHEET_ANIMATION_MS);
+    expect(screen.queryByTestId('backdrop')).toBeNull();
+    fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
+    await advanceTimers(SHEET_ANIMATION_MS);
+    expect(screen.queryByText('Send now')).toBeNull();
+  });
+
+  test('a second tap on a closing sheet does not repeat its action', async () => {
+    await pressButton('Send invitations');
+    await pressButton('Send now');
+    await pressButton(/Jonas Lindqvist/);
+    await pressButton('Resend the invitation');
+    await pressButton('Resend');
+    await pressButton('Resend');
+    expect(backend.mailbox.getMessagesTo(jonas.contact)).toHaveLength(2);
+  });
+
+  test('in a short window a sheet’s buttons scroll with its content', async () => {
+    const originalWindow = Dimensions.get('window');
+    await pressButton('Add a participant');
+    act(() => Dimensions.set({ window: { ...originalWindow, height: 390, fontScale: 1 } }));
+    const [content] = screen.UNSAFE_getByType(Modal).findAllByType(ScrollView);
+    const submitButton = within(content).queryByText('Add signer');
+    act(() => Dimensions.set({ window: originalWindow }));
+    expect(submitButton).not.toBeNull();
   });
 
   test('sends with the selected deadline', async () => {

@@ -1,3 +1,4 @@
+import { MINUTE } from '@handfast/core/time';
 import { createPerson, signIn } from '@handfast/dev/scenarios/users';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from 'expo-router/testing-library';
@@ -52,12 +53,20 @@ test('a restart returns to code entry without sending another code', async () =>
   expect(backend.mailbox.messages).toHaveLength(1);
 });
 
-test('going back from code entry returns to the e-mail field', async () => {
+test('going back from code entry keeps the e-mail address for correction', async () => {
   await createPhone().launchApp();
   await requestCode(EMAIL);
   if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   else await pressButton('Back');
-  await expectText('Send me a code');
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue(EMAIL);
+});
+
+test('a new code is not shown as expired on a device whose clock is an hour ahead', async () => {
+  const { backend, launchApp } = createPhone();
+  await backend.advanceClock(-60 * MINUTE);
+  await launchApp();
+  await requestCode(EMAIL);
+  await expectText(/^Valid for (9:59|10:00)$/);
 });
 
 test('the correct code is refused after five wrong codes', async () => {

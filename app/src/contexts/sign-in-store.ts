@@ -73,9 +73,9 @@ export function createSignInStore(
   return {
     end,
     async restore() {
-      // The keystore can lose its key, as when the screen lock is reset. Signing in again mends that.
-      const kept = await readJson<SignIn>(secrets, KEY).catch(() => null);
-      return kept && (await storage.getItem(INSTALLED)) ? open(kept) : publish({});
+      // The keystore can lose its key, as when the screen lock is reset. The user then signs in again.
+      const storedSignIn = await readJson<SignIn>(secrets, KEY).catch(() => null);
+      return storedSignIn && (await storage.getItem(INSTALLED)) ? open(storedSignIn) : publish({});
     },
     async start(signIn) {
       await Promise.all([keep(signIn), storage.setItem(INSTALLED, 'yes')]);

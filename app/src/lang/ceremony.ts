@@ -13,6 +13,8 @@ export const ceremonyWords = catalogue(
     newCodeTitle: 'You need a new code',
     drawingKept: 'What you drew is kept.',
     lostPasskey: 'Lost it? Remove it in Account',
+    passkeyNeedsBiometrics:
+      'On this device, a passkey needs Face ID or Touch ID. Check in Settings that it is set up and allowed for Handfast.',
     unlockTitle: 'Unlock your device',
     unlockText: 'Use your face, your fingerprint or your passcode. It never leaves this device.',
     unlock: 'Unlock',
@@ -20,6 +22,7 @@ export const ceremonyWords = catalogue(
     padHint: 'Double-tap and hold, then move your finger to draw.',
     copyReceipt: 'Copy the receipt',
     receiptCopied: 'Receipt copied',
+    copyFailed: 'The receipt could not be copied.',
     openCaseFile: 'Open case file',
     signIn: 'Sign in to continue',
     useBrowser: 'Continue in the browser',
@@ -43,6 +46,8 @@ export const ceremonyWords = catalogue(
     newCodeTitle: 'Il vous faut un nouveau code',
     drawingKept: 'Votre tracé est conservé.',
     lostPasskey: 'Perdue\u00a0? Supprimez-la dans Compte',
+    passkeyNeedsBiometrics:
+      'Sur cet appareil, une clé d’accès demande Face ID ou Touch ID. Vérifiez dans Réglages qu’il est configuré et autorisé pour Handfast.',
     unlockTitle: 'Déverrouillez votre appareil',
     unlockText: 'Utilisez votre visage, votre empreinte ou votre code. Ils ne quittent jamais cet appareil.',
     unlock: 'Déverrouiller',
@@ -50,6 +55,7 @@ export const ceremonyWords = catalogue(
     padHint: 'Touchez deux fois et maintenez, puis déplacez le doigt pour tracer.',
     copyReceipt: 'Copier le reçu',
     receiptCopied: 'Reçu copié',
+    copyFailed: 'Le reçu n’a pas pu être copié.',
     openCaseFile: 'Ouvrir le dossier',
     signIn: 'Se connecter pour continuer',
     useBrowser: 'Continuer dans le navigateur',

@@ -1,3 +1,4 @@
+import { isRefusal } from '@handfast/core/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
@@ -44,8 +45,11 @@ export async function restoreCache(storage: Store): Promise<QueryClient> {
     maxAge: Infinity,
     dehydrateOptions: {
       // By default a query whose last refresh failed is dropped, which is every query once offline.
+      // `not_found` means that access was revoked, so that data must not be readable after a restart.
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        PERSISTED_KEY_PREFIXES.includes(String(queryKey[0])) && state.data !== undefined,
+        PERSISTED_KEY_PREFIXES.includes(String(queryKey[0])) &&
+        state.data !== undefined &&
+        !isRefusal(state.error, 'not_found'),
     },
   });
   // A rejection means that the stored cache was corrupt and has been removed.

@@ -8,6 +8,7 @@ import { useLanguage } from '@/contexts/preferences';
 import { useAccount, useSession } from '@/contexts/session';
 import { accountWords } from '@/lang/account';
 import { signInWords } from '@/lang/sign-in';
+import { useSendSignInCode } from '@/queries/sign-in-code';
 import { CodeEntry } from '../sign-in/code-entry';
 
 function FreshCodePage({ onPassed }: { onPassed(): void }): ReactNode {
@@ -15,10 +16,10 @@ function FreshCodePage({ onPassed }: { onPassed(): void }): ReactNode {
   const { api } = useSession();
   const { email } = useAccount().user;
   const [expiresAt, setExpiresAt] = useState<string>();
-  const send = async (): Promise<void> =>
-    setExpiresAt((await api.requestSignInCode({ email, language })).expiresAt);
-  const { error, mutate: sendFirst } = useMutation({ mutationFn: send });
-  useEffect(() => sendFirst(), [sendFirst]);
+  const sendSignInCode = useSendSignInCode();
+  const requestCode = (): Promise<void> => sendSignInCode(email).then(setExpiresAt);
+  const { error, mutate: requestFirstCode } = useMutation({ mutationFn: requestCode });
+  useEffect(() => requestFirstCode(), [requestFirstCode]);
   return (
     <SheetPage title={accountWords[language].confirmItIsYou}>
       {expiresAt ? (
@@ -27,11 +28,11 @@ function FreshCodePage({ onPassed }: { onPassed(): void }): ReactNode {
           <CodeEntry
             expiresAt={expiresAt}
             check={(code) => api.confirmSignIn({ code }).then(onPassed)}
-            resend={send}
+            resend={requestCode}
           />
         </>
       ) : (
-        <Pending query={{ error, refetch: sendFirst }} />
+        <Pending query={{ error, refetch: requestFirstCode }} />
       )}
     </SheetPage>
   );

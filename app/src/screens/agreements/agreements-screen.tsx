@@ -25,14 +25,14 @@ function routeOf(entry: Entry): string {
 export function AgreementsScreen(): ReactNode {
   const messages = useWords(agreementsWords);
   const { tabs } = useWords(common);
-  const { tab, list, entries, allEmpty, choose, follow } = useTabs();
+  const { tab, list, entries, hasNoAgreements, selectTab, trackAgreement } = useTabs();
   const createMutation = useCreateDraft();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useResumeCeremonyOnLaunch();
 
-  const createDraft = (): void => createMutation.mutate(undefined, { onSuccess: follow });
+  const createDraft = (): void => createMutation.mutate(undefined, { onSuccess: trackAgreement });
   const openEntry = (entry: Entry): void => {
-    follow(entry.id);
+    trackAgreement(entry.id);
     router.push(routeOf(entry));
   };
   const refreshList = (): void => {
@@ -45,13 +45,13 @@ export function AgreementsScreen(): ReactNode {
       <Segments
         options={LIST_TABS.map((value) => ({ value, label: messages.tabs[value] }))}
         value={tab}
-        onChange={choose}
+        onChange={selectTab}
       />
       {(list.data || entries.length > 0) && <StaleBanner query={list} />}
     </>
   );
   const emptyState = (
-    <EmptyState icon="documents" {...(allEmpty ? messages.none : messages.empty[tab])}>
+    <EmptyState icon="documents" {...(hasNoAgreements ? messages.none : messages.empty[tab])}>
       <Button icon="add" label={messages.create} onPress={createDraft} />
     </EmptyState>
   );

@@ -14,10 +14,11 @@ interface ListTabs {
   tab: Tab;
   list: AgreementList;
   entries: Entry[];
-  allEmpty: boolean;
-  choose(tab: Tab): void;
-  /** Shows whichever tab holds this agreement, which may have moved on by the time that the person is back. */
-  follow(agreementId: string): void;
+  /** True only if every list has loaded and is empty. */
+  hasNoAgreements: boolean;
+  selectTab(tab: Tab): void;
+  /** Selects the tab that contains `agreementId`, also after its status changes. */
+  trackAgreement(agreementId: string): void;
 }
 
 export function useTabs(): ListTabs {
@@ -27,25 +28,28 @@ export function useTabs(): ListTabs {
     completed: useAgreementList('completed'),
     cancelled: useAgreementList('cancelled'),
   };
-  const local = useDrafts().data?.filter((draft) => draft.baseVersion === 0 && !isEmpty(draft)) ?? [];
-  const [wish, setWish] = useState<{ tab?: Tab; agreementId?: string }>({});
+  const localDrafts = useDrafts().data?.filter((draft) => draft.baseVersion === 0 && !isEmpty(draft)) ?? [];
+  const [selection, setSelection] = useState<{ tab?: Tab; agreementId?: string }>({});
 
-  function entriesOf(tab: Tab): Entry[] {
-    const listed = lists[tab].data ?? [];
-    if (tab !== 'draft') return listed;
-    const others = listed.filter(({ id }) => !local.some((draft) => draft.id === id));
-    return [...local, ...others].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  function getEntries(tab: Tab): Entry[] {
+    const summaries = lists[tab].data ?? [];
+    if (tab !== 'draft') return summaries;
+    const serverDrafts = summaries.filter(({ id }) => !localDrafts.some((draft) => draft.id === id));
+    return [...localDrafts, ...serverDrafts].sort(
+      (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+    );
   }
 
-  const followed = LIST_TABS.find((tab) => entriesOf(tab).some(({ id }) => id === wish.agreementId));
-  const firstFilled = BY_URGENCY.find((tab) => lists[tab].isPending || entriesOf(tab).length > 0);
-  const tab = followed ?? wish.tab ?? firstFilled ?? 'pending';
+  const trackedTab = LIST_TABS.find((tab) => getEntries(tab).some(({ id }) => id === selection.agreementId));
+  // A list that is loading or has failed may have entries, so it is not skipped.
+  const defaultTab = BY_URGENCY.find((tab) => !lists[tab].data || getEntries(tab).length > 0);
+  const tab = trackedTab ?? selection.tab ?? defaultTab ?? 'pending';
   return {
     tab,
     list: lists[tab],
-    entries: entriesOf(tab),
-    allEmpty: LIST_TABS.every((each) => entriesOf(each).length === 0),
-    choose: (chosen) => setWish({ tab: chosen }),
-    follow: (agreementId) => setWish({ tab, agreementId }),
+    entries: getEntries(tab),
+    hasNoAgreements: defaultTab === undefined,
+    selectTab: (selectedTab) => setSelection({ tab: selectedTab }),
+    trackAgreement: (agreementId) => setSelection({ tab, agreementId }),
   };
 }

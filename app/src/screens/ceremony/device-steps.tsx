@@ -4,6 +4,7 @@ import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import { signing } from '@handfast/core/lang/signing';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { Hero } from '@/components/states';
 import { Text } from '@/components/text';
@@ -46,6 +47,8 @@ export function PasskeyStep({ flow, state, view }: Ceremony & { view: CeremonyVi
       secondaryAction={hasFailed && <Button kind="plain" {...fallbackAction} />}
     >
       <Hero icon="key" title={messages.passkeyTitle} message={messages.passkeyText} />
+      {/* On iOS, react-native-passkeys rejects without a prompt if the app cannot use biometrics. */}
+      <Aside text={hasFailed && Platform.OS === 'ios' && messages.passkeyNeedsBiometrics} />
       <FactorChecklist view={view} />
       <Aside text={hasFailed && isBrowser && messages.skipPasskeyNote} />
     </StepScreen>

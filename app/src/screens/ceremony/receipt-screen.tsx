@@ -61,8 +61,9 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
   ));
 
   async function copyReceipt(): Promise<void> {
-    await clipboard.copy([title, ...[...fields, ...hashes].map((field) => field.join('\n'))].join('\n\n'));
-    toast({ message: messages.receiptCopied });
+    const paragraphs = [...fields, ...hashes].map((field) => field.join('\n'));
+    const isCopied = await clipboard.copy([title, ...paragraphs].join('\n\n'));
+    toast({ message: isCopied ? messages.receiptCopied : messages.copyFailed });
   }
 
   return (

@@ -17,14 +17,19 @@ import { useSession } from '@/contexts/session';
 import { signInWords } from '@/lang/sign-in';
 import { space } from '@/theme';
 
-export function EmailStep({ send }: { send(email: string): Promise<void> }): ReactNode {
-  const words = useWords(signInWords);
-  const noticeWords = useWords(notices);
+interface EmailStepProps {
+  initialEmail: string;
+  requestCode(email: string): Promise<void>;
+}
+
+export function EmailStep({ initialEmail, requestCode }: EmailStepProps): ReactNode {
+  const messages = useWords(signInWords);
+  const noticeMessages = useWords(notices);
   const { tagline } = useWords(terms);
   const { ended } = useSession();
-  const [email, setEmail] = useState('');
-  const sending = useMutation({ mutationFn: () => send(readEmail(email, 'email')) });
-  const errors = useFieldErrors(sending.error, ['email']);
+  const [email, setEmail] = useState(initialEmail);
+  const codeMutation = useMutation({ mutationFn: () => requestCode(readEmail(email, 'email')) });
+  const errors = useFieldErrors(codeMutation.error, ['email']);
   return (
     <Screen leading={null}>
       <View style={styles.form}>
@@ -33,28 +38,33 @@ export function EmailStep({ send }: { send(email: string): Promise<void> }): Rea
           {tagline.replace('. ', '.\n')}
         </Heading>
         <Text color="muted" style={styles.pitch}>
-          {words.pitch}
+          {messages.pitch}
         </Text>
-        {ended && <Notice alert message={words.ended[ended]} />}
+        {ended && <Notice alert message={messages.ended[ended]} />}
         <Field
-          label={words.email}
+          label={messages.email}
           error={errors.at.email}
           value={email}
           onChangeText={setEmail}
-          onSubmitEditing={() => sending.isPending || sending.mutate()}
+          onSubmitEditing={() => codeMutation.isPending || codeMutation.mutate()}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
         />
-        <Problem error={errors.elsewhere} onRetry={sending.mutate} />
-        <Button label={words.sendCode} busy={sending.isPending} onPress={sending.mutate} />
-        <Button kind="plain" icon="qr-code-outline" label={words.verify} onPress={() => router.push('/v')} />
+        <Problem error={errors.elsewhere} onRetry={codeMutation.mutate} />
+        <Button label={messages.sendCode} busy={codeMutation.isPending} onPress={codeMutation.mutate} />
+        <Button
+          kind="plain"
+          icon="qr-code-outline"
+          label={messages.verify}
+          onPress={() => router.push('/v')}
+        />
       </View>
       <View>
         <Text variant="caption" color="muted" center>
-          {words.adultsOnly}
+          {messages.adultsOnly}
         </Text>
         <View style={styles.links}>
           {(['terms', 'privacy'] as const).map((name) => (
@@ -62,7 +72,7 @@ export function EmailStep({ send }: { send(email: string): Promise<void> }): Rea
               key={name}
               kind="plain"
               small
-              label={noticeWords[name].title}
+              label={noticeMessages[name].title}
               onPress={() => router.push(`/about/${name}`)}
             />
           ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BackButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Hero } from '@/components/states';
@@ -7,6 +7,7 @@ import { useSession } from '@/contexts/session';
 import { signInWords } from '@/lang/sign-in';
 import { Onward } from '@/navigation/signed-in-only';
 import { useAndroidBack } from '@/navigation/use-android-back';
+import { useSendSignInCode } from '@/queries/sign-in-code';
 import { EligibilityScreen } from '../eligibility/eligibility-screen';
 import { CodeEntry } from './code-entry';
 import { EmailStep } from './email-step';
@@ -32,20 +33,26 @@ function CodeStep({ email, onBack, children }: CodeStepProps): ReactNode {
 function SignInSteps(): ReactNode {
   const language = useLanguage();
   const { api, start: startSession } = useSession();
+  const sendSignInCode = useSendSignInCode();
   const [pendingCode, setPendingCode] = useAwaitedCode();
+  const [previousEmail, setPreviousEmail] = useState('');
 
   async function requestCode(email: string): Promise<void> {
-    setPendingCode({ email, ...(await api.requestSignInCode({ email, language })) });
+    setPendingCode({ email, expiresAt: await sendSignInCode(email) });
   }
-  if (!pendingCode) return <EmailStep send={requestCode} />;
+  if (!pendingCode) return <EmailStep initialEmail={previousEmail} requestCode={requestCode} />;
 
   const { email, expiresAt } = pendingCode;
   async function verifyCode(code: string): Promise<void> {
     await startSession(await api.signIn({ email, code, language }));
     setPendingCode(null);
   }
+  function editEmail(): void {
+    setPreviousEmail(email);
+    setPendingCode(null);
+  }
   return (
-    <CodeStep email={email} onBack={() => setPendingCode(null)}>
+    <CodeStep email={email} onBack={editEmail}>
       <CodeEntry expiresAt={expiresAt} check={verifyCode} resend={() => requestCode(email)} />
     </CodeStep>
   );
