@@ -23,7 +23,7 @@ const DATA_DIRECTORY = process.env.DEV_DATA ?? join(import.meta.dirname, '.data'
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
-    .find((one) => one?.family === 'IPv4' && !one.internal);
+    .find((info) => info?.family === 'IPv4' && !info.internal);
   if (!lanInterface)
     throw new StartError(
       'This computer has no network address that a phone could reach. Join a network, or leave out --phone.',
@@ -31,7 +31,7 @@ function findLanAddress(): string {
   return lanInterface.address;
 }
 
-/** The links in the inbox are the only way into a guest's pages, so they are kept between runs. */
+/** Saves messages on exit and restores them, because link tokens are stored nowhere else. */
 function persistMessages({ messages }: Mailbox, isNewDatabase: boolean): void {
   const file = join(DATA_DIRECTORY, 'inbox.bin');
   if (!isNewDatabase && existsSync(file))
@@ -39,9 +39,9 @@ function persistMessages({ messages }: Mailbox, isNewDatabase: boolean): void {
   process.on('exit', () => writeFileSync(file, serialize(messages)));
 }
 
-async function printUrlWhenReady(what: string, url: string): Promise<void> {
+async function printUrlWhenReady(label: string, url: string): Promise<void> {
   await waitUntil(() => isUrlReady(url), 200);
-  console.log(`  ${what.padEnd(24)}${url}`);
+  console.log(`  ${label.padEnd(24)}${url}`);
 }
 
 async function main(): Promise<void> {

@@ -21,7 +21,7 @@ export async function startInbox(port = 0, host = '127.0.0.1'): Promise<Inbox> {
   const mailbox = new Mailbox();
   const app = express().use(createInboxRouter(mailbox));
   const web = createServer(app).listen(port, host);
-  // A sender that is stopped mid-message resets its connection, which is no fault of the inbox.
+  // Ignores ECONNRESET from a sender that is killed during a message.
   const smtp = createSmtpServer(mailbox).on('error', () => undefined);
   const mail = smtp.listen(0, '127.0.0.1').on('connection', (socket) => socket.setNoDelay());
   await Promise.all([once(web, 'listening'), once(mail, 'listening')]);

@@ -40,14 +40,12 @@ export const accountHandlers = {
   signOut: (store, _input, token) => (store.sessions.delete(token) ? {} : refuse('unauthorized')),
   getMe: (store, _input, token) => requireAccount(store, token).user,
   updateMe: (store, input, token) => Object.assign(requireAccount(store, token).user, input),
-  confirmEligibility: (store, input, token) =>
-    Object.assign(
-      requireAccount(store, token).user,
-      readEligibility(input, store.now()) ?? refuse('under_age', { field: 'birthDate' }),
-      {
-        eligibilityConfirmedAt: store.now(),
-      },
-    ),
+  confirmEligibility(store, input, token) {
+    const { user } = requireAccount(store, token);
+    const eligibility = readEligibility(input, store.now()) ?? refuse('under_age', { field: 'birthDate' });
+    if (user.eligibilityConfirmedAt) return user;
+    return Object.assign(user, eligibility, { eligibilityConfirmedAt: store.now() });
+  },
   deleteMe(store, _input, token) {
     const account = requireFreshAccount(store, token);
     store.users.delete(account.userId);
@@ -80,7 +78,7 @@ export const accountHandlers = {
       user,
     );
   },
-  /** Only the credential's id is kept: checking signatures is the real server's part. */
+  /** Stores only the credential id. The attestation is not verified. */
   addPasskey(store, { label, credential }, token) {
     const view = { id: generateId(), label, createdAt: store.now() };
     store.passkeys.push({
@@ -93,8 +91,9 @@ export const accountHandlers = {
   removePasskey(store, { passkeyId }, token) {
     const { userId } = requireFreshAccount(store, token);
     const key =
-      store.passkeys.find((one) => one.id === passkeyId && one.userId === userId) ?? refuse('not_found');
-    store.passkeys = store.passkeys.filter((one) => one !== key);
+      store.passkeys.find((passkey) => passkey.id === passkeyId && passkey.userId === userId) ??
+      refuse('not_found');
+    store.passkeys = store.passkeys.filter((passkey) => passkey !== key);
     return {};
   },
   listSuggestions(store, _input, token) {

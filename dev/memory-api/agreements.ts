@@ -1,4 +1,4 @@
-import { rowOf } from '@handfast/core/agreement/access';
+import { findAccountRow } from '@handfast/core/agreement/access';
 import { ACTIONS, type ActionName } from '@handfast/core/agreement/actions';
 import { allow } from '@handfast/core/agreement/guards';
 import { createAgreement } from '@handfast/core/agreement/lifecycle';
@@ -58,7 +58,7 @@ export const agreementHandlers = {
   listAgreements(store, { status, cursor }, token) {
     const caller = requireEligibleAccount(store, token);
     const all = [...store.agreements.values()]
-      .filter(({ state }) => state.agreement.ownerId === caller.userId || rowOf(state, caller))
+      .filter(({ state }) => state.agreement.ownerId === caller.userId || findAccountRow(state, caller))
       .map(({ state }) => agreementSummary({ state, now: store.now() }, caller))
       .filter((summary) => !status || getListStatuses(summary).includes(status))
       .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));

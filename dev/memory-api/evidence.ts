@@ -25,7 +25,7 @@ export const evidenceHandlers = {
     operator: { name: 'Example Operator', contact: 'help@handfast.test' },
     sealFingerprint: SEAL_FINGERPRINT,
   }),
-  /** Hashes and the chain are recomputed. There are no keys here, so seals and assertions are taken as read. */
+  /** Hashes and the chain are recomputed. There are no keys here, so seals and assertions are assumed valid. */
   verify(store, { code }) {
     const { state, versions, signatures, events } = findByCode(store, code);
     const drawingSha256 = (signatureId: string): string | null => {

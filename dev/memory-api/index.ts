@@ -22,7 +22,7 @@ const HANDLERS: Handlers = {
 export interface MemoryApi extends Backend {
   /** A delay of 15 seconds or more ends in a time-out, as it does over HTTP. */
   network: { offline: boolean; delay: number };
-  /** Fails the next such call. With `after`, the call takes effect first and only its answer is lost. */
+  /** Fails the next call of `operation`. If `when` is 'after', the call takes effect and only its response is lost. */
   failNext(operation: Operation, code: ErrorCode, when?: 'before' | 'after'): void;
 }
 
@@ -46,7 +46,7 @@ export function createMemoryApi(): MemoryApi {
     if (failure?.when === 'before') refuse(failure.code);
     const output = await call(store, operation, input, token ?? '');
     if (failure) refuse(failure.code);
-    // A copy, as over the wire, so that no caller holds the store's own records.
+    // A deep copy, so that callers cannot mutate the store.
     return operation === 'exportFile' ? output : (JSON.parse(JSON.stringify(output)) as unknown);
   });
 

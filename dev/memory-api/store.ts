@@ -28,7 +28,7 @@ export interface StoredAgreement {
   exports: Map<string, CopyCheck['file']>;
 }
 
-/** What the server keeps in PostgreSQL, kept in maps. Messages are delivered at once. */
+/** In-memory equivalent of the database. Messages are delivered synchronously. */
 export class Store {
   readonly mailbox = new Mailbox();
   readonly users = new Map<string, UserView>();
@@ -61,7 +61,7 @@ export class Store {
     return this.agreements.get(id) ?? refuse('not_found');
   }
 
-  /** A change that is never committed serves for reading. */
+  /** Read-only handlers also call this, and do not commit the result. */
   beginChange(id: string): Change {
     const { state } = this.getAgreement(id);
     return new Change(
@@ -119,18 +119,20 @@ export class Store {
 
   private apply(stored: StoredAgreement, { type, payload, at }: AgreementEvent): void {
     if (type === 'signature_voided') {
-      stored.signatures = stored.signatures.map((one) =>
-        one.id === payload.signatureId ? { ...one, voidedAt: at } : one,
+      stored.signatures = stored.signatures.map((signature) =>
+        signature.id === payload.signatureId ? { ...signature, voidedAt: at } : signature,
       );
     }
     if (type !== 'person_erased') return;
     const { participantId, parts } = payload;
-    stored.signatures = stored.signatures.map((one) =>
-      one.participantId === participantId ? { ...one, ...erasedSignatureFields(parts) } : one,
+    stored.signatures = stored.signatures.map((signature) =>
+      signature.participantId === participantId
+        ? { ...signature, ...erasedSignatureFields(parts) }
+        : signature,
     );
-    stored.versions = stored.versions.map((one) => ({
-      ...one,
-      roster: one.roster && rosterWithout(one.roster, participantId),
+    stored.versions = stored.versions.map((version) => ({
+      ...version,
+      roster: version.roster && rosterWithout(version.roster, participantId),
     }));
   }
 

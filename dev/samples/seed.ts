@@ -11,7 +11,7 @@ const PRIYA: Person = { name: 'Priya Raman', contact: '+447700900123' };
 const THEO: Person = { name: 'Théo Bernard', contact: 'theo@example.org' };
 const SAM: Person = { name: 'Sam Whitlock', contact: 'sam@example.org' };
 
-/** The story is elapsedMs from this long ago up to now, so that its dates are real and its quotas have lapsed. */
+/** Seeding starts this long before now, so that timestamps are spread out and rate limits have reset. */
 export const SAMPLE_PERIOD_MS = 6 * DAY;
 
 /** Creates one agreement in each state through the public API. */

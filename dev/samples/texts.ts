@@ -40,5 +40,5 @@ Priya Raman looks after Marta Okafor's dog, Biscuit, for ten days in March.
 # Costs
 Marta provides the food, and repays any vet's bill within a week.`;
 
-export const buildShortBody = (what: string): string =>
-  `# What is agreed\n${what}\n\n# Ending it\nEither side may end this with a week's notice.`;
+export const buildShortBody = (clause: string): string =>
+  `# What is agreed\n${clause}\n\n# Ending it\nEither side may end this with a week's notice.`;

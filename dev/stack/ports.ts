@@ -14,7 +14,7 @@ export function findFreePort(): Promise<number> {
   return tryPort(0, '127.0.0.1');
 }
 
-/** The port that a setting names, once it is known to be free. */
+/** Returns the port in the environment variable `setting`, or `defaultPort`. Throws if it is in use. */
 export async function requireFreePort(setting: string, defaultPort: number): Promise<number> {
   const port = Number(process.env[setting] || defaultPort);
   try {

@@ -5,15 +5,15 @@ import { StartError } from '@handfast/server/settings';
 import pg from 'pg';
 import type { SealFiles } from './seal-key';
 
-/** The PostgreSQL server to make databases on, and a database there to connect to while doing so. */
+/** Returns DATABASE_URL with defaults for the host, the user and the maintenance database. */
 function getAdminUrl(): URL {
-  const given = process.env.DATABASE_URL?.trim() || 'postgres://localhost';
-  if (!/^postgres(ql)?:\/\//.test(given) || !URL.canParse(given)) {
+  const databaseUrl = process.env.DATABASE_URL?.trim() || 'postgres://localhost';
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
     throw new StartError(
       'DATABASE_URL must be an address such as postgres://user:password@localhost/postgres.',
     );
   }
-  const url = new URL(given);
+  const url = new URL(databaseUrl);
   if (!url.username && !url.searchParams.has('user'))
     url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
   if (url.pathname.length <= 1) url.pathname = '/postgres';
@@ -36,7 +36,7 @@ async function withAdminClient<T>(work: (client: pg.Client) => Promise<T>): Prom
   }
 }
 
-/** Creates the database unless it exists, and gives its address. */
+/** Creates the database unless it exists, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
   await withAdminClient(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);

@@ -20,10 +20,10 @@ export interface StackOptions {
   databaseUrl: string;
   inbox: Inbox;
   sealFiles: SealFiles;
-  /** Where the guest pages were built. */
+  /** The output directory of `buildWeb`. */
   webDirectory: string;
   appOrigins?: string[];
-  /** Settings, over the ones that suit development. */
+  /** Overrides for the development settings. */
   env?: Record<string, string>;
   logDestination?: DestinationStream;
 }

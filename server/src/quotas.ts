@@ -40,7 +40,7 @@ function getQuotaKey({ settings }: Context, { quota, subject }: QuotaUse): strin
   return hmac(settings, 'quota', quota, subject);
 }
 
-/** Locks the row of each of `quotaUses`, which must have distinct keys, and replaces its timestamps. */
+/** Locks the row of each of `quotaUses` and replaces its timestamps. */
 async function updateQuotas(
   context: Context,
   tx: Db,
@@ -49,13 +49,15 @@ async function updateQuotas(
 ): Promise<void> {
   if (quotaUses.length === 0) return;
   const now = context.now();
-  const usesByKey = new Map(quotaUses.map((use) => [getQuotaKey(context, use), use]));
-  const emptyRows = [...usesByKey.keys()].map((key) => ({ key, uses: [], lastUsedAt: now }));
+  const keys = new Set(quotaUses.map((use) => getQuotaKey(context, use)));
+  const emptyRows = [...keys].map((key) => ({ key, uses: [], lastUsedAt: now }));
   const storedRows = await getLockStatement(tx).execute({ rows: JSON.stringify(emptyRows) });
-  const newRows = [...usesByKey].map(([key, use]) => {
-    const timestamps = storedRows.find((row) => row.key === key)?.uses ?? [];
-    return { key, uses: getNewTimestamps(use, timestamps, now), lastUsedAt: now };
-  });
+  const timestampsByKey = new Map(storedRows.map(({ key, uses }) => [key, uses]));
+  for (const use of quotaUses) {
+    const key = getQuotaKey(context, use);
+    timestampsByKey.set(key, getNewTimestamps(use, timestampsByKey.get(key) ?? [], now));
+  }
+  const newRows = [...timestampsByKey].map(([key, uses]) => ({ key, uses, lastUsedAt: now }));
   await getWriteStatement(tx).execute({ rows: JSON.stringify(newRows) });
 }
 

@@ -12,7 +12,7 @@ const server = await startServerForFile();
 
 /** Creates a user with agreements in every relation to them, then deletes the account. */
 async function setUpDeletedUser() {
-  const user = await signUp(server, createPerson('Zofia Quillfeather'));
+  const user = await signIn(server, createPerson('Zofia Quillfeather'));
   const phone = createPhonePerson(user.name);
   const guest = createPerson('Ana');
   await user.api.confirmEligibility({ ...buildAdultEligibility(user.name), birthDate: '1971-11-23' });
@@ -138,4 +138,33 @@ test('a completed agreement is deleted with its last party', async () => {
   await user.api.deleteMe();
   await owner.api.deleteMe();
   expect(await findTablesContaining(server, agreementId)).toEqual([]);
+});
+
+test('the drawing of a signer who was removed before completion is erased', async () => {
+  const [user, ana] = [await signUp(server, createPerson('Jonas')), createPerson('Ana')];
+  const { owner, agreementId, getParticipantKey, getVerification } = await setUpAgreement(server, [
+    user,
+    ana,
+  ]);
+  await signAsUser(server, user, agreementId);
+  await owner.api.revise({ agreementId });
+  await owner.api.removeParticipant(getParticipantKey(user));
+  await owner.api.freeze({ agreementId, number: 2, title: 'Loan', body: 'Text.' });
+  await signAsGuest(server, ana);
+  await server.waitForJobs();
+  await user.api.deleteMe();
+  expect((await owner.api.listSignatures({ agreementId })).items[0]).toMatchObject({
+    voided: true,
+    drawnImagePng: null,
+  });
+  expect((await getVerification()).result).toBe('match');
+});
+
+test("correcting a contact deletes the previous contact's decline note", async () => {
+  const user = await signUp(server, createPerson('Jonas'));
+  const { owner, agreementId, getParticipantKey, getVerification } = await setUpAgreement(server, [user]);
+  await user.api.decline({ agreementId, note: 'A note before the correction' });
+  await owner.api.updateParticipant({ ...getParticipantKey(user), contact: 'corrected@example.org' });
+  expect(await findTablesContaining(server, 'A note before the correction')).toEqual([]);
+  expect((await getVerification()).result).toBe('match');
 });

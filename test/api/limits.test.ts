@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { MINUTE } from '@handfast/core/time';
 import { createHttpClient } from '@handfast/core/api/http-client';
+import { createMemoryApi } from '@handfast/dev/memory-api/index';
 import { addParticipant, createFrozenDraft } from '@handfast/dev/scenarios/agreements';
 import { startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
@@ -155,4 +156,17 @@ test.each([
     .png({ palette: false })
     .toBuffer();
   expect(await getOutcome(api.sign({ ...signRequest, drawnImagePng: png.toString('base64') }))).toBe('ok');
+});
+
+test('the messages sent by resume count towards the invitation limit', async () => {
+  const { owner, agreementId } = await setUpAgreement(
+    createMemoryApi(),
+    Array.from({ length: 50 }, () => createPerson('Sam')),
+  );
+  const outcomes = [];
+  for (let resumeCount = 0; resumeCount < 6; resumeCount++) {
+    await owner.api.revise({ agreementId });
+    outcomes.push(await getOutcome(owner.api.resume({ agreementId })));
+  }
+  expect(outcomes).toEqual(['ok', 'ok', 'ok', 'ok', 'ok', 'too_many_invitations']);
 });

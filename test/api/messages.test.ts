@@ -196,3 +196,29 @@ describe('markup and line breaks in user input', () => {
     expect(html).toContain('&lt;b&gt;&quot;Bold&quot; &amp;');
   });
 });
+
+test('a delayed message to a removed signer does not contain the title of a later version', async () => {
+  const ana = createPerson('Ana');
+  const { owner, agreementId, getParticipantKey } = await setUpAgreement(server, [ana, createPerson('Ben')], {
+    title: 'Loan',
+  });
+  mailbox.isUnavailable = true;
+  await owner.api.revise({ agreementId });
+  await owner.api.removeParticipant(getParticipantKey(ana));
+  await owner.api.freeze({ agreementId, number: 2, title: 'Later title', body: 'Text.' });
+  await server.waitForJobs();
+  mailbox.isUnavailable = false;
+  await server.retryJobs();
+  expect(getSubjects(ana).at(-1)).toBe('Marta Okafor removed you from "Loan"');
+});
+
+test('the owner is asked to forward a final copy that was rejected', async () => {
+  const [ana, ben] = ['Ana', 'Ben'].map(createPerson);
+  const { owner } = await setUpAgreement(server, [ana, ben]);
+  await signAsGuest(server, ana);
+  await server.waitForJobs();
+  mailbox.rejectedContacts.add(ana.contact);
+  await signAsGuest(server, ben);
+  await server.waitForJobs();
+  expect(findMessages(owner, /not delivered/)[0].text).toContain('pass on your copy');
+});

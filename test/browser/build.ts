@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { runExpo } from '@handfast/dev/stack/expo';
 import { buildWeb } from '@handfast/web/build';
 
-/** Builds the guest pages and the app's dev entry once. With TEST_BUILD set to a directory, the app built there is reusedDirectory and reused. */
+/** Builds the guest pages and the app's dev entry once. If TEST_BUILD names a directory, an app build in it is reused. */
 export default async function buildTestBundles() {
   const reusedDirectory = process.env.TEST_BUILD;
   const directory = (process.env.TEST_BUILD =

@@ -7,7 +7,7 @@ import { buildScenario, runAndCheckEffects, signWithoutImage } from './scenario'
 
 const OWNER_TABLE = `
   phase     role   state         edit              correct        remove            resend        revoke
-  draft     party  not_sent      ok                ok             ok                not_sent_yet  not_sent_yet
+  draft     party  not_sent      ok                ok             ok                not_sent_yet  not_invited
   draft     viewer not_sent      ok                ok             ok                not_sent_yet  not_invited
 
   pending   party  sent          out_for_signature ok             out_for_signature ok            ok
@@ -45,7 +45,7 @@ const OWNER_TABLE = `
   completed viewer revoked       completed         completed      completed         completed     revoked
   completed viewer wrong_contact completed         completed      completed         completed     ok
 
-  cancelled party  not_sent      cancelled         cancelled      cancelled         cancelled     cancelled
+  cancelled party  not_sent      cancelled         cancelled      cancelled         cancelled     not_invited
   cancelled party  sent          cancelled         cancelled      cancelled         cancelled     cancelled
   cancelled party  opened        cancelled         cancelled      cancelled         cancelled     cancelled
   cancelled party  signed        cancelled         cancelled      cancelled         cancelled     cancelled

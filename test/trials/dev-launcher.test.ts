@@ -10,9 +10,7 @@ import { dropDatabase, getDevDatabaseName } from '@handfast/dev/stack/postgres';
 import { ensureSealKey } from '@handfast/dev/stack/seal-key';
 import { ROOT_DIRECTORY } from '@handfast/dev/stack/start';
 import { isUrlReady, waitUntil } from '@handfast/dev/stack/wait';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-
-vi.setConfig({ testTimeout: 120_000 });
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 const dataDirectory = await mkdtemp(join(tmpdir(), 'handfast-dev-'));
 const ports = {
@@ -57,14 +55,14 @@ function checkEachPort() {
   return Promise.all(Object.values(ports).map((port) => isUrlReady(`http://localhost:${port}`)));
 }
 
-test('SIGINT stops the server, the app and the inbox', async () => {
+test('SIGINT stops the server, the app and the inbox', { timeout: 120_000 }, async () => {
   const launcher = await startLauncher();
   expect(await checkEachPort()).toEqual([true, true, true]);
   await launcher.sendInterrupt();
   expect(await checkEachPort()).toEqual([false, false, false]);
 });
 
-test('a test login and its sample agreements persist across runs', async () => {
+test('a test login and its sample agreements persist across runs', { timeout: 120_000 }, async () => {
   const firstRun = await startLauncher();
   const response = await fetch(`http://localhost:${ports.INBOX_PORT}/logins`, {
     method: 'POST',

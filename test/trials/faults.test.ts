@@ -84,12 +84,13 @@ describe(`after ${MIN_SIGNATURE_COUNT} or more signatures on two servers with in
   test('every receipt and completion message arrived or its failure is in the timeline', async () => {
     for (const { owner, agreementId } of agreements) {
       const { items: events } = await owner.api.getHistory({ agreementId });
-      const failedIds = events
-        .filter(({ type }) => type === 'delivery_failed')
-        .map(({ payload }) => payload.participantId);
-      for (const { id, contact } of (await owner.api.getAgreement({ agreementId })).participants) {
+      for (const { id, contact, signedAt } of (await owner.api.getAgreement({ agreementId })).participants) {
         const hasBothMessages = hasMessage(contact, 'Receipt') && hasMessage(contact, 'Everyone has signed');
-        expect(hasBothMessages || failedIds.includes(id), contact).toBe(true);
+        const hasFailure = events.some(
+          ({ type, payload, at }) =>
+            type === 'delivery_failed' && payload.participantId === id && at >= signedAt,
+        );
+        expect(hasBothMessages || hasFailure, contact).toBe(true);
       }
     }
   });

@@ -49,8 +49,12 @@ export function withoutAccess(row: Participant): Partial<Participant> {
   return { linkEpoch: row.linkEpoch + 1, accessEpoch: row.accessEpoch + 1 };
 }
 
-export function rowOf({ participants }: AgreementState, account: AccountCaller): Participant | null {
-  return participants.find((row) => belongsTo(row, account) && hasAccess(row)) ?? null;
+/** An account can have two rows, one by e-mail and one by phone. A row on the sealed roster takes precedence. */
+export function findAccountRow(state: AgreementState, account: AccountCaller): Participant | null {
+  const rows = state.participants
+    .filter((row) => belongsTo(row, account) && hasAccess(row))
+    .sort((first, second) => first.addedSeq - second.addedSeq);
+  return rows.find((row) => sentRole(state, row) !== 'viewer') ?? rows[0] ?? null;
 }
 
 /** Someone without access learns no more than a stranger does. */
@@ -62,7 +66,7 @@ export function standingOf(state: AgreementState, caller: Caller): Standing {
     return { isOwner: false, row, role: sentRole(state, row) };
   }
   const isOwner = state.agreement.ownerId === caller.userId;
-  const row = rowOf(state, caller);
+  const row = findAccountRow(state, caller);
   if (!isOwner && !row) refuse('not_found');
   return { isOwner, row, role: row && sentRole(state, row) };
 }

@@ -79,11 +79,16 @@ export class Change {
     if (carriesLink(kind))
       this.setParticipant(participantId, { linkSentAt: this.now, deliveryFailure: null });
     const to = { participantId, linkEpoch: this.participant(participantId).linkEpoch };
-    this.messages.push({ agreementId: this.state.agreement.id, kind, to, aboutId });
+    this.queueMessage({ kind, to, aboutId });
   }
 
   tellOwner(kind: MessageKind, aboutId: string | null = null): void {
-    this.messages.push({ agreementId: this.state.agreement.id, kind, to: null, aboutId });
+    this.queueMessage({ kind, to: null, aboutId });
+  }
+
+  private queueMessage(message: Pick<Message, 'kind' | 'to' | 'aboutId'>): void {
+    const { agreementId, number: versionNumber } = this.state.version ?? refuse('no_version');
+    this.messages.push({ ...message, agreementId, versionNumber });
   }
 
   newSalt(): string {

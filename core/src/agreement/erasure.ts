@@ -55,10 +55,11 @@ export function erasedSignatureFields(parts: ErasedPart[]): Partial<Signature> &
  * The store applies each `person_erased` event to signatures and earlier rosters.
  */
 export function eraseDeparted(change: Change): void {
-  const parts: ErasedPart[] =
-    change.state.agreement.status === 'completed' ? DETAILS : [...DETAILS, 'image', 'assertion'];
+  const finalParties = change.state.agreement.status === 'completed' ? sealedRoster(change.state) : [];
   for (const { id } of change.state.participants.filter(awaitsErasure)) {
     const { version } = change.state;
+    const isFinalParty = finalParties.some((party) => party.id === id);
+    const parts: ErasedPart[] = isFinalParty ? DETAILS : [...DETAILS, 'image', 'assertion'];
     change.setParticipant(id, {
       name: null,
       nameSalt: null,

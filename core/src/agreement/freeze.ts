@@ -8,7 +8,7 @@ import type { Change } from './change';
 import { allow } from './guards';
 import { sendVersion } from './lifecycle';
 import type { Caller, SignatureMark } from './model';
-import { rosterChanged, rosterFault } from './roster';
+import { rosterChanged, findRosterError } from './roster';
 
 export function voidSignatures(change: Change, chosen: (signature: SignatureMark) => boolean): void {
   const { signatures } = change.state;
@@ -40,7 +40,7 @@ export function freeze(change: Change, caller: Caller, input: Input<'freeze'>): 
   if (input.number !== number) refuse('version_conflict', { field: 'number' });
   if (number > LIMITS.versions) refuse('too_many_versions', { limit: LIMITS.versions });
   if (sameText && !(revising && rosterChanged(change.state))) refuse('nothing_changed');
-  if (revising) refuseIf(rosterFault(change.state));
+  if (revising) refuseIf(findRosterError(change.state));
 
   const id = change.context.newId();
   const sha256 = hashAs(number);

@@ -1,10 +1,10 @@
 import type { AgreementAction, ParticipantAction } from '../api/views';
 import { refuse, refuseIf, type ErrorCode } from '../errors';
 import type { Instant } from '../time';
-import { isLive, isOwnersRow, standingOf, type Standing } from './access';
+import { isLive, isOwnersRow, sentRole, standingOf, type Standing } from './access';
 import type { AgreementState, Caller, Participant, Phase } from './model';
 import { countingSignature, inTurn, phaseOf } from './progress';
-import { currentRows, rosterChanged, rosterFault } from './roster';
+import { currentRows, rosterChanged, findRosterError } from './roster';
 
 // Who may do what, and when. A guard gives the reason against an action, or null. The rules refuse by these
 // and the views list what they allow, so a screen never offers what the server would refuse.
@@ -62,7 +62,7 @@ export const AGREEMENT_GUARDS: Record<AgreementAction, (at: Situation) => Reason
   freeze: (at) => asOwner(at, 'draft', 'revising'),
   add_participant: (at) => asOwner(at, 'draft', 'revising'),
   add_viewer: (at) => asOwner(at, 'draft', 'revising', 'pending'),
-  send: (at) => asOwner(at, 'draft') ?? onceFrozen(at) ?? rosterFault(at.state),
+  send: (at) => asOwner(at, 'draft') ?? onceFrozen(at) ?? findRosterError(at.state),
   revise: (at) => asOwner(at, 'pending'),
   resume: (at) => asOwner(at, 'revising') ?? (rosterChanged(at.state) ? 'roster_changed' : null),
   cancel: (at) => asOwner(at, 'pending', 'revising'),
@@ -92,7 +92,7 @@ export const PARTICIPANT_GUARDS: Record<ParticipantAction, (at: Situation, row: 
     (row.bar && `participant_${row.bar}`) ??
     whileState(row, 'declined', 'revoked'),
   revoke: (at, row) =>
-    (row.role === 'viewer' ? asOwner(at, at.phase) : asOwner(at, 'pending', 'revising')) ??
+    (sentRole(at.state, row) === 'viewer' ? asOwner(at, at.phase) : asOwner(at, 'pending', 'revising')) ??
     unlessErased(row) ??
     whileState(row, 'declined'),
 };

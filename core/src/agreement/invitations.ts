@@ -14,6 +14,15 @@ export function newLinkUse(row: Participant): QuotaUse {
   return { quota: 'resends', subject: `${row.id} ${row.contact}` };
 }
 
+/** Counts `messageCount` messages towards the owner's daily limit. */
+export function spendInvitationQuota(change: Change, messageCount: number): void {
+  change.quotaUses.push({
+    quota: 'invitations',
+    subject: change.state.agreement.ownerId,
+    count: messageCount,
+  });
+}
+
 function sendFreshLinks(
   change: Change,
   rows: Participant[],
@@ -23,11 +32,7 @@ function sendFreshLinks(
     change.setParticipant(row.id, { inviteState: 'sent', linkEpoch: row.linkEpoch + 1 });
     change.tell(row.id, kindFor(row));
   }
-  change.quotaUses.push({
-    quota: 'invitations',
-    subject: change.state.agreement.ownerId,
-    count: rows.length,
-  });
+  spendInvitationQuota(change, rows.length);
 }
 
 export function invite(change: Change, rows: Participant[]): void {

@@ -1,3 +1,4 @@
+import type { Input } from '../api/requests';
 import { refuse } from '../errors';
 import { GENESIS_HASH } from '../evidence/hashes';
 import { VERIFICATION_CODE_LENGTH, verificationCodeFrom } from '../evidence/verification-code';
@@ -7,7 +8,7 @@ import { later, type Instant } from '../time';
 import { hasAccess } from './access';
 import { Change, type RuleContext } from './change';
 import { allow } from './guards';
-import { canBeInvited, invite, liveInTurn } from './invitations';
+import { canBeInvited, invite, liveInTurn, spendInvitationQuota } from './invitations';
 import type { Agreement, Caller, Owner } from './model';
 import { closedAt, statusOf } from './progress';
 import { currentRows, sealRoster } from './roster';
@@ -41,7 +42,7 @@ export function createAgreement(
   return change;
 }
 
-function openSigning(change: Change, deadline: string | undefined): Instant {
+function openSigning(change: Change, deadline?: string | null): Instant {
   const { now, state } = change;
   const ahead = deadline ? Date.parse(deadline) - Date.parse(now) : LIFETIME.defaultDeadline;
   if (!(ahead > 0 && ahead <= LIFETIME.longestDeadline)) refuse('invalid_deadline', { field: 'expiresAt' });
@@ -58,7 +59,7 @@ function openSigning(change: Change, deadline: string | undefined): Instant {
 }
 
 /** Seals the roster into the current version, starts the deadline and invites everyone who can be. */
-export function sendVersion(change: Change, deadline: string | undefined): void {
+export function sendVersion(change: Change, deadline?: string | null): void {
   const version = change.state.version ?? refuse('no_version');
   const expiresAt = openSigning(change, deadline);
   const sealed = sealRoster(change);
@@ -67,7 +68,7 @@ export function sendVersion(change: Change, deadline: string | undefined): void 
   invite(change, currentRows(change.state).filter(canBeInvited));
 }
 
-export function send(change: Change, caller: Caller, input: { expiresAt?: string }): void {
+export function send(change: Change, caller: Caller, input: Input<'send'>): void {
   allow(change, caller, 'send');
   sendVersion(change, input.expiresAt);
 }
@@ -83,10 +84,11 @@ export function revise(change: Change, caller: Caller): void {
   change.log('revision_started', {});
 }
 
-export function resume(change: Change, caller: Caller, input: { expiresAt?: string }): void {
+export function resume(change: Change, caller: Caller, input: Input<'resume'>): void {
   allow(change, caller, 'resume');
   change.log('signing_resumed', { expiresAt: openSigning(change, input.expiresAt) });
   for (const id of liveInTurn(change)) change.tell(id, 'your_turn');
+  spendInvitationQuota(change, change.messages.length);
   invite(
     change,
     currentRows(change.state).filter((row) => canBeInvited(row) && row.inviteState === 'not_sent'),

@@ -25,6 +25,8 @@ export type MessageKind =
 export interface Message {
   agreementId: string;
   kind: MessageKind;
+  /** The current version when the message was queued. The recipient may have no access to later ones. */
+  versionNumber: number;
   /** Null for the owner. */
   to: { participantId: string; linkEpoch: number } | null;
   /** The participant whom it is about or, for a receipt, the signature. */

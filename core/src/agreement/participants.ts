@@ -7,7 +7,7 @@ import { hasAccess, withoutAccess } from './access';
 import type { Change } from './change';
 import type { ParticipantFacts } from './events';
 import { allow, allowOn, ownersRow } from './guards';
-import { invite, tellThoseWhoSigned } from './invitations';
+import { invite, spendInvitationQuota, tellThoseWhoSigned } from './invitations';
 import type { Caller, Channel, Participant, Role } from './model';
 import { currentRows, draftRoster } from './roster';
 
@@ -121,9 +121,12 @@ function correctContact(change: Change, caller: Caller, input: Input<'updatePart
     channel,
     contact,
     contactSalt: change.newSalt(),
+    // The notes belong to the previous contact, whose account deletion would no longer reach this row.
+    declineNotes: [],
   });
   change.log(row.linkSentAt ? 'contact_corrected' : 'participant_updated', factsOf(change, corrected));
   if (row.linkSentAt) tellThoseWhoSigned(change, 'contact_corrected', row.id);
+  spendInvitationQuota(change, change.messages.length);
   if (change.state.agreement.status === 'pending') invite(change, [corrected]);
 }
 
@@ -137,7 +140,7 @@ export function updateParticipant(change: Change, caller: Caller, input: Input<'
 export function removeParticipant(change: Change, caller: Caller, participantId: string): void {
   const row = allowOn(change, caller, 'remove', participantId);
   if (row.linkSentAt || row.erasedAt)
-    change.setParticipant(row.id, { removedAt: change.now, ...withoutAccess(row) });
+    change.setParticipant(row.id, { removedAt: change.now, ...(hasAccess(row) && withoutAccess(row)) });
   else change.set({ participants: change.state.participants.filter(({ id }) => id !== row.id) });
   change.log('participant_removed', { participantId });
   if (hasAccess(row)) change.tell(row.id, 'removed');

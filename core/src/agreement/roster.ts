@@ -21,11 +21,12 @@ export function rosterChanged(state: AgreementState): boolean {
   return terms(draftRoster(state)) !== terms(sealedRoster(state));
 }
 
-/** Why the roster cannot be sent as it stands. */
-export function rosterFault(
+/** Returns the error code that prevents sending the draft roster, or null. */
+export function findRosterError(
   state: AgreementState,
-): Extract<ErrorCode, 'no_signer' | 'order_incomplete'> | null {
+): Extract<ErrorCode, 'participant_erased' | 'no_signer' | 'order_incomplete'> | null {
   const roster = draftRoster(state);
+  if (roster.some(({ erasedAt }) => erasedAt)) return 'participant_erased';
   if (!roster.some(({ role }) => role === 'signer')) return 'no_signer';
   return new Set(roster.map(({ order }) => order === null)).size > 1 ? 'order_incomplete' : null;
 }

@@ -29,18 +29,23 @@ function toRequest(operation: Operation, input: object): { method: string; path:
   return { method, path: query ? `${path}?${query}` : path };
 }
 
-async function readAnswer(response: HttpResponse): Promise<unknown> {
-  const mediaType = response.headers.get('content-type') ?? '';
-  const name = /filename="([^"]+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1];
+async function parseResponse(response: HttpResponse): Promise<unknown> {
+  const { headers } = response;
+  const mediaType = headers.get('content-type') ?? '';
+  const name = /filename="([^"]+)"/.exec(headers.get('content-disposition') ?? '')?.[1];
   if (response.ok && name) {
-    return { name, mediaType, bytes: new Uint8Array(await response.arrayBuffer()) } satisfies ExportedFile;
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    // On Android, Expo's fetch resolves with a partial body if the connection drops or the request is aborted.
+    const expectedLength = headers.get('content-encoding') ? 0 : Number(headers.get('content-length'));
+    if (bytes.length < expectedLength) throw new Refusal('offline');
+    return { name, mediaType, bytes } satisfies ExportedFile;
   }
-  // A proxy's error page, or a hotel's sign-in page, is not an answer of ours.
+  // A body that is not JSON comes from a proxy or a captive portal.
   if (!mediaType.includes('json')) throw new Refusal('unavailable');
-  const answer = (await response.json()) as { error?: ErrorDetails & { code: ErrorCode } };
-  if (response.ok) return answer;
-  throw answer.error && answer.error.code in ERROR_STATUS
-    ? new Refusal(answer.error.code, answer.error)
+  const body = (await response.json()) as { error?: ErrorDetails & { code: ErrorCode } };
+  if (response.ok) return body;
+  throw body.error && body.error.code in ERROR_STATUS
+    ? new Refusal(body.error.code, body.error)
     : new Refusal('server_error');
 }
 
@@ -54,7 +59,7 @@ export function createHttpClient(baseUrl: string, send: SendRequest = fetch): Ap
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), LIFETIME.call);
     try {
-      return await readAnswer(await send(baseUrl + path, { method, headers, body, signal: abort.signal }));
+      return await parseResponse(await send(baseUrl + path, { method, headers, body, signal: abort.signal }));
     } catch (error) {
       throw error instanceof Refusal ? error : new Refusal(abort.signal.aborted ? 'timeout' : 'offline');
     } finally {

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { CEREMONY_STEPS } from '../agreement/events';
 import { CHANNELS, FACTORS, ROLES, STATUSES } from '../agreement/model';
 import { refuse } from '../errors';
-import { LANGUAGES } from '../lang/language';
+import { LANGUAGES, pickLanguage } from '../lang/language';
 import { LIMITS } from '../limits';
-import type { Operation } from './routes';
+import { ROUTES, type Operation } from './routes';
 
 // These check a request's shape. What people type is read by the functions that the forms use too.
 
@@ -19,8 +19,11 @@ const sha256 = z
   .string()
   .regex(/^[\da-fA-F]{64}$/)
   .toLowerCase();
-const language = z.enum(LANGUAGES).optional();
-const expiresAt = z.iso.datetime({ offset: true }).optional();
+const language = short
+  .transform((tag) => pickLanguage([tag]))
+  .optional()
+  .describe('A language tag, such as en or fr-CA');
+const expiresAt = z.iso.datetime({ offset: true }).nullish();
 const versionNumber = z.coerce.number<number>().int().min(1).max(LIMITS.versions);
 
 const nothing = z.object({});
@@ -161,5 +164,8 @@ export function parseInput<N extends Operation>(operation: N, raw: unknown): Inp
   const parsed = REQUESTS[operation].safeParse(raw, { reportInput: true });
   if (parsed.success) return parsed.data as Input<N>;
   const [issue] = parsed.error.issues;
-  return refuse(issue?.input === undefined ? 'required' : 'invalid_input', { field: issue?.path.join('.') });
+  const field = issue?.path.join('.') ?? '';
+  // A malformed id in the path identifies no resource.
+  if (field.endsWith('Id') && ROUTES[operation][1].includes(`:${field}`)) refuse('not_found');
+  return refuse(issue?.input === undefined ? 'required' : 'invalid_input', { field });
 }

@@ -122,7 +122,14 @@ export interface ParticipantView {
 /** The one thing that most stands between the agreement and its completion. */
 export type Blocker =
   | {
-      kind: 'no_version' | 'no_signer' | 'order_incomplete' | 'not_sent' | 'being_revised' | 'roster_changed';
+      kind:
+        | 'no_version'
+        | 'participant_erased'
+        | 'no_signer'
+        | 'order_incomplete'
+        | 'not_sent'
+        | 'being_revised'
+        | 'roster_changed';
     }
   /** The row's label says what is wrong. `remedy` is null for everyone but the owner. */
   | { kind: 'participant'; participantId: string; remedy: 'resend' | 'correct_contact' | 'revise' | null }

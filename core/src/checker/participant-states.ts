@@ -40,6 +40,7 @@ export function applyParticipantEvent(participants: ParticipantStates, event: Ag
     if (!participant) continue;
     participant.inviteState = NEXT_INVITE_STATE[type] ?? participant.inviteState;
     if (type === 'participant_updated' || type === 'contact_corrected') Object.assign(participant, payload);
+    if (type === 'contact_corrected') participant.noteCommitments = [];
     if (type === 'order_changed') Object.assign(participant, payload.orders[index]);
     if (type === 'participant_removed') participant.removedAt = event.at;
     if (type === 'declined') participant.noteCommitments.push(payload.noteCommitment);

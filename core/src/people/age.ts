@@ -1,10 +1,10 @@
 import { refuse } from '../errors';
 
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 
 /** Both days are YYYY-MM-DD. Comparing month and day as text puts a 29 February birthday on 1 March. */
-export function ageOn(birthDate: string, today: string): number {
+function ageOn(birthDate: string, today: string): number {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }

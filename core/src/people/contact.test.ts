@@ -11,6 +11,8 @@ describe('readContact for e-mail', () => {
     '"Whitlock, Sam" <sam@example.org>;',
     'mailto:sam@example.org',
     'sam @ example.org',
+    'mailto: sam@example.org ,',
+    'sam@example.org\uFE0F',
     'ｓａｍ＠ｅｘａｍｐｌｅ．ｏｒｇ',
   ])('normalizes %j', (input) => {
     expect(readContact('email', input)).toBe('sam@example.org');
@@ -38,7 +40,7 @@ describe('readContact for phone', () => {
     ['+44 (0)7700 900123', ''],
     ['(+44) 7700.900.123', ''],
     ['\u202A+44\u00A07700\u2011900123\u202C', ''],
-    ['tel:+447700900123', ''],
+    ['Tel: +447700900123', ''],
     ['+٤٤٧٧٠٠٩٠٠١٢٣', ''],
   ])('normalizes %j in region %j', (input, region) => {
     expect(readContact('phone', input, region)).toBe('+447700900123');
@@ -48,6 +50,8 @@ describe('readContact for phone', () => {
     ['07700 900123', '', 'phone_needs_country'],
     ['+44 7700', '', 'invalid_phone'],
     ['+44 7700 900123 ext. 4', '', 'invalid_phone'],
+    ['07400 12345', 'GB', 'invalid_phone'],
+    ['06 12 34 56 78', 'US', 'invalid_phone'],
     ['call me', 'GB', 'invalid_phone'],
     [' ', 'GB', 'required'],
   ])('refuses %j in region %j with %s', (input, region, expected) => {

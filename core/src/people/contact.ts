@@ -1,4 +1,5 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 import type { Channel } from '../agreement/model';
 import { refuse } from '../errors';
 import { readEmail, splitPastedContact } from './email';
@@ -6,6 +7,15 @@ import { readEmail, splitPastedContact } from './email';
 export { isSupportedCountry };
 
 const field = 'contact';
+
+/** Also accepts an unassigned range of the usual mobile length, since it may be newer than the library's metadata. */
+function isPlausibleNumber(phone: PhoneNumber): boolean {
+  const { nationalNumber } = phone;
+  const hasMobileLength = phone
+    .getPossibleCountries()
+    .some((country) => mobileExamples[country].length === nationalNumber.length);
+  return phone.isValid() || (hasMobileLength && !nationalNumber.startsWith('0'));
+}
 
 function readPhone(input: string, region: string): string {
   const typed = splitPastedContact(input)
@@ -15,7 +25,7 @@ function readPhone(input: string, region: string): string {
   const defaultCountry = isSupportedCountry(region) ? region : undefined;
   if (!defaultCountry && /^[\d(][\d\s()./-]*$/.test(typed)) refuse('phone_needs_country', { field });
   const phone = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
-  if (!phone?.isPossible() || phone.ext) refuse('invalid_phone', { field });
+  if (!phone || phone.ext || !isPlausibleNumber(phone)) refuse('invalid_phone', { field });
   return phone.number;
 }
 

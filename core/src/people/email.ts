@@ -8,13 +8,13 @@ const LONGEST_ADDRESS = 254;
 /** Splits what was pasted, `Name <contact>` included, and drops the invisible marks that ride along. */
 export function splitPastedContact(input: string): { name: string | null; contact: string } {
   const text = input
-    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Cf}|[\uFE00-\uFE0F]/gu, '')
     .normalize('NFKC')
     .trim();
   const [, name, contact] = /^([^<>]*)<([^<>]*)>[,;]?$/.exec(text) ?? [];
   return {
     name: name?.trim().replace(/^"(.*)"$/, '$1') || null,
-    contact: (contact ?? text).trim().replace(/^(?:mailto|tel):|[,;]$/gi, ''),
+    contact: (contact ?? text).trim().replace(/^(?:mailto|tel): *| ?[,;]$/gi, ''),
   };
 }
 
@@ -22,7 +22,11 @@ export function readEmail(input: string, field: string): string {
   const { contact } = splitPastedContact(input);
   if (!contact) refuse('required', { field });
   if (contact.length > LONGEST_ADDRESS) refuse('invalid_email', { field });
-  const address = contact.replace(/\s*@\s*/, '@').toLowerCase();
+  // A phone keyboard types a typographic apostrophe, which no mailbox name contains.
+  const address = contact
+    .replace(/\s*@\s*/, '@')
+    .replace(/’/g, "'")
+    .toLowerCase();
   if (!ADDRESS.test(address)) refuse('invalid_email', { field });
   return address;
 }

@@ -1,5 +1,5 @@
 import { readEligibility } from '../accounts/eligibility';
-import { isLive, rowOf } from '../agreement/access';
+import { isLive, findAccountRow } from '../agreement/access';
 import type { Change, RuleContext } from '../agreement/change';
 import type { CeremonyStep } from '../agreement/events';
 import { AGREEMENT_GUARDS, situationOf, type Moment } from '../agreement/guards';
@@ -100,7 +100,7 @@ export function declareEligibility(
 /** A signed-in person who passed a phone row's code says that the number is theirs. */
 export function claimInvitation(change: Change, ceremony: Ceremony, account: AccountCaller): void {
   const { row } = inviteeOf(change, ceremony);
-  const own = rowOf(change.state, account);
+  const own = findAccountRow(change.state, account);
   if (own?.id === row.id) return;
   if (own || row.channel !== 'phone' || row.userId) refuse('not_claimable');
   change.setParticipant(row.id, { userId: account.userId });

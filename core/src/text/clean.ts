@@ -7,13 +7,14 @@ export function countCharacters(text: string): number {
   return text.length - (text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0);
 }
 
-function withPlainLineEnds(text: string): string {
-  return text.replace(/^\uFEFF+/, '').replace(/\r\n?/g, '\n');
+/** Word processors copy a manual line break as VT and a page break as FF. */
+function normalizeLineEnds(text: string): string {
+  return text.replace(/^\uFEFF+/, '').replace(/\r\n?|[\v\f]/g, '\n');
 }
 
 /** NFC, LF line ends and no byte-order mark. */
 export function normalizeText(text: string): string {
-  return withPlainLineEnds(text).normalize('NFC');
+  return normalizeLineEnds(text).normalize('NFC');
 }
 
 function refuseForbidden(text: string, field: string): void {
@@ -24,7 +25,7 @@ function refuseForbidden(text: string, field: string): void {
 /** Normalizes text of several lines, or refuses it. */
 export function readText(input: string, field: string, limit: number): string {
   // Checked before as well as after: normalizing a long run of marks takes quadratic time, and can lengthen it.
-  refuseForbidden(withPlainLineEnds(input), field);
+  refuseForbidden(normalizeLineEnds(input), field);
   const text = normalizeText(input);
   refuseForbidden(text, field);
   if (countCharacters(text) > limit) refuse('too_long', { field, limit });
@@ -32,12 +33,13 @@ export function readText(input: string, field: string, limit: number): string {
 }
 
 export function isBlank(text: string): boolean {
-  return !/[^\s\p{Cf}\p{Cc}]/u.test(text);
+  return !/[^\s\p{Cf}\p{Cc}\u2800\u3164]/u.test(text);
 }
 
 /** A required value of one line, such as a title or a name. */
 export function readLine(input: string, field: string, limit: number): string {
   const line = readText(input.replace(/[\t-\r \u0085\u2028\u2029]+/g, ' ').trim(), field, limit);
   if (isBlank(line)) refuse('required', { field });
+  if (/\p{Cc}/u.test(line)) refuse('forbidden_character', { field, line: 1 });
   return line;
 }

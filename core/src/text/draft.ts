@@ -23,7 +23,7 @@ export function joinJurisdiction(
   return note ? body + jurisdictionHeading(language) + note : body;
 }
 
-/** Gives a frozen version back to the Editor. Joining the parts again gives the same text. */
+/** Gives a frozen version back to the Editor. Joining the parts again, in the same language, gives the same text. */
 export function splitJurisdiction({ title, body }: { title: string; body: string }): DraftText {
   for (const heading of LANGUAGES.map(jurisdictionHeading)) {
     const start = body.lastIndexOf(heading);

@@ -4,7 +4,7 @@ import type { Caller } from '../agreement/model';
 import { closedAt, countingSignature, statusOf } from '../agreement/progress';
 import type { AgreementAction, AgreementSummary, AgreementView } from '../api/views';
 import { verifyUrl } from '../evidence/verification-code';
-import { blockerOf, firstInTrouble } from './blocker';
+import { findBlocker, firstInTrouble } from './blocker';
 import { placesOf, viewPlace, type Place } from './participants';
 import { versionView } from './versions';
 
@@ -49,6 +49,6 @@ export function agreementView(change: Change, caller: Caller): AgreementView {
     currentVersion: version && versionView(version),
     participants: places.map((place) => viewPlace(at, caller, place)),
     actions: actions.filter((action) => !AGREEMENT_GUARDS[action](at)),
-    blocker: blockerOf(at, places),
+    blocker: findBlocker(at, places),
   };
 }

@@ -1,5 +1,5 @@
 import { AGREEMENT_GUARDS, PARTICIPANT_GUARDS, type Situation } from '../agreement/guards';
-import { rosterChanged, rosterFault } from '../agreement/roster';
+import { rosterChanged, findRosterError } from '../agreement/roster';
 import type { Blocker, ParticipantLabel } from '../api/views';
 import type { Place } from './participants';
 
@@ -38,11 +38,16 @@ function pendingBlocker(at: Situation, places: Place[]): Blocker | null {
   return place ? { kind: 'participant', participantId: place.row.id, remedy: remedyFor(at, place) } : null;
 }
 
-export function blockerOf(at: Situation, places: Place[]): Blocker | null {
-  const { state, phase } = at;
-  if (phase === 'pending') return pendingBlocker(at, places);
-  if (phase === 'draft') return { kind: state.version ? (rosterFault(state) ?? 'not_sent') : 'no_version' };
-  if (phase !== 'revising') return null;
-  if (!at.isOwner) return { kind: 'being_revised' };
-  return { kind: rosterFault(state) ?? (rosterChanged(state) ? 'roster_changed' : 'being_revised') };
+function findDraftBlocker({ state, phase }: Situation): Blocker {
+  if (!state.version) return { kind: 'no_version' };
+  const rosterError = findRosterError(state);
+  if (rosterError) return { kind: rosterError };
+  if (phase === 'draft') return { kind: 'not_sent' };
+  return { kind: rosterChanged(state) ? 'roster_changed' : 'being_revised' };
+}
+
+export function findBlocker(situation: Situation, places: Place[]): Blocker | null {
+  if (situation.phase === 'pending') return pendingBlocker(situation, places);
+  if (situation.state.agreement.status !== 'draft') return null;
+  return situation.isOwner ? findDraftBlocker(situation) : { kind: 'being_revised' };
 }

@@ -23,6 +23,8 @@ export const profileHandlers = {
 
   async confirmEligibility({ db, now }, { caller, input }) {
     const eligibility = readEligibility(input, now()) ?? refuse('under_age', { field: 'birthDate' });
+    // The legal name is shown on sent agreements, so a repeated request must not change it.
+    if (caller.user.eligibilityConfirmedAt) return caller.user;
     return updateUser(db, caller.userId, { ...eligibility, eligibilityConfirmedAt: now() });
   },
 } satisfies Partial<Handlers>;

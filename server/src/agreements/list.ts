@@ -77,7 +77,7 @@ function buildPageIdQuery(tab: Status | undefined): SQL {
     select id from (
       (select ${updatedAt}, ${id} from ${agreements} where ${isOwned} ${newestRows})
       union all
-      (select ${updatedAt}, ${id} from ${participants} join ${agreements} on ${id} = ${participants.agreementId}
+      (select distinct ${updatedAt}, ${id} from ${participants} join ${agreements} on ${id} = ${participants.agreementId}
         where ${isInvited} ${newestRows})
       ${newestRows}
     ) as page`;

@@ -4,13 +4,13 @@ import type { VersionListing } from '@handfast/core/api/views';
 import { diffVersions } from '@handfast/core/diff/diff-versions';
 import { historyView, signatureViews } from '@handfast/core/views/history';
 import { listVersions, previousReadable, readVersion, versionView } from '@handfast/core/views/versions';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { signatures, versions } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { readEvents } from './event-log';
-import { readMoment } from './store';
+import { findVersion, readMoment } from './store';
 
 async function listings(db: Db, moment: Moment, caller: Caller): Promise<VersionListing[]> {
   const { number, sha256, title, frozenAt, sentAt } = versions;
@@ -22,12 +22,8 @@ async function listings(db: Db, moment: Moment, caller: Caller): Promise<Version
   return listVersions(moment, caller, rows);
 }
 
-async function numbered(db: Db, moment: Moment, caller: Caller, number: number): Promise<Version> {
-  const [row] = await db
-    .select()
-    .from(versions)
-    .where(and(eq(versions.agreementId, moment.state.agreement.id), eq(versions.number, number)));
-  return readVersion(moment, caller, row);
+async function getReadableVersion(db: Db, moment: Moment, caller: Caller, number: number): Promise<Version> {
+  return readVersion(moment, caller, await findVersion(db, moment.state.agreement.id, number));
 }
 
 /** Refuses before anything large is fetched. */
@@ -44,16 +40,21 @@ export const readingHandlers = {
 
   async getVersion(context, { caller, input }) {
     return versionView(
-      await numbered(context.db, await readMoment(context, input.agreementId), caller, input.number),
+      await getReadableVersion(
+        context.db,
+        await readMoment(context, input.agreementId),
+        caller,
+        input.number,
+      ),
     );
   },
 
   async getDiff(context, { caller, input }) {
     const { db } = context;
     const moment = await historyOf(context, caller, input.agreementId);
-    const to = await numbered(db, moment, caller, input.number);
+    const to = await getReadableVersion(db, moment, caller, input.number);
     const from = input.from ?? previousReadable(await listings(db, moment, caller), to.number);
-    return { diff: from ? diffVersions(await numbered(db, moment, caller, from), to) : null };
+    return { diff: from ? diffVersions(await getReadableVersion(db, moment, caller, from), to) : null };
   },
 
   async getHistory(context, { caller, input: { agreementId } }) {

@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Change, type RuleContext } from '@handfast/core/agreement/change';
 import type { Moment } from '@handfast/core/agreement/guards';
-import type { AgreementState } from '@handfast/core/agreement/model';
+import type { AgreementState, Version } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { phoneCountries } from '@handfast/core/people/contact';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
 import { buildJsonObject, selectJsonRow, selectJsonRows } from '../db/json-rows';
@@ -81,6 +81,14 @@ export async function findAgreement(db: Db, id: string): Promise<StoredAgreement
   if (!row) return null;
   const { seal, ...state } = row;
   return { state, seal };
+}
+
+export async function findVersion(db: Db, agreementId: string, number: number): Promise<Version | undefined> {
+  const [version] = await db
+    .select()
+    .from(versions)
+    .where(and(eq(versions.agreementId, agreementId), eq(versions.number, number)));
+  return version;
 }
 
 /** Two statements: one that had waited for the lock would still read the rows as they were before. */

@@ -210,7 +210,7 @@ export const exportRecords = pgTable(
     agreementId: ofAgreement(),
     kind: text().$type<ExportKind>().notNull(),
     fileSha256: text().notNull(),
-    /** Over this record, so that one slipped into the table cannot vouch for a forged file. */
+    /** Signs the other columns, so that a row inserted without the seal key does not validate a file. */
     sealSignature: text().notNull(),
     versionNumber: integer().notNull(),
     status: text().$type<model.Status>().notNull(),

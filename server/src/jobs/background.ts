@@ -4,7 +4,7 @@ import { findAgreement } from '../agreements/store';
 import type { Context } from '../context';
 import { completedFiles } from '../evidence/completed-files';
 import { faultOf } from '../log';
-import { deliver } from '../messages/deliver';
+import { deliverMessage } from '../messages/deliver';
 import type { Tasks } from './queue';
 import { runJobs } from './runner';
 import { sweep } from './sweep';
@@ -19,7 +19,7 @@ const RUNNER_RESTART_DELAY_MS = 1_000;
 
 function createTasks(context: Context): Tasks {
   return {
-    deliver: (message, attempt) => deliver(context, message, attempt),
+    deliver: (message, attempt) => deliverMessage(context, message, attempt),
     async seal({ agreementId }) {
       if (!(await findAgreement(context.db, agreementId))) return;
       await completedFiles(context, agreementId);

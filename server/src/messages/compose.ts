@@ -1,9 +1,9 @@
 import type { CodePurpose } from '@handfast/core/accounts/codes';
-import { sentRole } from '@handfast/core/agreement/access';
+import { isLive, sentRole } from '@handfast/core/agreement/access';
 import type { Moment } from '@handfast/core/agreement/guards';
 import type { Message } from '@handfast/core/agreement/messages';
 import type { Participant, SignatureMark } from '@handfast/core/agreement/model';
-import { inTurn, sealedRoster, statusOf, yetToSign } from '@handfast/core/agreement/progress';
+import { closedAt, inTurn, sealedRoster, statusOf, yetToSign } from '@handfast/core/agreement/progress';
 import type { ExportedFile } from '@handfast/core/api/verify-views';
 import { showVerificationCode, verifyUrl } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
@@ -15,8 +15,10 @@ import { wordingFr } from './wording.fr';
 
 const wording = catalogue(wordingEn, wordingFr);
 
-interface Occasion extends Moment {
+interface MessageInput extends Moment {
   message: Message;
+  /** The title of version `message.versionNumber`. */
+  title: string;
   /** The reader's row; null when the reader is the owner. */
   row: Participant | null;
   link: string | null;
@@ -67,12 +69,15 @@ function receiptFacts(signature: SignatureMark, language: Language): Fact[] {
   ];
 }
 
-function agreementFacts({ state, now, message: { kind }, link }: Occasion, language: Language): Fact[] {
+function buildAgreementFacts(
+  { state, now, message: { kind }, title, link }: MessageInput,
+  language: Language,
+): Fact[] {
   const { fact } = wording[language];
   const { agreement, owner, version } = state;
   const deadline = link && statusOf(agreement, now) === 'pending' && agreement.expiresAt;
   return [
-    { label: fact.agreement, value: agreement.title },
+    { label: fact.agreement, value: title },
     kind === 'invitation' && owner.legalName && { label: fact.from, value: owner.legalName },
     deadline && { label: fact.deadline, value: showDate(deadline, 'full', language, 'UTC') },
     (kind === 'completed' || kind === 'receipt') && {
@@ -84,37 +89,37 @@ function agreementFacts({ state, now, message: { kind }, link }: Occasion, langu
   ].flatMap((shown) => shown || []);
 }
 
-function turnOf({ state, now, row }: Occasion): 'now' | 'later' | 'none' {
+function turnOf({ state, now, row }: MessageInput): 'now' | 'later' | 'none' {
   const isReader = ({ id }: { id: string }): boolean => id === row?.id;
   if (statusOf(state.agreement, now) !== 'pending' || !yetToSign(state).some(isReader)) return 'none';
   return inTurn(state).some(isReader) ? 'now' : 'later';
 }
 
-function actionOf(occasion: Occasion, language: Language): LabelledLink | undefined {
+function actionOf(input: MessageInput, language: Language): LabelledLink | undefined {
   const {
     state: { agreement },
     message: { kind },
     row,
     link,
     publicUrl,
-  } = occasion;
+  } = input;
   const { action } = wording[language];
   if (link && agreement.status === 'completed') return { label: action.copy, url: link };
-  if (link) return { label: turnOf(occasion) === 'now' ? action.sign : action.read, url: link };
+  if (link) return { label: turnOf(input) === 'now' ? action.sign : action.read, url: link };
   if (kind === 'receipt')
     return { label: action.verify, url: verifyUrl(publicUrl, agreement.verificationCode) };
   return row ? undefined : { label: action.open, url: `${publicUrl}/app/agreements/${agreement.id}` };
 }
 
-export function messageLetter(occasion: Occasion): Letter {
+export function composeMessage(input: MessageInput): Letter {
   const {
     state,
-    message: { kind, aboutId },
+    message: { kind, aboutId, versionNumber },
     row,
     link,
     attachments,
     publicUrl,
-  } = occasion;
+  } = input;
   const language = row?.language ?? state.owner.language;
   const words = wording[language];
   const { erasedPerson, deliveryFailure } = terms[language];
@@ -123,21 +128,26 @@ export function messageLetter(occasion: Occasion): Letter {
 
   const [subject, ...paragraphs] = words.kinds[kind]({
     owner: state.owner.legalName ?? erasedPerson,
-    title: state.agreement.title,
+    title: input.title,
     person: (sealedRoster(state).find(({ id }) => id === aboutId) ?? about)?.name ?? erasedPerson,
     role: signature?.role ?? (row ? sentRole(state, row) : 'viewer'),
-    version: signature?.versionNumber ?? state.version?.number ?? 0,
+    version: versionNumber,
   });
-  const mustWait = link && turnOf(occasion) === 'later' ? [words.mustWait] : [];
-  if (kind === 'not_delivered' && about?.deliveryFailure)
-    paragraphs.unshift(deliveryFailure[about.channel][about.deliveryFailure]);
+  const mustWait = link && turnOf(input) === 'later' ? [words.mustWait] : [];
+  if (kind === 'not_delivered' && about?.deliveryFailure) {
+    const canResend = isLive(about) && !closedAt(state.agreement, input.now);
+    paragraphs.push(
+      deliveryFailure[about.channel][about.deliveryFailure],
+      canResend ? words.resendAdvice : words.forwardAdvice,
+    );
+  }
   if (attachments.length > 0)
     paragraphs.push(attachments.length > 1 ? words.bothAttached : words.pdfAttached);
 
   const proof = signature ? receiptFacts(signature, language) : [];
-  const action = actionOf(occasion, language);
+  const action = actionOf(input, language);
   const privacy = privacyLink(publicUrl, language);
-  const smsLinks = [action, kind === 'invitation' && privacy].flatMap((shown) =>
+  const smsLinks = [action, (kind === 'invitation' || kind === 'new_version') && privacy].flatMap((shown) =>
     shown ? `${shown.label}: ${shown.url}` : [],
   );
   return {
@@ -148,7 +158,7 @@ export function messageLetter(occasion: Occasion): Letter {
     attachments,
     paragraphs: [...paragraphs, ...mustWait],
     quote: kind === 'someone_declined' ? about?.declineNotes.at(-1)?.text || undefined : undefined,
-    facts: [...agreementFacts(occasion, language), ...proof],
+    facts: [...buildAgreementFacts(input, language), ...proof],
     footnotes: link ? [words.linkAdvice] : [],
     sms: [
       `Handfast: ${subject}.`,

@@ -1,20 +1,43 @@
-import { sentRole } from '@handfast/core/agreement/access';
+import { isOwnersRow, sentRole } from '@handfast/core/agreement/access';
 import { recordDeliveryFailure } from '@handfast/core/agreement/invitations';
 import { carriesLink, isOutdated, recipientOf, type Message } from '@handfast/core/agreement/messages';
+import type { AgreementState, Participant } from '@handfast/core/agreement/model';
+import type { ExportedFile } from '@handfast/core/api/verify-views';
+import { refuse } from '@handfast/core/errors';
 import { changeAgreement } from '../agreements/save';
-import { findAgreement } from '../agreements/store';
+import { findAgreement, findVersion } from '../agreements/store';
 import type { Context } from '../context';
 import { completedFiles } from '../evidence/completed-files';
 import { mintLink } from '../participants/links';
-import { messageLetter } from './compose';
+import { composeMessage } from './compose';
 import { post } from './post';
 import { Undelivered } from './undelivered';
 
 /** With the queue's growing waits, about three and a half hours. */
 const DELIVERY_ATTEMPTS = 10;
 
-/** One attempt at one queued message. It throws to be tried again. */
-export async function deliver(context: Context, message: Message, attempt: number): Promise<void> {
+async function getVersionTitle(
+  { db }: Context,
+  { version }: AgreementState,
+  message: Message,
+): Promise<string> {
+  if (version?.number === message.versionNumber) return version.title;
+  return (await findVersion(db, message.agreementId, message.versionNumber))?.title ?? refuse('not_found');
+}
+
+/** `row` is the recipient's participant row, or null for an owner who has none. */
+async function getCompletionAttachments(
+  context: Context,
+  state: AgreementState,
+  row: Participant | null,
+): Promise<ExportedFile[]> {
+  const { pdf, evidence } = await completedFiles(context, state.agreement.id);
+  const isOnlyViewer = row !== null && sentRole(state, row) === 'viewer' && !isOwnersRow(state, row);
+  return isOnlyViewer ? [pdf] : [pdf, evidence];
+}
+
+/** Makes one delivery attempt for `message`. Throws if the job should be retried. */
+export async function deliverMessage(context: Context, message: Message, attempt: number): Promise<void> {
   const { agreementId, kind } = message;
   const state = (await findAgreement(context.db, agreementId))?.state;
   const recipient = state && recipientOf(state, message);
@@ -22,22 +45,18 @@ export async function deliver(context: Context, message: Message, attempt: numbe
   if (!state || !recipient || isOutdated(state, message, now)) return;
 
   const row = recipient.participant;
-  const getsFiles = kind === 'completed' && recipient.channel === 'email';
-  const files = getsFiles ? await completedFiles(context, agreementId) : null;
-  const isViewer = row !== null && sentRole(state, row) === 'viewer';
-  const attachments = files ? [files.pdf, ...(isViewer ? [] : [files.evidence])] : [];
-  const link = row && carriesLink(kind) ? await mintLink(context, row) : null;
-
-  const letter = messageLetter({
+  const hasAttachments = kind === 'completed' && recipient.channel === 'email';
+  const content = composeMessage({
     state,
     now,
     message,
     row,
-    link,
-    attachments,
+    title: await getVersionTitle(context, state, message),
+    attachments: hasAttachments ? await getCompletionAttachments(context, state, row) : [],
+    link: row && carriesLink(kind) ? await mintLink(context, row) : null,
     publicUrl: context.settings.publicUrl,
   });
-  const failure = await post(context, recipient, letter);
+  const failure = await post(context, recipient, content);
   if (!failure) return;
   if (failure === 'unreachable' && attempt < DELIVERY_ATTEMPTS)
     throw new Undelivered(failure, recipient.channel);

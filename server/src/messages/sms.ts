@@ -24,8 +24,8 @@ export function createSmsSender(gatewayUrl: string): SmsSender {
       );
       await response.body?.cancel();
       if (response.ok) return;
-      const passing = response.status >= 500 || response.status === 408 || response.status === 429;
-      throw new Undelivered(passing ? 'unreachable' : 'refused', `HTTP ${response.status}`);
+      // Only 400 is about this message or number. Any other status, such as 403 for a wrong password, is retried.
+      throw new Undelivered(response.status === 400 ? 'refused' : 'unreachable', `HTTP ${response.status}`);
     },
   };
 }

@@ -90,10 +90,7 @@ const kinds: Record<MessageKind, Says> = {
     `${person} cannot take part in "${title}"`,
     'Their link no longer works. If their signature is needed, revise the agreement to replace them.',
   ],
-  not_delivered: ({ person, title }) => [
-    `A message to ${person} about "${title}" was not delivered`,
-    'Check their contact, then correct it or send the invitation again.',
-  ],
+  not_delivered: ({ person, title }) => [`A message to ${person} about "${title}" was not delivered`],
 };
 
 export const wordingEn = {
@@ -110,6 +107,8 @@ export const wordingEn = {
     advice: 'It is valid for 10 minutes. Never tell it to anyone.',
     notYou: 'If you did not ask for it, you can ignore this message.',
   },
+  resendAdvice: 'Check their contact, then correct it or send the invitation again.',
+  forwardAdvice: 'Tell them yourself where the agreement stands. If it is completed, pass on your copy.',
   mustWait: 'Others sign before you. You can read it now, and we will tell you when it is your turn.',
   pdfAttached: 'The sealed PDF is attached.',
   bothAttached:

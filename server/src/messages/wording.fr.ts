@@ -82,7 +82,6 @@ export const wordingFr: typeof wordingEn = {
     ],
     not_delivered: ({ person, title }) => [
       `Un message à ${person} au sujet de «\u00a0${title}\u00a0» n’a pas été remis`,
-      'Vérifiez son contact, puis corrigez-le ou renvoyez l’invitation.',
     ],
   },
   code: {
@@ -97,6 +96,8 @@ export const wordingFr: typeof wordingEn = {
     advice: 'Il est valable 10 minutes. Ne le communiquez à personne.',
     notYou: 'Si vous ne l’avez pas demandé, ignorez ce message.',
   },
+  resendAdvice: 'Vérifiez son contact, puis corrigez-le ou renvoyez l’invitation.',
+  forwardAdvice: 'Dites-lui vous-même où en est l’accord. S’il est conclu, transmettez-lui votre exemplaire.',
   mustWait:
     'D’autres signent avant vous. Vous pouvez le lire dès maintenant, et nous vous préviendrons quand ce sera votre tour.',
   pdfAttached: 'Le PDF scellé est joint.',

@@ -27,7 +27,7 @@ function face(family: string, bolder = ['600SemiBold']): Face {
 const SCRIPTS =
   'Hebrew Armenian Georgian Thai Lao Khmer Devanagari Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam Sinhala Ethiopic';
 
-export const SERIF = face('Noto Serif');
+const SERIF = face('Noto Serif');
 export const SANS = face('Montserrat');
 export const MONO = face('JetBrains Mono');
 

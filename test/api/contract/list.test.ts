@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@handfast/core/time';
-import { createFrozenDraft } from '@handfast/dev/scenarios/agreements';
-import { signAsUser } from '@handfast/dev/scenarios/signing';
+import { addParticipant, createFrozenDraft } from '@handfast/dev/scenarios/agreements';
+import { signAsUser, startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { createPerson, signIn, signUp } from '@handfast/dev/scenarios/users';
 import { describe, expect, test } from 'vitest';
-import { setUpAgreement, startContractBackends } from '../../support/fixtures';
+import { createPhonePerson, setUpAgreement, startContractBackends } from '../../support/fixtures';
 
 /** Returns the status filters under which `user` has at least one agreement. */
 async function getNonEmptyTabs(user) {
@@ -82,5 +82,31 @@ describe.each(await startContractBackends())('%s', (_name, backend) => {
     const secondPage = await api.listAgreements({ cursor: firstPage.nextCursor! });
     expect([firstPage.items.length, secondPage.nextCursor]).toEqual([50, null]);
     expect([...firstPage.items, ...secondPage.items].map(({ id }) => id).sort()).toEqual(ids.sort());
+  });
+
+  describe('an account that is a viewer by e-mail and a signer by phone', () => {
+    async function setUpUserWithTwoRows(olderAgreementCount: number) {
+      const [user, phone] = [await signUp(backend, createPerson('Priya')), createPhonePerson('Priya')];
+      await Promise.all(
+        Array.from({ length: olderAgreementCount }, () =>
+          user.api.createAgreement({ id: randomUUID(), title: 'Loan' }),
+        ),
+      );
+      const { owner, agreementId } = await setUpAgreement(backend, [phone]);
+      await user.api.claimInvitation({ ceremonyToken: (await startGuestCeremony(backend, phone)).token });
+      await addParticipant(owner, agreementId, { ...user, role: 'viewer' });
+      await startGuestCeremony(backend, phone);
+      return user;
+    }
+
+    test('is treated as the signer', async () => {
+      const { api } = await setUpUserWithTwoRows(0);
+      expect((await api.listAgreements()).items).toMatchObject([{ yourTurn: true }]);
+    });
+
+    test('gets a cursor for the second page', async () => {
+      const { api } = await setUpUserWithTwoRows(50);
+      expect((await api.listAgreements()).nextCursor).not.toBeNull();
+    });
   });
 });

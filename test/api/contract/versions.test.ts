@@ -148,6 +148,16 @@ describe.each(await startContractBackends())('%s', (_name, backend) => {
       expect(await getAgreement()).toMatchObject({ status: 'pending', signedCount: 0, requiredCount: 1 });
     });
 
+    test('a roster with a deleted account cannot be frozen', async () => {
+      const user = await signUp(backend, createPerson('Jonas'));
+      const { owner, agreementId } = await setUpAgreement(backend, [user]);
+      await user.api.deleteMe();
+      expect((await owner.api.revise({ agreementId })).blocker).toEqual({ kind: 'participant_erased' });
+      expect(
+        await getOutcome(owner.api.freeze({ agreementId, number: 2, title: 'Loan', body: 'Text.' })),
+      ).toBe('participant_erased');
+    });
+
     test('a participant sees the sent roster, not the edits', async () => {
       const { owner, agreementId, ana, ben, getParticipantKey } = await setUpPartlySignedAgreement();
       await owner.api.revise({ agreementId });
