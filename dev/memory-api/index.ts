@@ -19,7 +19,7 @@ const HANDLERS: Handlers = {
   ...evidenceHandlers,
 };
 
-export interface MemoryApi extends Backend {
+interface MemoryApi extends Backend {
   /** A delay of 15 seconds or more ends in a time-out, as it does over HTTP. */
   network: { offline: boolean; delay: number };
   /** Fails the next call of `operation`. If `when` is 'after', the call takes effect and only its response is lost. */

@@ -9,7 +9,7 @@ import type { Backend } from './backend';
 import { buildAdultEligibility, type Person, type SignedInUser } from './users';
 
 /** A ceremony whose one-time code has been verified. */
-export interface VerifiedCeremony {
+interface VerifiedCeremony {
   token: string;
   api: ApiClient;
   agreementId: string;

@@ -28,7 +28,7 @@ export interface StackOptions {
   logDestination?: DestinationStream;
 }
 
-export interface Stack extends Backend {
+interface Stack extends Backend {
   url: string;
   server: Server;
 }

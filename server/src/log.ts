@@ -1,4 +1,4 @@
-export interface Fault {
+interface Fault {
   type: string;
   code?: string;
   frames: string[];

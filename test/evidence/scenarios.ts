@@ -10,7 +10,7 @@ import { signAsGuest, startAppCeremony, startGuestCeremony } from '@handfast/dev
 import { createPerson, signUp, type SignedInUser } from '@handfast/dev/scenarios/users';
 import { registerPasskey } from '../support/authenticator';
 
-export const LOAN_TITLE = 'Loan of €3,000';
+const LOAN_TITLE = 'Loan of €3,000';
 export const UNSENT_BODY = 'Private first draft with an interest rate of nine percent.';
 export const DECLINE_NOTE = '€250 a month is too much';
 

@@ -52,8 +52,6 @@ export async function setUpAgreement(backend: Backend, participants: Invitee[], 
   };
 }
 
-export type AgreementFixture = Awaited<ReturnType<typeof setUpAgreement>>;
-
 /** Parses a whitespace-separated table into one object per row, keyed by the header row. */
 export function parseTable(table: string): Record<string, string>[] {
   const [header, ...rows] = table

@@ -37,8 +37,6 @@ export async function createTestResources() {
   };
 }
 
-export type TestResources = Awaited<ReturnType<typeof createTestResources>>;
-
 /** Starts the real server in this process, on a free port, with PostgreSQL, SMTP and all rate limits enabled. */
 export async function startTestServer(options: Partial<StackOptions> = {}) {
   const resources = await createTestResources();

@@ -6,7 +6,7 @@ import { isAdult } from '../people/age';
 import { readLine } from '../text/clean';
 import { later, type Instant } from '../time';
 
-export interface Eligibility {
+interface Eligibility {
   legalName: string;
   birthDate: string;
 }

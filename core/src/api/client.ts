@@ -97,7 +97,7 @@ export interface ApiClient extends Calls {
   as(token: string): ApiClient;
 }
 
-export type Transport = (operation: Operation, input: object, token: string | null) => Promise<unknown>;
+type Transport = (operation: Operation, input: object, token: string | null) => Promise<unknown>;
 
 export function createClient(transport: Transport, token: string | null = null): ApiClient {
   const calls = Object.fromEntries(

@@ -4,7 +4,7 @@ import type { Language } from '../lang/language';
 import { terms } from '../lang/terms';
 import { verifyWords } from '../lang/verify';
 
-export interface CopyCheckDescription {
+interface CopyCheckDescription {
   tone: 'success' | 'warning' | 'danger';
   icon: 'checkmark-circle' | 'time' | 'close-circle';
   title: string;

@@ -12,7 +12,7 @@ const STYLES = {
   full: { ...DAY, ...TIME, timeZoneName: 'short' },
 } as const;
 
-export type DateStyle = keyof typeof STYLES;
+type DateStyle = keyof typeof STYLES;
 
 // Making a formatter costs a hundred times more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();

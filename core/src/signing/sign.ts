@@ -10,9 +10,9 @@ import { canonicalJson, hashStatement } from '../evidence/hashes';
 import { LIMITS } from '../limits';
 import { impliedSkips, logSkips, nextFactor, requireCanSign, statementFor, type Attempt } from './steps';
 
-export type Claim = Omit<Input<'sign'>, 'drawnImagePng'>;
+type Claim = Omit<Input<'sign'>, 'drawnImagePng'>;
 /** What the server itself knows of the request, the image having been checked. */
-export type Observed = Pick<Signature, 'imageSha256' | 'ipHash' | 'userAgent' | 'sealFingerprint'>;
+type Observed = Pick<Signature, 'imageSha256' | 'ipHash' | 'userAgent' | 'sealFingerprint'>;
 
 /** Gives the factors that the server saw pass, which are the ones recorded, or refuses the claim. */
 function checkClaim({ state }: Change, attempt: Attempt, claim: Claim): Factor[] {

@@ -14,7 +14,7 @@ export interface Attempt {
   hasPasskey: boolean;
 }
 
-export type FactorStep = 'passkey' | 'device_auth' | 'drawn';
+type FactorStep = 'passkey' | 'device_auth' | 'drawn';
 
 function passkeySettled({ factors, skips }: Ceremony): boolean {
   return factors.includes('passkey') || skips.some(({ step }) => step === 'passkey');

@@ -12,7 +12,7 @@ import { mintToken } from '../secrets';
 import { lockAccount, updateSession } from './sessions';
 import { checkRegistration, relyingPartyId } from './webauthn';
 
-export type Passkey = typeof passkeys.$inferSelect;
+type Passkey = typeof passkeys.$inferSelect;
 
 function passkeysOf(db: Db, userId: string): Promise<Passkey[]> {
   return db.select().from(passkeys).where(eq(passkeys.userId, userId)).orderBy(passkeys.createdAt);

@@ -9,7 +9,7 @@ import { buildAddJobsCall, type Job } from '../jobs/queue';
 import { buildEventInsert } from './event-log';
 
 /** The rows that nearly every change writes. */
-export interface ChangeRows {
+interface ChangeRows {
   updatedAgreements: (Agreement & HeadSeal)[];
   addedParticipants: Participant[];
   updatedParticipants: Participant[];

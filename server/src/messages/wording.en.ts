@@ -1,7 +1,7 @@
 import type { MessageKind } from '@handfast/core/agreement/messages';
 import type { Role } from '@handfast/core/agreement/model';
 
-export interface Particulars {
+interface Particulars {
   owner: string;
   title: string;
   /** Whom the news is about. */

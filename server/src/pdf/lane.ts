@@ -10,7 +10,7 @@ export interface WorkerOptions {
   idleTimeout?: number;
 }
 
-export interface Lane {
+interface Lane {
   warm(): void;
   run(request: WorkerRequest): Promise<Uint8Array>;
   /** The request under way and those behind it. */

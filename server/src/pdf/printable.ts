@@ -37,7 +37,7 @@ function replaceInvisibleCharacters(text: string): string {
     .replace(LONG_SPACE_RUN, '$&\n');
 }
 
-export interface Printer {
+interface Printer {
   /** The text as it can be set: what no font draws is spelt out as its code point, and long runs can break. */
   printable(text: string): string;
   /** The families that the texts so far need, in the order in which to try them. */
