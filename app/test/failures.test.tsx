@@ -145,7 +145,7 @@ test('a screen that throws while rendering links back to the list', async () => 
   const { title } = await createFrozenDraft(owner);
   const app = await launchApp('/', owner);
   const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
-  const nextStepSpy = jest.spyOn(nextStep, 'nextStepOf').mockImplementation(() => {
+  const nextStepSpy = jest.spyOn(nextStep, 'getNextStep').mockImplementation(() => {
     throw new Error('Render error');
   });
   await pressButton(new RegExp(title));

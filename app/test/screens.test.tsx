@@ -201,6 +201,17 @@ describe('Participants', () => {
   });
 });
 
+test('a revision offers to remove a signer who deleted their account', async () => {
+  const signer = await signUp(backend, jonas);
+  const { id: agreementId } = await createSentAgreement(backend, owner, { participants: [owner, signer] });
+  await signer.api.deleteMe();
+  await owner.api.revise({ agreementId });
+  await launchApp(`/agreements/${agreementId}`, owner);
+  await pressButton('Remove this person');
+  await pressButton('Remove');
+  await expectText('Freeze version 2');
+});
+
 describe('Account', () => {
   test('deletion closes the account and returns to Sign-in', async () => {
     await launchApp('/account', owner);

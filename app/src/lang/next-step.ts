@@ -5,6 +5,7 @@ export const nextStepWords = catalogue(
   {
     no_version: 'No version is frozen yet',
     no_signer: 'It needs at least one signer',
+    participant_erased: 'Someone deleted their account and must be removed',
     order_incomplete: 'Someone has no place in the signing order',
     not_sent: 'Ready to send. Nobody has been told yet',
     being_revised: 'Signing is paused while you revise',
@@ -29,6 +30,7 @@ export const nextStepWords = catalogue(
       expired: (day: string) => `Expired ${day}, before everyone had signed`,
     },
     addSigner: 'Add a signer',
+    removeErased: 'Remove this person',
     setOrder: 'Set the order',
     reviewAndSign: 'Review and sign',
     read: 'Read the agreement',
@@ -39,6 +41,7 @@ export const nextStepWords = catalogue(
   {
     no_version: 'Aucune version n’est encore figée',
     no_signer: 'Il faut au moins un signataire',
+    participant_erased: 'Une personne a supprimé son compte et doit être retirée',
     order_incomplete: 'Quelqu’un n’a pas de place dans l’ordre de signature',
     not_sent: 'Prêt à partir. Personne n’est encore prévenu',
     being_revised: 'La signature est suspendue pendant votre révision',
@@ -63,6 +66,7 @@ export const nextStepWords = catalogue(
       expired: (day) => `Expiré le ${day}, avant que tous aient signé`,
     },
     addSigner: 'Ajouter un signataire',
+    removeErased: 'Retirer cette personne',
     setOrder: 'Définir l’ordre',
     reviewAndSign: 'Relire et signer',
     read: 'Lire l’accord',

@@ -4,14 +4,14 @@ import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { useCopyToDraft, useTextEdits } from '@/queries/drafts';
-import { nextStepOf } from './next-step';
+import { getNextStep } from './next-step';
 import type { PageProps } from './pages';
 
 export function NextStepFooter({ agreement, show }: PageProps): ReactNode {
   const language = useLanguage();
   const copyMutation = useCopyToDraft();
   const hasTextEdits = useTextEdits(agreement) !== null;
-  const { line, label, icon, to: destination, optional } = nextStepOf(agreement, hasTextEdits, language);
+  const { line, label, icon, to: destination, optional } = getNextStep(agreement, hasTextEdits, language);
   const openDestination = (): void => {
     if (typeof destination === 'object') show(destination);
     else if (destination === 'copy') copyMutation.mutate(agreement);

@@ -65,15 +65,15 @@ function onceClosed({ status, closedAt, updatedAt }: AgreementView, language: La
   return { line, label: participantsWords[language].copy, icon: 'copy-outline', to: 'copy', optional: true };
 }
 
-/** `textEdited` is the one thing that the server cannot know. */
-export function nextStepOf(agreement: AgreementView, textEdited: boolean, language: Language): NextStep {
-  const words = nextStepWords[language];
+/** `hasTextEdits` is local state, so `agreement.blocker` does not account for it. */
+export function getNextStep(agreement: AgreementView, hasTextEdits: boolean, language: Language): NextStep {
+  const messages = nextStepWords[language];
   const { send, resume, newVersion } = sendingWords[language];
   const { blocker } = agreement;
   if (!blocker) return onceClosed(agreement, language);
   if (blocker.kind === 'participant') return aboutSomeone(agreement, blocker, language);
 
-  const line = words[blocker.kind];
+  const line = messages[blocker.kind];
   const freeze = {
     label: newVersion.open((agreement.versionNumber ?? 0) + 1),
     icon: 'lock-closed',
@@ -82,25 +82,34 @@ export function nextStepOf(agreement: AgreementView, textEdited: boolean, langua
   switch (blocker.kind) {
     case 'no_version':
       return { line, label: participantsWords[language].editText, icon: 'create-outline', to: 'edit' };
+    case 'participant_erased': {
+      const participantId = agreement.participants.find(({ label }) => label === 'erased')?.id ?? '';
+      return {
+        line,
+        label: messages.removeErased,
+        icon: 'person-remove-outline',
+        to: { name: 'remove', participantId },
+      };
+    }
     case 'no_signer':
-      return { line, label: words.addSigner, icon: 'person-add-outline', to: { name: 'add' } };
+      return { line, label: messages.addSigner, icon: 'person-add-outline', to: { name: 'add' } };
     case 'order_incomplete':
-      return { line, label: words.setOrder, icon: 'swap-vertical', to: { name: 'order' } };
+      return { line, label: messages.setOrder, icon: 'swap-vertical', to: { name: 'order' } };
     case 'not_sent':
-      return textEdited
-        ? { ...freeze, line: words.textChanged, to: 'edit' }
+      return hasTextEdits
+        ? { ...freeze, line: messages.textChanged, to: 'edit' }
         : { line, label: send.open, icon: 'paper-plane', to: { name: 'send' } };
     case 'your_turn':
-      return { line, label: words.reviewAndSign, icon: 'create', to: 'review' };
+      return { line, label: messages.reviewAndSign, icon: 'create', to: 'review' };
     case 'roster_changed':
       return { ...freeze, line };
     case 'being_revised':
-      if (textEdited) return { ...freeze, line: words.textChanged };
+      if (hasTextEdits) return { ...freeze, line: messages.textChanged };
       if (agreement.isOwner)
         return { line, label: resume.open, icon: 'play', to: { name: 'resume' }, optional: true };
       return {
-        line: words.revisedBy(shortNames([agreement.ownerName], language)),
-        label: words.read,
+        line: messages.revisedBy(shortNames([agreement.ownerName], language)),
+        label: messages.read,
         icon: 'reader-outline',
         to: 'review',
         optional: true,
