@@ -172,6 +172,11 @@ test('app: Sign stays disabled if only the first rendered batch fits the window'
   backend,
 }) => {
   await page.setViewportSize({ width: 1024, height: 1366 });
+  // On a phone, each batch is measured before the next frame. Slow frames give the same order here.
+  await page.addInitScript(() => {
+    window.requestAnimationFrame = (callback) => window.setTimeout(callback, 300);
+    window.cancelAnimationFrame = (id) => window.clearTimeout(id);
+  });
   await openReview(
     'app',
     page,

@@ -20,14 +20,15 @@ const MIN_HEIGHT_FOR_TITLE = 480;
 export function DrawStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
   const language = useLanguage();
   const messages = signing[language];
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / fontScale;
 
   return (
     <StepScreen flow={flow} state={state} action={{ label: messages.continue, onPress: flow.finishDrawing }}>
-      {height >= MIN_HEIGHT_FOR_ICON ? (
+      {scaledHeight >= MIN_HEIGHT_FOR_ICON ? (
         <Hero icon="create" title={messages.drawTitle} />
       ) : (
-        height >= MIN_HEIGHT_FOR_TITLE && <Heading center>{messages.drawTitle}</Heading>
+        scaledHeight >= MIN_HEIGHT_FOR_TITLE && <Heading center>{messages.drawTitle}</Heading>
       )}
       <Pad drawing={state.drawing} name={view.declaredName} onStroke={flow.addStroke} />
       <View style={[layout.spread, { justifyContent: 'space-evenly' }]}>

@@ -3,7 +3,7 @@ import { shortHash } from '@handfast/core/evidence/show-hash';
 import { showDate } from '@handfast/core/lang/dates';
 import { review } from '@handfast/core/lang/review';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Labelled } from '@/components/card';
 import { Hash } from '@/components/hash';
 import { Icon } from '@/components/icon';
@@ -12,11 +12,15 @@ import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { layout, size, space } from '@/theme';
 
+/** At font scale 1. With less room for the label, the short hash wraps to its own line. */
+const MIN_LABEL_WIDTH = 100;
+
 /** `computed` is the hash that this device computed from the displayed text. */
 export function VersionCard({ version, computed }: { version: VersionView; computed?: string }): ReactNode {
   const language = useLanguage();
   const messages = review[language];
   const [isExpanded, setExpanded] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const hasHashMismatch = computed !== undefined && computed !== version.sha256;
   return (
     <>
@@ -29,7 +33,7 @@ export function VersionCard({ version, computed }: { version: VersionView; compu
         >
           <Icon name="lock-closed" color={hasHashMismatch ? 'danger' : 'primary'} />
           <View style={[layout.fill, layout.spread]}>
-            <View style={styles.label}>
+            <View style={[layout.lead, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
               <Text variant="strong">{messages.version(version.number)}</Text>
               <Text variant="caption" color="muted">
                 {messages.frozen(showDate(version.frozenAt, 'short', language))}
@@ -59,6 +63,5 @@ export function VersionCard({ version, computed }: { version: VersionView; compu
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   summary: { ...layout.row, minHeight: size.target },
 });
