@@ -11,7 +11,7 @@ const SETTINGS = {
   ANDROID_PACKAGE: 'org.example.handfast',
 };
 
-async function generate(settings) {
+async function generateNativeConfig(settings) {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const { stdout } = await promisify(execFile)(
     process.execPath,
@@ -30,7 +30,7 @@ async function generate(settings) {
 }
 
 let config, ios, android;
-beforeAll(async () => void ({ config, ios, android } = await generate(SETTINGS)));
+beforeAll(async () => void ({ config, ios, android } = await generateNativeConfig(SETTINGS)));
 
 test('identifiers and the server come from settings', () => {
   expect(config.ios).toMatchObject({ appleTeamId: 'ABCDE12345', bundleIdentifier: 'org.example.handfast' });
@@ -39,7 +39,9 @@ test('identifiers and the server come from settings', () => {
 });
 
 test('a phone build without an https server is refused', async () => {
-  await expect(generate({ ...SETTINGS, PUBLIC_URL: 'http://sign.example.org' })).rejects.toMatchObject({
+  await expect(
+    generateNativeConfig({ ...SETTINGS, PUBLIC_URL: 'http://sign.example.org' }),
+  ).rejects.toMatchObject({
     code: 1,
   });
 });

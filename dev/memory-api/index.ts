@@ -26,7 +26,7 @@ interface MemoryApi extends Backend {
   failNext(operation: Operation, code: ErrorCode, when?: 'before' | 'after'): void;
 }
 
-function call<N extends Operation>(store: Store, operation: N, input: object, token: string): unknown {
+function callHandler<N extends Operation>(store: Store, operation: N, input: object, token: string): unknown {
   return HANDLERS[operation](store, parseInput(operation, input), token);
 }
 
@@ -44,7 +44,7 @@ export function createMemoryApi(): MemoryApi {
     const failure = failures.get(operation);
     failures.delete(operation);
     if (failure?.when === 'before') refuse(failure.code);
-    const output = await call(store, operation, input, token ?? '');
+    const output = await callHandler(store, operation, input, token ?? '');
     if (failure) refuse(failure.code);
     // A deep copy, so that callers cannot mutate the store.
     return operation === 'exportFile' ? output : (JSON.parse(JSON.stringify(output)) as unknown);

@@ -98,11 +98,9 @@ export async function buildAccessScenario(server: TestServer) {
 
   return {
     /** Returns the outcome of `operation` for `caller`, with `overrides` applied to the well-formed input. */
-    sendRequest: (caller: string, operation: string, overrides = {}) =>
-      getOutcome(
-        server.api
-          .as(tokenHolders[caller].token)
-          [operation]({ ...buildInput(caller, operation), ...overrides }),
-      ),
+    sendRequest(caller: string, operation: string, overrides = {}) {
+      const api = server.api.as(tokenHolders[caller].token);
+      return getOutcome(api[operation]({ ...buildInput(caller, operation), ...overrides }));
+    },
   };
 }

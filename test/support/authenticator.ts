@@ -2,7 +2,7 @@ import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto'
 import type { SignedInUser } from '@handfast/dev/scenarios/users';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
-const sha256 = (data: string | Buffer) => createHash('sha256').update(data).digest();
+const hashSha256 = (data: string | Buffer) => createHash('sha256').update(data).digest();
 const [USER_PRESENT, USER_VERIFIED, ATTESTED_CREDENTIAL_DATA] = [0x01, 0x04, 0x40];
 
 /** A passkey in software, with a real P-256 key and, like a synced one, a counter that stays at 0. */
@@ -15,7 +15,7 @@ export function createAuthenticator(defaultOrigin: string) {
     type: 'public-key' as const,
   };
   const buildAuthenticatorData = (rpId: string, flags: number) =>
-    Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
+    Buffer.concat([hashSha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
   const buildClientData = (type: string, challenge: string, origin: string) =>
     Buffer.from(JSON.stringify({ type, challenge, origin }));
 
@@ -54,7 +54,7 @@ export function createAuthenticator(defaultOrigin: string) {
     ) {
       const data = buildAuthenticatorData(rpId, verified ? USER_PRESENT | USER_VERIFIED : USER_PRESENT);
       const client = buildClientData('webauthn.get', challenge, origin);
-      const signature = sign('sha256', Buffer.concat([data, sha256(client)]), privateKey).toString(
+      const signature = sign('sha256', Buffer.concat([data, hashSha256(client)]), privateKey).toString(
         'base64url',
       );
       return {

@@ -4,7 +4,7 @@ const ADULT_AGE = 18;
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 
 /** Both days are YYYY-MM-DD. Comparing month and day as text puts a 29 February birthday on 1 March. */
-function ageOn(birthDate: string, today: string): number {
+function calculateAge(birthDate: string, today: string): number {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }
@@ -15,7 +15,7 @@ export function isAdult(birthDate: string, today: string): boolean {
   if (!exists || birthDate < EARLIEST_BIRTH_DATE || birthDate > today) {
     refuse('invalid_birth_date', { field: 'birthDate' });
   }
-  return ageOn(birthDate, today) >= ADULT_AGE;
+  return calculateAge(birthDate, today) >= ADULT_AGE;
 }
 
 /** The calendar day that a date shows on this device, whatever its zone. */

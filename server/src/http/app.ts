@@ -5,7 +5,7 @@ import express, { type Express } from 'express';
 import type { Context } from '../context';
 import { apiRouter } from './api';
 import { appLinksRouter } from './app-links';
-import { pagesRouter } from './pages';
+import { createPagesRouter } from './pages';
 import { neverCache, securityHeaders } from './protections';
 import { sendRefusal } from './refusals';
 import { logRequests } from './request-log';
@@ -25,7 +25,7 @@ export function createApp(context: Context): Express {
       }),
     )
     .use(compression({ threshold: '8kb' }))
-    .use(pagesRouter(context))
+    .use(createPagesRouter(context))
     .use('/.well-known', appLinksRouter(settings))
     .use(neverCache)
     .use(apiRouter(context))

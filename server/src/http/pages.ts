@@ -15,7 +15,7 @@ const PAGES: Record<string, string[]> = {
 const FOREVER = { maxAge: '1y', immutable: true };
 
 /** The guest pages and the app's browser build. None holds anything private: that comes from the API. */
-export function pagesRouter({ paths, appOrigins: [appOrigin] }: Services): Router {
+export function createPagesRouter({ paths, appOrigins: [appOrigin] }: Services): Router {
   const router = Router();
   const servePage = servePrecompressed(paths.web, {
     enableBrotli: true,

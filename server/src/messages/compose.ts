@@ -89,13 +89,13 @@ function buildAgreementFacts(
   ].flatMap((shown) => shown || []);
 }
 
-function turnOf({ state, now, row }: MessageInput): 'now' | 'later' | 'none' {
+function getTurnStatus({ state, now, row }: MessageInput): 'now' | 'later' | 'none' {
   const isReader = ({ id }: { id: string }): boolean => id === row?.id;
   if (statusOf(state.agreement, now) !== 'pending' || !yetToSign(state).some(isReader)) return 'none';
   return inTurn(state).some(isReader) ? 'now' : 'later';
 }
 
-function actionOf(input: MessageInput, language: Language): LabelledLink | undefined {
+function getActionLink(input: MessageInput, language: Language): LabelledLink | undefined {
   const {
     state: { agreement },
     message: { kind },
@@ -105,7 +105,7 @@ function actionOf(input: MessageInput, language: Language): LabelledLink | undef
   } = input;
   const { action } = wording[language];
   if (link && agreement.status === 'completed') return { label: action.copy, url: link };
-  if (link) return { label: turnOf(input) === 'now' ? action.sign : action.read, url: link };
+  if (link) return { label: getTurnStatus(input) === 'now' ? action.sign : action.read, url: link };
   if (kind === 'receipt')
     return { label: action.verify, url: verifyUrl(publicUrl, agreement.verificationCode) };
   return row ? undefined : { label: action.open, url: `${publicUrl}/app/agreements/${agreement.id}` };
@@ -133,7 +133,7 @@ export function composeMessage(input: MessageInput): Letter {
     role: signature?.role ?? (row ? sentRole(state, row) : 'viewer'),
     version: versionNumber,
   });
-  const mustWait = link && turnOf(input) === 'later' ? [words.mustWait] : [];
+  const mustWait = link && getTurnStatus(input) === 'later' ? [words.mustWait] : [];
   if (kind === 'not_delivered' && about?.deliveryFailure) {
     const canResend = isLive(about) && !closedAt(state.agreement, input.now);
     paragraphs.push(
@@ -145,7 +145,7 @@ export function composeMessage(input: MessageInput): Letter {
     paragraphs.push(attachments.length > 1 ? words.bothAttached : words.pdfAttached);
 
   const proof = signature ? receiptFacts(signature, language) : [];
-  const action = actionOf(input, language);
+  const action = getActionLink(input, language);
   const privacy = privacyLink(publicUrl, language);
   const smsLinks = [action, (kind === 'invitation' || kind === 'new_version') && privacy].flatMap((shown) =>
     shown ? `${shown.label}: ${shown.url}` : [],
