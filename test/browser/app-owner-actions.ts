@@ -12,7 +12,7 @@ export function getAgreementId(page: Page): string {
   return /agreements\/([\w-]+)/.exec(page.url())![1];
 }
 
-export function selectOption(page: Page, label: string, value: string) {
+function selectOption(page: Page, label: string, value: string) {
   return page.getByRole('combobox', { name: label }).selectOption(value);
 }
 

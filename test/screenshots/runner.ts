@@ -4,8 +4,6 @@ import type { Page } from '@playwright/test';
 import { setColorScheme } from '../browser/app-actions';
 import { test as appTest } from '../browser/app-fixtures';
 
-export { expect } from '@playwright/test';
-
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
 
 /** The last entry is the default viewport, so a test continues at the size that it started with. */

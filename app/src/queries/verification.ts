@@ -13,7 +13,7 @@ export function useVerification(code: string, updatedAt?: string): UseQueryResul
   });
 }
 
-export type CopyCheckOutcome = CopyCheck | 'cancelled' | 'unreadable';
+type CopyCheckOutcome = CopyCheck | 'cancelled' | 'unreadable';
 
 /** Picks a file and hashes it on the device. The request contains only the hash. */
 export function useCopyCheck(code: string): UseMutationResult<CopyCheckOutcome, Error, void> {

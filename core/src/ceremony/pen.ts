@@ -1,6 +1,6 @@
 import { extendStroke, PAD, padPoint, type Point, type Stroke } from './drawing';
 
-export interface PenState {
+interface PenState {
   /** The keyboard cursor. */
   cursor: Point;
   /** The stroke in progress. Empty while the pen is up. */

@@ -6,7 +6,7 @@ import { BLANK, type DeviceProblem } from './state';
 import type { CeremonyStore } from './store';
 
 /** The ceremony's side of its talk with the server: who it speaks as, and what each failure leads to. */
-export interface Session {
+interface Session {
   signer(): ApiClient;
   show(view: CeremonyView): Promise<void>;
   showReceipt(receipt: Receipt): Promise<void>;

@@ -41,7 +41,7 @@ export const BLANK: CeremonyState = {
   problem: null,
 };
 
-export type Stage = CeremonyStep | 'loading' | 'start' | 'eligibility' | 'review' | 'blocked' | 'done';
+type Stage = CeremonyStep | 'loading' | 'start' | 'eligibility' | 'review' | 'blocked' | 'done';
 
 export function stageOf({ ready, code, view, reviewed, confirming, receipt }: CeremonyState): Stage {
   if (!ready) return 'loading';

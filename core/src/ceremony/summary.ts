@@ -21,7 +21,7 @@ export interface FactorProgress extends Pick<Receipt, 'factors' | 'skips'> {
   expectedFactors?: Factor[];
 }
 
-export interface FactorRow {
+interface FactorRow {
   icon: (typeof ICONS)[keyof typeof ICONS];
   name: string;
   status: 'passed' | 'skipped' | 'pending';

@@ -9,7 +9,7 @@ import { sendingWords } from '@/lang/sending';
 import type { Page } from './pages';
 
 /** What holds the agreement up, and the one button that fits. */
-export interface NextStep {
+interface NextStep {
   line: string;
   label: string;
   icon: IconName;
