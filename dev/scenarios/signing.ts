@@ -19,14 +19,21 @@ interface VerifiedCeremony {
 
 export const STROKE_POINT_COUNT = 140;
 
-/** Returns a base64 PNG of one stroke whose shape is derived from `name`. */
-export function drawSignaturePng(name: string): Promise<string> {
-  const stroke = Array.from({ length: STROKE_POINT_COUNT }, (_, index): Point => {
+const signaturePngCache = new Map<string, Promise<string>>();
+
+function generateStroke(name: string): Point[] {
+  return Array.from({ length: STROKE_POINT_COUNT }, (_, index): Point => {
     const angle = index / 3;
     const amplitude = 18 + (name.charCodeAt(Math.floor(angle / Math.PI) % name.length) % 7) * 8;
     return [70 + index * 2.4 + Math.cos(angle) * 20, 160 - index / 5 - Math.sin(angle) * amplitude];
   });
-  return signaturePng([stroke], zlibSync);
+}
+
+/** Returns a base64 PNG of one stroke whose shape is derived from `name`. */
+export function drawSignaturePng(name: string): Promise<string> {
+  const png = signaturePngCache.get(name) ?? signaturePng([generateStroke(name)], zlibSync);
+  signaturePngCache.set(name, png);
+  return png;
 }
 
 /** Returns the token of the last link that `person` received. */

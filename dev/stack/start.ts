@@ -3,6 +3,7 @@ import { createHttpClient } from '@handfast/core/api/http-client';
 import { sweep } from '@handfast/server/jobs/sweep';
 import { createSmsSender } from '@handfast/server/messages/sms';
 import { createMailer } from '@handfast/server/messages/smtp';
+import type { WorkerOptions } from '@handfast/server/pdf/lane';
 import { createPdfRenderer } from '@handfast/server/pdf/renderer';
 import { createServer, type Server } from '@handfast/server/server';
 import { readSettings } from '@handfast/server/settings';
@@ -15,6 +16,11 @@ import { waitUntil } from './wait';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 
+const SOURCE_PDF_WORKER = {
+  path: join(ROOT_DIRECTORY, 'server/src/pdf/worker.ts'),
+  execArgv: ['--import', 'tsx'],
+};
+
 export interface StackOptions {
   port: number;
   databaseUrl: string;
@@ -26,6 +32,8 @@ export interface StackOptions {
   /** Overrides for the development settings. */
   env?: Record<string, string>;
   logDestination?: DestinationStream;
+  /** Defaults to the worker's TypeScript source, which starts more slowly than a build. */
+  pdfWorker?: WorkerOptions;
 }
 
 interface Stack extends Backend {
@@ -73,7 +81,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     mail: createMailer(settings),
     sms: settings.smsUrl ? createSmsSender(settings.smsUrl) : null,
     pdf: createPdfRenderer({
-      worker: { path: join(ROOT_DIRECTORY, 'server/src/pdf/worker.ts'), execArgv: ['--import', 'tsx'] },
+      worker: options.pdfWorker ?? SOURCE_PDF_WORKER,
       ...settings.seal,
     }),
     appOrigins: options.appOrigins ?? [],

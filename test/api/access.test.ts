@@ -64,9 +64,9 @@ const ACCESS_TABLE = `
   checkCopy          200    200      200        200   200    200     200    200     200  200   200   200
 `;
 
-/** After one of these succeeds, the scenario is rebuilt for the next request. */
+/** The scenario is rebuilt after each of these. */
 const MUTATING_OPERATIONS = new Set(
-  `signOut deleteMe confirmEligibility removePasskey revise cancel decline disown updateParticipant resend revoke disownLink abandon sign`.split(
+  `signOut deleteMe removePasskey revise cancel decline disown updateParticipant resend revoke disownLink abandon sign`.split(
     ' ',
   ),
 );
@@ -83,12 +83,13 @@ describe('status by caller', async () => {
 
   test.each(rows)('$operation', async ({ operation, ...expectedStatuses }) => {
     const actualStatuses = {};
-    for (const caller of Object.keys(expectedStatuses)) {
+    // The owner goes last, because the owner's requests change what the others may do.
+    const otherCallers = Object.keys(expectedStatuses).filter((caller) => caller !== 'owner');
+    for (const caller of [...otherCallers, 'owner']) {
       const outcome = await scenario.sendRequest(caller, operation);
       actualStatuses[caller] = String(outcome === 'ok' ? 200 : ERROR_STATUS[outcome]);
-      if (outcome === 'ok' && MUTATING_OPERATIONS.has(operation))
-        scenario = await buildAccessScenario(server);
     }
+    if (MUTATING_OPERATIONS.has(operation)) scenario = await buildAccessScenario(server);
     expect(actualStatuses).toEqual(expectedStatuses);
   });
 });

@@ -1,13 +1,11 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createHttpClient } from '@handfast/core/api/http-client';
 import type { Backend } from '@handfast/dev/scenarios/backend';
 import { findFreePort } from '@handfast/dev/stack/ports';
-import { buildDevEnvironment, ROOT_DIRECTORY, waitForJobs } from '@handfast/dev/stack/start';
+import { buildDevEnvironment, waitForJobs } from '@handfast/dev/stack/start';
 import { isUrlReady, waitUntil } from '@handfast/dev/stack/wait';
-import { buildServer } from '@handfast/server/build';
 import pg from 'pg';
 import { createTestResources, fetchWithRandomAddress } from './server';
 
@@ -57,8 +55,6 @@ interface ServerOptions {
 /** Builds the production server and creates one database and one inbox for any number of its processes. */
 export async function createDeployment() {
   const resources = await createTestResources();
-  const buildDirectory = await mkdtemp(join(ROOT_DIRECTORY, 'server/dist-'));
-  await buildServer(buildDirectory);
   const pool = new pg.Pool({ connectionString: resources.databaseUrl, application_name: 'test' });
   const processes: ServerProcess[] = [];
 
@@ -68,7 +64,11 @@ export async function createDeployment() {
       port: port ?? (await findFreePort()),
       env: { TRUST_PROXY: '1', ...env },
     });
-    const serverProcess = spawnServerProcess(join(buildDirectory, 'main.js'), settings, nodeArguments);
+    const serverProcess = spawnServerProcess(
+      join(resources.buildDirectory, 'main.js'),
+      settings,
+      nodeArguments,
+    );
     processes.push(serverProcess);
     return serverProcess;
   }
@@ -98,7 +98,6 @@ export async function createDeployment() {
       // Dropping the database terminates connections that are still closing.
       await pool.on('error', () => undefined).end();
       await resources.dispose();
-      await rm(buildDirectory, { recursive: true });
     },
   };
 }

@@ -7,7 +7,8 @@ import { startInbox } from '@handfast/dev/inbox/start';
 import { findFreePort } from '@handfast/dev/stack/ports';
 import { dropDatabase, ensureDatabase } from '@handfast/dev/stack/postgres';
 import { ensureSealKey } from '@handfast/dev/stack/seal-key';
-import { startStack, type StackOptions } from '@handfast/dev/stack/start';
+import { ROOT_DIRECTORY, startStack, type StackOptions } from '@handfast/dev/stack/start';
+import { buildServer } from '@handfast/server/build';
 
 /** Returns a value for X-Forwarded-For from the range reserved for benchmarks. */
 export function generateClientAddress(): string {
@@ -19,12 +20,14 @@ export function fetchWithRandomAddress(url: string | URL | Request, init?: Reque
   return fetch(url, { ...init, headers: { 'x-forwarded-for': generateClientAddress(), ...init?.headers } });
 }
 
-/** Creates a database, a seal key, an inbox and a temporary directory for one test file. */
+/** Creates a database, a seal key, an inbox, a server build and a temporary directory for one test file. */
 export async function createTestResources() {
   const databaseName = `handfast_test_${randomUUID().slice(0, 8)}`;
   const tempDirectory = await mkdtemp(join(tmpdir(), 'handfast-'));
-  const inbox = await startInbox();
+  const buildDirectory = await mkdtemp(join(ROOT_DIRECTORY, 'server/dist-'));
+  const [inbox] = await Promise.all([startInbox(), buildServer(buildDirectory)]);
   return {
+    buildDirectory,
     tempDirectory,
     inbox,
     databaseUrl: await ensureDatabase(databaseName),
@@ -33,6 +36,7 @@ export async function createTestResources() {
       await inbox.stop();
       await dropDatabase(databaseName);
       await rm(tempDirectory, { recursive: true });
+      await rm(buildDirectory, { recursive: true });
     },
   };
 }
@@ -45,6 +49,7 @@ export async function startTestServer(options: Partial<StackOptions> = {}) {
     ...resources,
     port: await findFreePort(),
     webDirectory: resources.tempDirectory,
+    pdfWorker: { path: join(resources.buildDirectory, 'pdf-worker.js'), execArgv: [] },
     logDestination: { write: (line) => void logLines.push(line) },
     ...options,
     env: { TRUST_PROXY: '1', ...options.env },
