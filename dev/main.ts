@@ -90,6 +90,7 @@ async function main(): Promise<void> {
   console.log(
     `  ${'App on a phone'.padEnd(24)}${phone ? `http://${publicHost}:${appPort}, in a development build` : 'npm run dev -- --phone'}\n`,
   );
+  console.log('The app is bundled when you first open it, which can take a minute.');
   expo.stdout?.pipe(process.stdout);
 
   const [exitCode] = (await expoExit) as [number | null];

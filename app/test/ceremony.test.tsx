@@ -82,11 +82,22 @@ test('the ceremony passes all five steps and records four factors', async () => 
   await drawStroke();
   await pressButton('Continue');
   await expectText('Step 5 of 5');
+  await advanceTimers(500);
   await pressButton('Confirm and sign');
   await expectText('You signed version 1');
   expect((await owner.api.listSignatures({ agreementId })).items).toMatchObject([
     { factors: ['otp', 'passkey', 'device_auth', 'drawn'] },
   ]);
+});
+
+test('a double tap on Continue does not sign', async () => {
+  const { owner, agreementId } = await passCodeStep();
+  await pressButton('Unlock');
+  await drawStroke();
+  await pressButton('Continue');
+  await pressButton('Confirm and sign');
+  await advanceTimers(1_000);
+  expect((await owner.api.listSignatures({ agreementId })).items).toEqual([]);
 });
 
 test('a receipt that the clipboard refuses is not reported as copied', async () => {
@@ -95,6 +106,7 @@ test('a receipt that the clipboard refuses is not reported as copied', async () 
   await pressButton('Unlock');
   await drawStroke();
   await pressButton('Continue');
+  await advanceTimers(500);
   await pressButton('Confirm and sign');
   await pressButton('Copy the receipt');
   await expectText('The receipt could not be copied.');

@@ -68,6 +68,15 @@ test('each request is logged with the id in its X-Request-Id header', async () =
   );
 });
 
+test.each([
+  ['text/html', 302],
+  ['*/*', 404],
+])('an unknown path with Accept %s gives %i', async (accept, expected) => {
+  expect((await fetch(`${localUrl}/unknown`, { headers: { accept }, redirect: 'manual' })).status).toBe(
+    expected,
+  );
+});
+
 test('X-Forwarded-For is ignored unless TRUST_PROXY is set', async () => {
   const requests = Array.from({ length: 101 }, () => server.api.verify({ code: '0'.repeat(12) }));
   expect(await countOutcomes(requests)).toEqual({ no_document: 100, too_many_requests: 1 });

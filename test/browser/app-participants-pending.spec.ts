@@ -1,6 +1,7 @@
+import { terms } from '@handfast/core/lang/terms';
 import { buildLoanBody } from '@handfast/dev/samples/texts';
 import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
-import { signAsGuest, signAsUser } from '@handfast/dev/scenarios/signing';
+import { getLinkToken, signAsGuest, signAsUser } from '@handfast/dev/scenarios/signing';
 import { createPerson } from '@handfast/dev/scenarios/users';
 import { clickButton, expectNoAxeViolations, getSheet, getVisibleText, openApp } from './app-actions';
 import { expect, test as appTest } from './app-fixtures';
@@ -142,4 +143,29 @@ test('with 50 participants, the filter shows only those who need a fix', async (
 
   await expect(rows).toHaveText([/Priya Raman/]);
   await expectNoAxeViolations(page);
+});
+
+test('saving an unchanged wrong contact explains how to invite it again', async ({
+  page,
+  backend,
+  owner,
+}) => {
+  const jonas = createPerson('Jonas Lindqvist');
+  const { id } = await createSentAgreement(backend, owner, { participants: [jonas] });
+  await backend.api.disownLink({ linkToken: getLinkToken(backend, jonas) });
+  await openApp(page, backend, owner, `/agreements/${id}`);
+  await clickButton(page, 'Correct the address');
+  await clickButton(getSheet(page), 'Save and invite');
+  await expect(getSheet(page).getByRole('alert')).toContainText('remove the person and add them again');
+});
+
+test('a rejected final copy is shown on the row of a signer', async ({ page, backend, owner }) => {
+  const jonas = createPerson('Jonas Lindqvist');
+  const { id } = await createSentAgreement(backend, owner, { participants: [jonas, owner] });
+  await signAsGuest(backend, jonas);
+  backend.mailbox.rejectedContacts.add(jonas.contact);
+  await signAsUser(backend, owner, id);
+  await backend.waitForJobs();
+  await openApp(page, backend, owner, `/agreements/${id}`);
+  await expect(getVisibleText(page, terms.en.deliveryFailure.email.refused)).toBeVisible();
 });

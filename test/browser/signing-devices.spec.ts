@@ -91,6 +91,7 @@ async function drawAndConfirmWithKeyboard(page: Page) {
   const arrowKeys = Array(10).fill(['ArrowRight', 'ArrowUp']).flat();
   for (const key of ['Space', ...arrowKeys, 'Space']) await page.keyboard.press(key);
   await activateWithKeyboard(page, 'Continue');
+  await expect(getButton(page, 'Confirm and sign')).toBeEnabled();
   await activateWithKeyboard(page, 'Confirm and sign');
 }
 

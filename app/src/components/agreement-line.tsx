@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Heading, Text } from './text';
 
-const HEADINGS = { 1: 'heading', 2: 'strong', 3: 'labelStrong' } as const;
+const HEADINGS = { 1: 'heading', 2: 'strong', 3: 'strong' } as const;
 
 const UNLIMITED_FONT_SCALE = 0;
 

@@ -9,7 +9,7 @@ import { AgreementLine } from './agreement-line';
 import { Card, Labelled } from './card';
 import { Text } from './text';
 
-const BATCH_SIZE = 40;
+const BATCH_SIZE = 30;
 
 const CHANGE_STYLES = {
   added: { color: 'success', background: 'successTint', decoration: 'underline', role: 'insertion' },
@@ -68,12 +68,13 @@ const Batch = memo(function Batch({ lines, start }: { lines: DiffLine[]; start: 
 
 interface MarkedTextProps {
   body: string | DiffSpan[];
-
+  /** Rendered below the text, together with its last batch. */
+  children?: ReactNode;
   onRenderProgress?(isFullyRendered: boolean): void;
 }
 
 /** A text, plain or with its changes. A long one shows its start at once, and the rest follows in batches. */
-export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNode {
+export function MarkedText({ body, children, onRenderProgress }: MarkedTextProps): ReactNode {
   const lines = useMemo(() => splitDiffLines(body), [body]);
   const { height: windowHeight } = useWindowDimensions();
   const [batchCount, setBatchCount] = useState(1);
@@ -85,13 +86,15 @@ export function MarkedText({ body, onRenderProgress }: MarkedTextProps): ReactNo
     return () => cancelAnimationFrame(frame);
   }, [batchCount, isFullyRendered, onRenderProgress]);
   return (
-    <View>
-      {Array.from({ length: batchCount }, (_, index) => (
-        <Batch key={index} lines={lines} start={index * BATCH_SIZE} />
-      ))}
+    <>
+      <View>
+        {Array.from({ length: batchCount }, (_, index) => (
+          <Batch key={index} lines={lines} start={index * BATCH_SIZE} />
+        ))}
+      </View>
       {/* Without this spacer, Review could measure a partly rendered text as fitting the window. */}
-      {!isFullyRendered && <View style={{ height: windowHeight }} />}
-    </View>
+      {isFullyRendered ? children : <View style={{ height: windowHeight }} />}
+    </>
   );
 }
 

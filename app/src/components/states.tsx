@@ -99,8 +99,8 @@ export function StaleBanner({ query }: { query: Reading }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: space.md },
-  actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: space.sm, paddingTop: space.xl },
+  hero: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: space.sm, paddingTop: space.lg },
   words: { maxWidth: '100%' },
   middle: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
 });

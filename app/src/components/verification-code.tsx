@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { font } from '@/theme';
 import { Text } from './text';
 
-export function VerificationCode({ code }: { code: string }): ReactNode {
+export function VerificationCode({ code, center }: { code: string; center?: boolean }): ReactNode {
   return (
-    <Text variant="heading" selectable style={{ fontFamily: font.mono }}>
+    <Text variant="heading" selectable center={center} style={{ fontFamily: font.mono }}>
       {showVerificationCode(code)}
     </Text>
   );

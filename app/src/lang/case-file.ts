@@ -49,7 +49,7 @@ export const caseFileWords = catalogue(
     frozenAt: 'Figée le',
     readText: 'Lire le texte',
     readTextAndChanges: 'Lire le texte et les modifications',
-    ownerOnlyText: 'Seul le propriétaire peut lire une version jamais envoyée.',
+    ownerOnlyText: 'Seul l’expéditeur peut lire une version jamais envoyée.',
     viewerNote:
       'Vous êtes en lecture seule. L’historique et les signatures sont réservés à ceux qui signent.',
     noSignatures: {

@@ -15,7 +15,7 @@ export const participantsWords = catalogue(
     noMatch: 'Nobody here matches that.',
     nobody: { title: 'Who signs?', message: 'Add yourself and the others. Nobody is told until you send.' },
     step: {
-      any: 'Sign in any order',
+      any: 'In any order',
       only: 'Signs',
       unplaced: 'No place in the order yet',
       first: (count: number): string => (count > 1 ? 'Sign first' : 'Signs first'),

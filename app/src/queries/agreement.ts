@@ -1,6 +1,7 @@
 import { isTransient } from '@handfast/core/api/transient';
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView } from '@handfast/core/api/views';
+import { isRefusal } from '@handfast/core/errors';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
@@ -20,7 +21,8 @@ export function useAgreement(agreementId: string, { live = false } = {}): UseQue
   return useQuery({
     queryKey: agreementKey(agreementId),
     queryFn: () => api.getAgreement({ agreementId }),
-    refetchInterval: ({ state }) => live && inFront && !state.data?.closedAt && REFRESH_EVERY,
+    refetchInterval: ({ state }) =>
+      live && inFront && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && REFRESH_EVERY,
   });
 }
 

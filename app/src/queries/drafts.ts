@@ -30,6 +30,9 @@ export const NO_TEXT: DraftText = { title: '', body: '', jurisdiction: '' };
 
 const KEY = ['drafts'];
 
+/** Drafts whose write is pending or has failed. For these, the cache takes precedence over storage. */
+const unwrittenDraftIds = new Set<string>();
+
 export function isEmpty({ title, body, jurisdiction }: DraftText): boolean {
   return [title, body, jurisdiction].every(isBlank);
 }
@@ -62,13 +65,21 @@ export function useDraftStore(): DraftStore {
         const drafts = await Promise.all(
           (await store.getAllKeys()).map((id) => readJson<SavedDraft>(store, id)),
         );
-        return drafts.filter((draft) => draft !== null);
+        const storedDrafts = drafts.filter((draft) => draft !== null);
+        const unsavedDrafts =
+          cache.getQueryData<SavedDraft[]>(KEY)?.filter(({ id }) => unwrittenDraftIds.has(id)) ?? [];
+        return [
+          ...unsavedDrafts,
+          ...storedDrafts.filter(({ id }) => !unsavedDrafts.some((draft) => draft.id === id)),
+        ];
       },
       async save(draft) {
         const saved = { ...draft, updatedAt: new Date().toISOString() };
         // In memory first: if the device is full, the text still lasts for as long as the app is open.
         replace(draft.id, saved);
+        unwrittenDraftIds.add(draft.id);
         await store.setItem(draft.id, JSON.stringify(saved));
+        unwrittenDraftIds.delete(draft.id);
       },
       async remove(id) {
         replace(id);
@@ -79,7 +90,14 @@ export function useDraftStore(): DraftStore {
 }
 
 export function useDrafts(): UseQueryResult<SavedDraft[]> {
-  return useQuery({ queryKey: KEY, queryFn: useDraftStore().readAll, staleTime: Infinity, gcTime: Infinity });
+  return useQuery({
+    queryKey: KEY,
+    queryFn: useDraftStore().readAll,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    // Another browser tab may have saved a draft.
+    refetchOnWindowFocus: 'always',
+  });
 }
 
 /** The owner's edits to an agreement's text that are not frozen yet. */

@@ -9,6 +9,9 @@ import { signaturePng } from './signature-image';
 import { BLANK, isStep, stageOf } from './state';
 import { createStore } from './store';
 
+/** The confirm button replaces Continue in the same position, so a double tap would otherwise sign. */
+const CONFIRM_DELAY_MS = 500;
+
 /** The signing ceremony. The app and the guest pages are two views of it. */
 export function createCeremony(services: CeremonyServices): CeremonyFlow {
   const { api, entry, now } = services;
@@ -93,7 +96,8 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
     finishDrawing: () =>
       attempt(async () => {
         if (countPoints(getState().drawing) < LIMITS.minStrokePoints) refuse('signature_too_short');
-        await update({ confirming: true });
+        setTimeout(() => void update({ isConfirmDisabled: false }), CONFIRM_DELAY_MS);
+        await update({ confirming: true, isConfirmDisabled: true });
       }),
 
     backToDrawing: () => void update({ confirming: false, problem: null }),

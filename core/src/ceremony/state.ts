@@ -20,6 +20,7 @@ export interface CeremonyState {
   reviewed: Pick<VersionView, 'id' | 'number' | 'title' | 'sha256'> | null;
   drawing: Drawing;
   confirming: boolean;
+  isConfirmDisabled: boolean;
   receipt: Receipt | null;
   /** True if `receipt` came with an `already_signed` response. */
   wasAlreadySigned: boolean;
@@ -35,6 +36,7 @@ export const BLANK: CeremonyState = {
   reviewed: null,
   drawing: [],
   confirming: false,
+  isConfirmDisabled: false,
   receipt: null,
   wasAlreadySigned: false,
   busy: false,

@@ -113,7 +113,8 @@ export const accountErrorsEn = {
   out_for_signature: 'This agreement is out for signature. Revise it to make changes.',
   participant_not_invited: 'This person has not been invited yet.',
   participant_revoked: 'This invitation has already been revoked.',
-  participant_wrong_contact: 'This contact belongs to someone else. Correct it first.',
+  participant_wrong_contact:
+    'This contact was reported as someone else’s. Correct it or, if it is right, revise the agreement, remove the person and add them again.',
   participant_cannot_sign: 'This person cannot sign. Revise the agreement to replace them.',
   participant_erased: 'This person deleted their account. They can only be replaced.',
   contact_locked:

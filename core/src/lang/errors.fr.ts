@@ -116,7 +116,8 @@ export const accountErrorsFr: AccountErrorWording = {
   out_for_signature: 'Cet accord est en cours de signature. Révisez-le pour le modifier.',
   participant_not_invited: 'Cette personne n’a pas encore été invitée.',
   participant_revoked: 'Cette invitation a déjà été révoquée.',
-  participant_wrong_contact: 'Ce contact appartient à quelqu’un d’autre. Corrigez-le d’abord.',
+  participant_wrong_contact:
+    'Ce contact a été signalé comme celui de quelqu’un d’autre. Corrigez-le ou, s’il est juste, révisez l’accord, retirez la personne et ajoutez-la de nouveau.',
   participant_cannot_sign: 'Cette personne ne peut pas signer. Révisez l’accord pour la remplacer.',
   participant_erased: 'Cette personne a supprimé son compte. Elle ne peut qu’être remplacée.',
   contact_locked:

@@ -58,7 +58,7 @@ export const links = catalogue(
       },
       link_disowned: {
         title: 'This invitation is closed',
-        text: 'It was marked as sent to the wrong person, and the sender has been told. There is nothing more to do.',
+        text: 'It was marked as sent to the wrong person, and the sender has been told. If that was a mistake, ask them to add you again.',
       },
       link_under_age: {
         title: 'Handfast is for adults',
@@ -91,7 +91,7 @@ export const links = catalogue(
     codeOpens: {
       signed: 'Demandez un code pour voir votre reçu, et qui doit encore signer.',
       declined:
-        'Vous pouvez encore le lire. Pour signer malgré tout, demandez au propriétaire de vous réinviter.',
+        'Vous pouvez encore le lire. Pour signer malgré tout, demandez à l’expéditeur de vous réinviter.',
       revising: 'La signature est suspendue, et nous vous dirons quand signer. Vous pouvez encore le lire.',
       completed: 'Demandez un code pour le lire et télécharger votre exemplaire.',
       cancelled: 'Il ne peut plus être signé. Vous pouvez encore le lire.',
@@ -127,7 +127,7 @@ export const links = catalogue(
       },
       link_disowned: {
         title: 'Cette invitation est close',
-        text: 'Elle a été signalée comme envoyée à la mauvaise personne, et l’expéditeur en est informé. Il n’y a rien d’autre à faire.',
+        text: 'Elle a été signalée comme envoyée à la mauvaise personne, et l’expéditeur en est informé. Si c’est une erreur, demandez-lui de vous ajouter de nouveau.',
       },
       link_under_age: {
         title: 'Handfast est réservé aux majeurs',

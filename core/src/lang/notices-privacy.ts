@@ -56,7 +56,7 @@ export const privacy = catalogue<Notice>(
       },
       {
         heading: 'Qui voit quoi',
-        text: 'Les participants voient le texte, les noms et l’avancement. Le propriétaire voit l’adresse ou le numéro de chacun. Le dossier de preuves d’un accord conclu montre aux signataires et témoins leurs coordonnées respectives. Quiconque détient le code de vérification voit le titre, le statut, l’empreinte, les initiales, les rôles et les dates de signature, jamais le texte.',
+        text: 'Les participants voient le texte, les noms et l’avancement. L’expéditeur voit l’adresse ou le numéro de chacun. Le dossier de preuves d’un accord conclu montre aux signataires et témoins leurs coordonnées respectives. Quiconque détient le code de vérification voit le titre, le statut, l’empreinte, les initiales, les rôles et les dates de signature, jamais le texte.',
       },
       {
         heading: 'Qui d’autre intervient',

@@ -54,7 +54,7 @@ export const review = catalogue(
     hash: 'Empreinte de la version (SHA-256)',
     hashMatches: 'Cet appareil a recalculé l’empreinte à partir du texte ci-dessous, et elle correspond.',
     hashDiffers:
-      'Le texte affiché ne donne pas l’empreinte de cette version, et ne peut donc pas être signé. Prévenez le propriétaire.',
+      'Le texte affiché ne donne pas l’empreinte de cette version, et ne peut donc pas être signé. Prévenez l’expéditeur.',
     parties: 'Parties',
     you: 'vous',
     progress: (signed, required) => `${signed} ${signed > 1 ? 'signatures' : 'signature'} sur ${required}`,
@@ -75,7 +75,7 @@ export const review = catalogue(
     decline: 'Refuser',
     declineTitle: 'Refuser de signer ?',
     declineText:
-      'Le propriétaire et ceux qui ont signé en seront informés. Le propriétaire pourra modifier le texte ou vous réinviter.',
+      'L’expéditeur et ceux qui ont signé en seront informés. L’expéditeur pourra modifier le texte ou vous réinviter.',
     declineNote: 'Motif (facultatif)',
     goBack: 'Revenir',
     standing: {
@@ -84,11 +84,11 @@ export const review = catalogue(
       completed: 'Tout le monde a signé. L’accord est conclu.',
       cancelled: 'Cet accord a été annulé et ne peut plus être signé.',
       expired: 'L’échéance est passée avant que tous aient signé.',
-      declined: 'Vous avez refusé de signer. Si vous changez d’avis, le propriétaire peut vous réinviter.',
+      declined: 'Vous avez refusé de signer. Si vous changez d’avis, l’expéditeur peut vous réinviter.',
       signAgain: (number) =>
         `Vous avez signé la version ${number}, qui ne compte plus. Lisez les modifications, puis signez à nouveau si vous les acceptez.`,
       waitingFor: (names, more) => `Nous attendons ${names}${more ? ` et ${more} de plus` : ''}.`,
-      waitingForOwner: 'La suite dépend du propriétaire.',
+      waitingForOwner: 'La suite dépend de l’expéditeur.',
       viewer: 'En tant que lecteur, vous n’avez rien à signer.',
       copyFollows: 'Vous recevrez l’exemplaire final quand tout le monde aura signé.',
       turnFollows: 'Vous pouvez déjà lire, et nous vous préviendrons quand ce sera votre tour.',

@@ -130,6 +130,6 @@ export const timelineWords = catalogue(
     voided: (name, number) => `${name}\u00A0: sa signature de la version ${number} ne compte plus`,
 
     erased: 'Les données personnelles d’un participant ont été effacées',
-    ownerErased: 'Le compte du propriétaire a été supprimé',
+    ownerErased: 'Le compte de l’expéditeur a été supprimé',
   },
 );

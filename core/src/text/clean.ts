@@ -43,3 +43,8 @@ export function readLine(input: string, field: string, limit: number): string {
   if (/\p{Cc}/u.test(line)) refuse('forbidden_character', { field, line: 1 });
   return line;
 }
+
+/** Replaces what word processors paste: a Symbol-font bullet, and a no-break space after a heading mark. */
+export function replacePasteArtifacts(text: string): string {
+  return text.replace(/\uF0B7/g, '•').replace(/^(#{1,3})\u00A0/gm, '$1 ');
+}

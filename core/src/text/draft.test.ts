@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { toBlock } from './blocks';
+import { replacePasteArtifacts } from './clean';
 import { readDraft, splitJurisdiction } from './draft';
 
 const DRAFT = { title: 'Loan', body: 'Ten euros.', jurisdiction: '' };
@@ -43,4 +44,8 @@ test.each([
   [' # Rent', 0],
 ])('toBlock gives %j heading level %i', (line, expected) => {
   expect(toBlock(line).level).toBe(expected);
+});
+
+test('replacePasteArtifacts restores a heading and a bullet pasted from a word processor', () => {
+  expect(replacePasteArtifacts('##\u00A0Rent\n\uF0B7 500\u00A0€')).toBe('## Rent\n• 500\u00A0€');
 });

@@ -9,7 +9,7 @@ import { PAPER } from '@handfast/core/palette';
 import sharp from 'sharp';
 import type { Context } from '../context';
 import type { Edition } from './edition';
-import { pdfJob } from './pdf-job';
+import { buildPdfJob } from './pdf-job';
 import { readDrawings, readRecord, createCheckTools } from './records';
 
 /** About 220 dpi in a signature block. */
@@ -52,7 +52,7 @@ function convertToPrintJpeg(png: Uint8Array): Promise<Uint8Array> {
 }
 
 export async function makePdf({ pdf }: Context, edition: Edition): Promise<Uint8Array> {
-  const job = pdfJob(edition);
+  const job = buildPdfJob(edition);
   const images: Uint8Array[] = [];
   // Sequential, so that 50 drawings cannot fill the thread pool that also validates new signatures.
   for (const png of job.images) images.push(await convertToPrintJpeg(png));

@@ -8,35 +8,35 @@ import { partiesOf, showTime, statusLine, written, type Edition } from './editio
 import { pdfWords } from './lang/pdf';
 import { signingCertificate } from './signing-certificate';
 
-export function pdfJob(edition: Edition): PdfJob {
+export function buildPdfJob(edition: Edition): PdfJob {
   const { record, version, language, madeAt, verifyUrl } = edition;
-  const say = pdfWords[language];
+  const messages = pdfWords[language];
   const images: Uint8Array[] = [];
   const blocks = partiesOf(edition).map(({ name, role, signature }): SignatureBlock => {
     const png = signature && edition.drawings.get(signature.id);
     return {
-      name,
+      name: signature?.declaredName ? written(signature.declaredName) : name,
       role: terms[language].role[role],
-      note: signature ? say.signedOn(showTime(edition, signature.signedAt)) : say.notSigned,
+      note: signature ? messages.signedOn(showTime(edition, signature.signedAt)) : messages.notSigned,
       drawing: png ? { index: images.push(png) - 1, alt: terms[language].factor.drawn } : null,
     };
   });
   const content = {
     title: written(version.title),
-    subtitle: say.frozen(version.number, showTime(edition, version.frozenAt)),
+    subtitle: messages.frozen(version.number, showTime(edition, version.frozenAt)),
     status: { completed: record.agreement.status === 'completed', text: statusLine(edition) },
     blocks: toBlocks(version.body),
-    endOfText: say.endOfText(version.number),
-    signatures: { heading: say.signatures, blocks },
+    endOfText: messages.endOfText(version.number),
+    signatures: { heading: messages.signatures, blocks },
     disclaimer: terms[language].disclaimer,
     certificate: signingCertificate(edition),
     footer: {
-      hashLabel: say.hashOf(version.number),
+      hashLabel: messages.hashOf(version.number),
       hash: hashGroups(version.sha256).join(' '),
-      codeLabel: say.code,
+      codeLabel: messages.code,
       code: showVerificationCode(record.agreement.verificationCode),
-      page: say.page,
-      of: say.of,
+      page: messages.page,
+      of: messages.of,
     },
   };
   return { content, language, madeAt, verifyUrl, versionJson: versionJson(version), images };

@@ -20,7 +20,7 @@ function summary({ agreement, versions, signatures }: Evidence, language: Langua
     const state = signature
       ? say.signedOn(showDate(signature.signedAt, 'full', language, 'UTC'))
       : say.notSigned;
-    return `  ${names?.[id]?.value ?? erasedPerson} · ${roles[role]} · ${state}`;
+    return `  ${signature?.declaredName?.value ?? names?.[id]?.value ?? erasedPerson} · ${roles[role]} · ${state}`;
   });
   return versions
     .slice(-1)

@@ -5,7 +5,7 @@ import express, { type Express } from 'express';
 import type { Context } from '../context';
 import { apiRouter } from './api';
 import { appLinksRouter } from './app-links';
-import { createPagesRouter } from './pages';
+import { createPagesRouter, redirectUnknownPage } from './pages';
 import { neverCache, securityHeaders } from './protections';
 import { sendRefusal } from './refusals';
 import { logRequests } from './request-log';
@@ -29,6 +29,7 @@ export function createApp(context: Context): Express {
     .use('/.well-known', appLinksRouter(settings))
     .use(neverCache)
     .use(apiRouter(context))
+    .use(redirectUnknownPage)
     .use(() => refuse('not_found'))
     .use(sendRefusal);
 }

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Router, static as serveFiles } from 'express';
+import { Router, static as serveFiles, type NextFunction, type Request, type Response } from 'express';
 import servePrecompressed from 'express-static-gzip';
 import type { Services } from '../context';
 import { MARK_PATH, markPng } from '../messages/mark';
@@ -38,6 +38,7 @@ export function createPagesRouter({ paths, appOrigins: [appOrigin] }: Services):
     }),
   );
 
+  router.get('/verify', (_request, response) => response.redirect('/v'));
   if (appOrigin) router.use('/app', (request, response) => response.redirect(appOrigin + request.url));
   for (const folder of ['_expo', 'assets'])
     router.use(`/app/${folder}`, serveFiles(join(paths.app, folder), FOREVER));
@@ -55,4 +56,11 @@ export function createPagesRouter({ paths, appOrigins: [appOrigin] }: Services):
     response.type('png').send(await markPng());
   });
   return router;
+}
+
+/** Redirects a browser from an unknown address to the home page. API clients get the JSON 404. */
+export function redirectUnknownPage(request: Request, response: Response, next: NextFunction): void {
+  const prefersHtml = request.method === 'GET' && request.accepts(['json', 'html']) === 'html';
+  if (prefersHtml && request.originalUrl !== '/') response.redirect('/');
+  else next();
 }

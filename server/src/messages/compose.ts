@@ -148,7 +148,7 @@ export function composeMessage(input: MessageInput): Letter {
   const action = getActionLink(input, language);
   const privacy = privacyLink(publicUrl, language);
   const smsLinks = [action, (kind === 'invitation' || kind === 'new_version') && privacy].flatMap((shown) =>
-    shown ? `${shown.label}: ${shown.url}` : [],
+    shown ? `${shown.label}${words.colon}${shown.url}` : [],
   );
   return {
     language,
@@ -163,7 +163,7 @@ export function composeMessage(input: MessageInput): Letter {
     sms: [
       `Handfast: ${subject}.`,
       ...mustWait,
-      ...proof.map(({ label, value }) => `${label}: ${value}`),
+      ...proof.map(({ label, value }) => `${label}${words.colon}${value}`),
       ...smsLinks,
     ].join('\n'),
   };

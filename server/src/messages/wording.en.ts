@@ -109,6 +109,7 @@ export const wordingEn = {
   },
   resendAdvice: 'Check their contact, then correct it or send the invitation again.',
   forwardAdvice: 'Tell them yourself where the agreement stands. If it is completed, pass on your copy.',
+  colon: ': ',
   mustWait: 'Others sign before you. You can read it now, and we will tell you when it is your turn.',
   pdfAttached: 'The sealed PDF is attached.',
   bothAttached:
@@ -129,7 +130,7 @@ export const wordingEn = {
     factors: 'Factors',
     skipped: 'Skipped',
     versionHash: 'Version hash',
-    chainHead: (seq: number): string => `Chain head (event ${seq})`,
+    chainHead: (seq: number): string => `Hash of the event log, at event ${seq}`,
     seal: 'Seal fingerprint',
     code: 'Verification code',
   },

@@ -98,6 +98,7 @@ export const wordingFr: typeof wordingEn = {
   },
   resendAdvice: 'Vérifiez son contact, puis corrigez-le ou renvoyez l’invitation.',
   forwardAdvice: 'Dites-lui vous-même où en est l’accord. S’il est conclu, transmettez-lui votre exemplaire.',
+  colon: ' : ',
   mustWait:
     'D’autres signent avant vous. Vous pouvez le lire dès maintenant, et nous vous préviendrons quand ce sera votre tour.',
   pdfAttached: 'Le PDF scellé est joint.',
@@ -120,7 +121,7 @@ export const wordingFr: typeof wordingEn = {
     factors: 'Facteurs',
     skipped: 'Étapes passées',
     versionHash: 'Empreinte de la version',
-    chainHead: (seq) => `Tête de chaîne (événement ${seq})`,
+    chainHead: (seq) => `Empreinte du journal, à l’événement ${seq}`,
     seal: 'Empreinte du sceau',
     code: 'Code de vérification',
   },

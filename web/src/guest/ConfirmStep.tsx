@@ -51,7 +51,7 @@ export function ConfirmStep({ flow, state, errorMessage, view, agreement }: Prop
       </Button>
       <div class="actions">
         <Notice text={errorMessage} />
-        <Button busy={busy} onPress={flow.sign}>
+        <Button busy={busy} disabled={state.isConfirmDisabled} onPress={flow.sign}>
           {isTransient(problem) ? messages.retry : messages.confirm}
         </Button>
       </div>

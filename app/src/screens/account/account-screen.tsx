@@ -30,7 +30,7 @@ export function AccountScreen(): ReactNode {
         <Avatar name={legalName} size={48} />
         <View style={layout.fill}>
           <Text variant="heading">{legalName}</Text>
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
           {birthDate ? (

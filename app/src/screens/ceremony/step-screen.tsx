@@ -4,9 +4,7 @@ import { isTransient } from '@handfast/core/api/transient';
 import { shortHash } from '@handfast/core/evidence/show-hash';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
-
 import { useCallback, useState, type ReactNode } from 'react';
-
 import { Button } from '@/components/button';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
@@ -45,6 +43,7 @@ export function StepScreen({ flow, state, action, secondaryAction, children }: S
       <Button
         label={isTransient(problem) ? messages.retry : action.label}
         busy={busy}
+        disabled={state.isConfirmDisabled}
         onPress={action.onPress}
       />
       {secondaryAction}

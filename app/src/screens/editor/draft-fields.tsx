@@ -1,3 +1,4 @@
+import { replacePasteArtifacts } from '@handfast/core/text/clean';
 import type { DraftText } from '@handfast/core/text/draft';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
@@ -72,7 +73,7 @@ export function DraftFields({ draft, errors, readOnly, onChange, children }: Dra
           placeholder={messages.bodyPlaceholder}
           value={draft.body}
           selection={selection}
-          onChangeText={(body) => onChange({ body })}
+          onChangeText={(body) => onChange({ body: replacePasteArtifacts(body) })}
           onSelectionChange={({ nativeEvent }) => {
             caret.current = nativeEvent.selection.start;
             setSelection(undefined);

@@ -45,9 +45,19 @@ export function useAutosave(initial: Draft, frozen: VersionView | null): Autosav
   }, [saveNow, saveState]);
 
   useEffect(() => {
-    const leavingTheApp = AppState.addEventListener('change', saveNow);
+    // Another browser tab may have saved this draft while this one was hidden.
+    async function reloadDraft(): Promise<void> {
+      const storedDraft = (await store.readAll()).find(({ id }) => id === latest.current.id);
+      if (!storedDraft || unsaved.current) return;
+      latest.current = storedDraft;
+      setDraft(storedDraft);
+    }
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void reloadDraft();
+      else saveNow();
+    });
     return () => {
-      leavingTheApp.remove();
+      subscription.remove();
       if (isEmpty(latest.current)) void store.remove(latest.current.id);
       else saveNow();
     };

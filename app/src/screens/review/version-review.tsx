@@ -84,8 +84,9 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
           version={version}
           signedVersion={(isCurrent && participant?.voidedVersion) || null}
           onRenderProgress={scrollProgress.setFullyRendered}
-        />
-        {isCurrent && <Parties agreement={agreement} />}
+        >
+          {isCurrent && <Parties agreement={agreement} />}
+        </VersionText>
         <Text variant="caption" color="muted">
           {terms[language].disclaimer}
         </Text>

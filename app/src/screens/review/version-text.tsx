@@ -10,11 +10,12 @@ import { useWords } from '@/contexts/preferences';
 import { useComparisons } from '@/queries/review';
 
 interface VersionTextProps extends ComparisonRequest {
+  children: ReactNode;
   onRenderProgress(isFullyRendered: boolean): void;
 }
 
 /** The frozen text, plain or with its changes. Someone who signed an earlier version starts on the changes. */
-export function VersionText({ onRenderProgress, ...request }: VersionTextProps): ReactNode {
+export function VersionText({ children, onRenderProgress, ...request }: VersionTextProps): ReactNode {
   const { version, signedVersion } = request;
   const messages = useWords(review);
   const { data: diffs = [], isLoadingError, refetch } = useComparisons(request);
@@ -54,7 +55,9 @@ export function VersionText({ onRenderProgress, ...request }: VersionTextProps):
         </View>
       )}
       {visibleDiff && <OtherChanges diff={visibleDiff} />}
-      <MarkedText body={visibleDiff?.body ?? version.body} onRenderProgress={onRenderProgress} />
+      <MarkedText body={visibleDiff?.body ?? version.body} onRenderProgress={onRenderProgress}>
+        {children}
+      </MarkedText>
     </>
   );
 }

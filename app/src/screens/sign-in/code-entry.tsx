@@ -1,4 +1,5 @@
 import { isTransient } from '@handfast/core/api/transient';
+import { codeIsDead } from '@handfast/core/ceremony/summary';
 import { explain } from '@handfast/core/lang/errors';
 import type { Instant } from '@handfast/core/time';
 import { useMutation } from '@tanstack/react-query';
@@ -43,7 +44,7 @@ export function CodeEntry({ expiresAt, check, resend }: CodeEntryProps): ReactNo
   return (
     <>
       <CodeField value={code} onChange={setCode} onComplete={submit} error={refusal} />
-      <CodeCountdown key={expiresAt} expiresAt={expiresAt} />
+      {!codeIsDead(checking.error) && <CodeCountdown key={expiresAt} expiresAt={expiresAt} />}
       {!refusal && <Problem error={checking.error} onRetry={() => submit(code)} />}
       <Problem error={resending.error} onRetry={resending.mutate} />
       {resending.isSuccess && (

@@ -3,8 +3,10 @@ import { describeCopyCheck } from '@handfast/core/checker/describe-result';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { Notice, Problem } from '@/components/notice';
 import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import type { useCopyCheck } from '@/queries/verification';
 
@@ -16,7 +18,17 @@ export function CopyCheckResult({
   verification: Verification;
 }): ReactNode {
   const { icon, tone, title, text } = describeCopyCheck(outcome, verification, useLanguage());
-  return <EmptyState focus level={1} icon={icon} tone={tone} title={title} message={text} />;
+  return (
+    <EmptyState focus level={1} icon={icon} tone={tone} title={title} message={text}>
+      {outcome.file && (
+        <Card>
+          <Text variant="strong" center>
+            {verification.title}
+          </Text>
+        </Card>
+      )}
+    </EmptyState>
+  );
 }
 
 export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useCopyCheck> }): ReactNode {

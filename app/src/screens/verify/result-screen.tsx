@@ -83,7 +83,7 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
       <Screen leading={closeButton} footer={<Button label={words.another} onPress={closeResult} />}>
         <EmptyState focus level={1} icon="search" tone="warning" title={title} message={explanation}>
           <Card>
-            <VerificationCode code={code} />
+            <VerificationCode center code={code} />
           </Card>
         </EmptyState>
       </Screen>

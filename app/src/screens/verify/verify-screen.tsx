@@ -1,6 +1,6 @@
 import { readVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Linking } from 'react-native';
 import { Button } from '@/components/button';
@@ -28,6 +28,8 @@ export function VerifyScreen({ isTab, invalidCode = '' }: VerifyScreenProps): Re
   const words = useWords(verifyWords);
   const { openSettings } = useWords(appVerifyWords);
   const camera = useCameraAccess();
+  // Native tabs mount at launch, and an alert must not be announced over another tab.
+  const isFocused = useIsFocused();
   const [input, setInput] = useState({ text: invalidCode, isInvalid: invalidCode !== '' });
   const [isSheetOpen, setIsSheetOpen] = useState(invalidCode !== '');
 
@@ -50,7 +52,7 @@ export function VerifyScreen({ isTab, invalidCode = '' }: VerifyScreenProps): Re
     return (
       <Screen title={words.title} large={isTab}>
         <Text color="muted">{words.intro}</Text>
-        <Notice alert tone="warning" icon="videocam-off" message={words.scan[camera.status]} />
+        <Notice alert={isFocused} tone="warning" icon="videocam-off" message={words.scan[camera.status]} />
         <VerificationCodeField {...fieldProps} />
         {submitButton}
         {camera.canRequest ? (

@@ -10,8 +10,8 @@ interface Facts {
 }
 
 const COMMANDS = `  sha256sum -c SHA256SUMS
-  openssl x509 -in seal.pem -pubkey -noout > ../seal-key.pem
-  openssl dgst -sha256 -verify ../seal-key.pem -signature SHA256SUMS.sig SHA256SUMS
+  openssl x509 -in seal.pem -pubkey -noout > ../seal-public-key.pem
+  openssl dgst -sha256 -verify ../seal-public-key.pem -signature SHA256SUMS.sig SHA256SUMS
   openssl x509 -in seal.pem -noout -fingerprint -sha256`;
 
 export const readme = catalogue<(facts: Facts) => string>(

@@ -45,15 +45,9 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
     slot: person ? slotOf(stepsOf(agreement.participants), person.id) : null,
   }));
   const [values, setValues] = useState(initialValues);
-  const saveMutation = useSavePerson(agreement, values, ({ name, contact }) => {
-    const sendsInvitation = !isRosterEditable && contact !== person?.contact;
-    toast({
-      message: sendsInvitation
-        ? messages.invited(name ?? '')
-        : person
-          ? messages.saved
-          : messages.added(name ?? ''),
-    });
+  const saveMutation = useSavePerson(agreement, values, ({ name }) => {
+    const savedMessage = person ? messages.saved : messages.added(name ?? '');
+    toast({ message: isRosterEditable ? savedMessage : messages.invited(name ?? '') });
     show(null);
   });
   const errors = useFieldErrors(saveMutation.error, ['name', 'contact']);

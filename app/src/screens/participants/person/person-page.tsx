@@ -16,7 +16,7 @@ import { contactOf } from '../contact-of';
 import { stepsOf } from '../order/steps';
 import type { PersonPageProps } from '../pages';
 import { PersonHistory } from './person-history';
-import { troubleOf } from './remark';
+import { describeProblem } from './remark';
 import { useRemove } from './use-remove';
 
 const ACTION_LOOKS = {
@@ -35,7 +35,7 @@ export function PersonPage(props: PersonPageProps): ReactNode {
   const { role, roleExplained } = terms[language];
   const steps = stepsOf(agreement.participants);
   const step = steps.findIndex((people) => people.includes(person)) + 1;
-  const trouble = (agreement.isOwner || person.declineNote) && troubleOf(person, language);
+  const trouble = (agreement.isOwner || person.declineNote) && describeProblem(person, language);
   // Editing covers the contact too.
   const actions = person.actions.filter(
     (action) => action !== 'correct_contact' || !person.actions.includes('edit'),

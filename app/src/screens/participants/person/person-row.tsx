@@ -14,7 +14,7 @@ import { layout, radius, space } from '@/theme';
 import { contactOf } from '../contact-of';
 import type { PersonPageProps } from '../pages';
 import { CHANNEL_ICONS } from './icons';
-import { fixOf, troubleOf } from './remark';
+import { findFixAction, describeProblem } from './remark';
 
 const MIN_WIDTH_FOR_AVATAR = 350;
 
@@ -22,10 +22,11 @@ const MIN_WIDTH_FOR_AVATAR = 350;
 function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode {
   const language = useLanguage();
   const { background } = useColors();
-  const isShown = person.declineNote !== null || (agreement.isOwner && !agreement.closedAt);
-  const reason = troubleOf(person, language);
+  const isRelevantToOwner = !agreement.closedAt || person.deliveryFailure !== null;
+  const isShown = person.declineNote !== null || (agreement.isOwner && isRelevantToOwner);
+  const reason = describeProblem(person, language);
   if (!isShown || !reason) return null;
-  const action = fixOf(person, agreement, language);
+  const action = findFixAction(person, agreement, language);
   return (
     <View style={[styles.blocked, { backgroundColor: background }]}>
       <View style={styles.reason}>

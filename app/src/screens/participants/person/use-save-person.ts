@@ -33,17 +33,22 @@ export function stepsAround(
   return ordered ? without(completeSteps(participants), id) : [];
 }
 
-async function save(
+async function saveParticipant(
   api: ApiClient,
   agreement: AgreementView,
   values: PersonValues,
-  region?: string,
+  { region, isEdit }: { region?: string; isEdit: boolean },
 ): Promise<ParticipantView> {
   const { id: agreementId, participants } = agreement;
   const { id, slot: chosenSlot, ...details } = values;
-  const saved = await (participants.some((person) => person.id === id)
+  const existing = participants.find((person) => person.id === id);
+  const saved = await (existing
     ? api.updateParticipant({ agreementId, participantId: id, region, ...details })
     : api.addParticipant({ agreementId, id, region, ...details }));
+  // "Save and invite" must also invite when the contact is unchanged.
+  if (agreement.status === 'pending' && isEdit && saved.contact === existing?.contact) {
+    return api.resend({ agreementId, participantId: id });
+  }
 
   const others = stepsAround(agreement, values);
   const slot = chosenSlot ?? usualSlot(others, values.role);
@@ -59,7 +64,13 @@ export function useSavePerson(
   onSaved: (person: ParticipantView) => void,
 ): Saving {
   const { locale } = useServices();
-  return useAgreementChange(agreement.id, (api) => save(api, agreement, values, locale.region()), onSaved);
+  // Fixed on mount: after a lost response, a newly added participant is in `agreement` too.
+  const [isEdit] = useState(agreement.participants.some(({ id }) => id === values.id));
+  return useAgreementChange(
+    agreement.id,
+    (api) => saveParticipant(api, agreement, values, { region: locale.region(), isEdit }),
+    onSaved,
+  );
 }
 
 export function useAddMe(agreement: AgreementView): Saving {
