@@ -66,7 +66,7 @@ const ACCESS_TABLE = `
 
 /** The scenario is rebuilt after each of these. */
 const MUTATING_OPERATIONS = new Set(
-  `signOut deleteMe removePasskey revise cancel decline disown updateParticipant resend revoke disownLink abandon sign`.split(
+  `signOut deleteMe confirmEligibility removePasskey revise cancel decline disown updateParticipant resend revoke disownLink abandon sign`.split(
     ' ',
   ),
 );

@@ -197,10 +197,10 @@ describe('An invitation opened on Monday and signed on Tuesday at 23:30 in Chica
 });
 
 test('the signature block has the declared name, and the certificate also has the invited name', async () => {
-  const invitee = createPerson('Mum');
-  const { id } = await createSentAgreement(server, author, { participants: [invitee] });
+  const [owner, invitee] = [await signUp(server, createPerson('Marta')), createPerson('Mum')];
+  const { id } = await createSentAgreement(server, owner, { participants: [invitee] });
   await signAsGuest(server, { ...invitee, name: 'Helen Dupont' });
-  const [signaturePage, certificatePage] = await getPageTexts(await exportBytes(author, id, 'pdf'));
+  const [signaturePage, certificatePage] = await getPageTexts(await exportBytes(owner, id, 'pdf'));
   expect(signaturePage).toContain('Helen Dupont');
   expect(certificatePage).toContain('Mum');
 });
