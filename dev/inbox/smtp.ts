@@ -12,7 +12,8 @@ async function storeMessage(
   stream: SMTPServerDataStream,
   session: SMTPServerSession,
 ): Promise<void> {
-  const source = Buffer.concat(await stream.toArray()).subarray(0, mailbox.maxParsedBytes);
+  const chunks: Buffer[] = await stream.toArray();
+  const source = Buffer.concat(chunks, Math.min(stream.byteLength, mailbox.maxParsedBytes));
   const parsed = await simpleParser(source, { skipTextToHtml: true, skipHtmlToText: true });
   const attachments = parsed.attachments.map(({ filename = '', contentType, content }) => ({
     name: filename,

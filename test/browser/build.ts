@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from '@handfast/dev/stack/expo';
 import { buildWeb } from '@handfast/web/build';
@@ -15,7 +15,16 @@ export default async function buildTestBundles() {
   await buildWeb(join(directory, 'web'));
   if (!existsSync(join(directory, 'app'))) {
     const expo = runExpo(
-      ['export', '--platform', 'web', '--no-minify', '--output-dir', join(directory, 'app')],
+      [
+        'export',
+        '--platform',
+        'web',
+        '--no-minify',
+        '--max-workers',
+        String(availableParallelism()),
+        '--output-dir',
+        join(directory, 'app'),
+      ],
       { EXPO_PUBLIC_API_URL: '/api' },
     );
     expo.stdout?.resume();
