@@ -5,7 +5,7 @@ import { isBlank, normalizeText } from '@handfast/core/text/clean';
 import { joinJurisdiction, splitJurisdiction, type DraftText } from '@handfast/core/text/draft';
 import type { Instant } from '@handfast/core/time';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useToast } from '@/components/toast';
 import { useWords } from '@/contexts/preferences';
@@ -97,6 +97,8 @@ export function useDrafts(): UseQueryResult<SavedDraft[]> {
     gcTime: Infinity,
     // Another browser tab may have saved a draft.
     refetchOnWindowFocus: 'always',
+    // Otherwise each autosave would render the screens below the Editor again.
+    notifyOnChangeProps: useIsFocused() ? undefined : [],
   });
 }
 

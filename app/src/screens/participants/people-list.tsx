@@ -16,7 +16,7 @@ import { PersonRow } from './person/person-row';
 
 const MIN_COUNT_FOR_FILTERS = 10;
 /** Enough rows to fill a phone's screen. The others follow in a deferred render. */
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 6;
 
 function ParticipantGroup({ group, ...props }: PageProps & { group: Group }): ReactNode {
   if (group.people.length === 0) return null;
