@@ -181,6 +181,7 @@ export class AgreementModel {
     });
     expect(verification.signers).toHaveLength(this.roster.length);
     expect(verification.signers.filter(({ signedAt }) => signedAt)).toHaveLength(this.signedIds.size);
+    expect(await this.fixture.getAgreement()).toMatchObject((await this.ownerApi.listAgreements()).items[0]);
     for (const linkToken of this.invalidatedLinkTokens) {
       expect(await getOutcome(this.backend.api.startCeremony({ surface: 'web', linkToken }))).toMatch(
         /^link_/,

@@ -1,4 +1,4 @@
-import { STATUSES, type Status } from '@handfast/core/agreement/model';
+import { STATUSES, type AgreementState, type Status } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { LIMITS } from '@handfast/core/limits';
 import { agreementSummary } from '@handfast/core/views/agreement';
@@ -17,9 +17,9 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { prepared } from '../db/database';
-import { agreements, participants, users } from '../db/schema';
+import { agreements, participants } from '../db/schema';
 import type { Handlers } from '../http/handler';
-import { STATE_WITHOUT_BODY } from './store';
+import { SUMMARY_COLUMNS } from './summary-columns';
 
 // These conditions are the SQL equivalents of core's `belongsTo`, `hasAccess` and `statusOf`, so that a page is
 // selected by index. The contract tests check that both agree.
@@ -89,9 +89,8 @@ const getPageStatements = prepared(
       [undefined, ...STATUSES].map((tab) => [
         tab,
         db
-          .select(STATE_WITHOUT_BODY)
+          .select(SUMMARY_COLUMNS)
           .from(agreements)
-          .innerJoin(users, eq(users.id, agreements.ownerId))
           .where(sql`${agreements.id} = any(array(${buildPageIdQuery(tab)}))`)
           .orderBy(desc(agreements.updatedAt), desc(agreements.id))
           .prepare(`list_agreements_${tab ?? 'all'}`),
@@ -118,10 +117,9 @@ export const listHandlers = {
       now,
       ...parseCursor(cursor),
     });
-    const items = states.slice(0, LIMITS.pageSize).map((state) => {
-      const version = state.version && { ...state.version, body: '' };
-      return agreementSummary({ state: { ...state, version }, now }, caller);
-    });
+    const items = states
+      .slice(0, LIMITS.pageSize)
+      .map((state) => agreementSummary({ state: state as AgreementState, now }, caller));
     const lastItem = items.at(-1);
     const hasNextPage = lastItem && states.length === ROW_LIMIT;
     return { items, nextCursor: hasNextPage ? `${Date.parse(lastItem.updatedAt)}_${lastItem.id}` : null };

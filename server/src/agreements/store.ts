@@ -17,7 +17,6 @@ export interface StoredAgreement {
   seal: HeadSeal;
 }
 
-const { body, ...versionColumnsWithoutBody } = getTableColumns(versions);
 const { sealSignature, sealFingerprint, ...agreementColumns } = getTableColumns(agreements);
 
 const signatureMarkColumns = {
@@ -35,31 +34,26 @@ const signatureMarkColumns = {
   sealFingerprint: signatures.sealFingerprint,
 };
 
-const fromCurrentVersion = sql`from ${versions} where ${versions.id} = ${agreements.currentVersionId}`;
-
-/** Selects an `AgreementState` without the version's body. The query must join `agreements` to its owner in `users`. */
-export const STATE_WITHOUT_BODY = {
-  agreement: buildJsonObject(agreementColumns),
-  owner: buildJsonObject({ legalName: users.legalName, email: users.email, language: users.language }),
-  version: selectJsonRow(versionColumnsWithoutBody, fromCurrentVersion),
-  participants: selectJsonRows(
-    getTableColumns(participants),
-    sql`from ${participants} where ${participants.agreementId} = ${agreements.id}`,
-  ),
-  signatures: selectJsonRows(
-    signatureMarkColumns,
-    sql`from ${signatures} where ${signatures.agreementId} = ${agreements.id}`,
-  ),
-};
-
 const byId = eq(agreements.id, sql.placeholder('id'));
 
 /** One statement, so that the whole state comes from one snapshot. */
 const selectState = prepared((db) =>
   db
     .select({
-      ...STATE_WITHOUT_BODY,
-      version: selectJsonRow({ ...versionColumnsWithoutBody, body }, fromCurrentVersion),
+      agreement: buildJsonObject(agreementColumns),
+      owner: buildJsonObject({ legalName: users.legalName, email: users.email, language: users.language }),
+      version: selectJsonRow(
+        getTableColumns(versions),
+        sql`from ${versions} where ${versions.id} = ${agreements.currentVersionId}`,
+      ),
+      participants: selectJsonRows(
+        getTableColumns(participants),
+        sql`from ${participants} where ${participants.agreementId} = ${agreements.id}`,
+      ),
+      signatures: selectJsonRows(
+        signatureMarkColumns,
+        sql`from ${signatures} where ${signatures.agreementId} = ${agreements.id}`,
+      ),
       seal: buildJsonObject({ sealSignature, sealFingerprint }),
     })
     .from(agreements)
