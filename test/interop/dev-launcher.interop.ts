@@ -55,14 +55,14 @@ function checkEachPort() {
   return Promise.all(Object.values(ports).map((port) => isUrlReady(`http://localhost:${port}`)));
 }
 
-test('SIGINT stops the server, the app and the inbox', { timeout: 120_000 }, async () => {
+test('SIGINT stops the server, the app and the inbox', async () => {
   const launcher = await startLauncher();
   expect(await checkEachPort()).toEqual([true, true, true]);
   await launcher.sendInterrupt();
   expect(await checkEachPort()).toEqual([false, false, false]);
 });
 
-test('a test login and its sample agreements persist across runs', { timeout: 120_000 }, async () => {
+test('a test login and its sample agreements persist across runs', async () => {
   const firstRun = await startLauncher();
   const response = await fetch(`http://localhost:${ports.INBOX_PORT}/logins`, {
     method: 'POST',

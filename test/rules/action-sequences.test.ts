@@ -38,15 +38,11 @@ async function runSequences(getBackend, numRuns: number) {
   return completedRunCount;
 }
 
-test(
-  'random action sequences on the in-memory API match the reference model',
-  { timeout: 120_000 },
-  async () => {
-    expect(await runSequences(createMemoryApi, 70)).toBeGreaterThan(7);
-  },
-);
+test('random action sequences on the in-memory API match the reference model', async () => {
+  expect(await runSequences(createMemoryApi, 70)).toBeGreaterThan(7);
+});
 
-test('random action sequences on the server match the reference model', { timeout: 120_000 }, async () => {
+test('random action sequences on the server match the reference model', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.stop());
   expect(await runSequences(() => server, 12)).toBeGreaterThan(0);

@@ -1,4 +1,4 @@
-import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
+import { createFrozenDraft } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest, startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
 import { waitUntil } from '@handfast/dev/stack/wait';
@@ -78,8 +78,9 @@ describe('stopping and restarting', () => {
   test('three servers that find the same expired agreement log and announce it once', async () => {
     const firstServer = await deployment.startServer();
     const [owner, ana] = [await signUp(firstServer, createPerson('Marta')), createPerson('Ana')];
+    const { id } = await createFrozenDraft(owner, { participants: [ana] });
     const expiresAt = new Date(Date.now() + 3_000).toISOString();
-    const { id } = await createSentAgreement(firstServer, owner, { participants: [ana], expiresAt });
+    await owner.api.send({ agreementId: id, expiresAt });
     await firstServer.kill('SIGTERM');
     await waitUntil(() => new Date().toISOString() > expiresAt);
     const servers = await startThreeServers();
