@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
-import { MARK, palette } from '@handfast/core/palette';
+import { LOGO } from '@handfast/core/logo';
+import { palette } from '@handfast/core/palette';
 import { beforeAll, expect, test } from 'vitest';
 import colors from '../app/assets/colors.json';
 
@@ -82,7 +83,7 @@ test('Android opens signing and verify links, and no other page of the server', 
 
 test('the icons were drawn from the current palette', () => {
   expect(colors).toEqual({
-    brand: MARK.ground,
+    brand: LOGO.background,
     light: palette.light.background,
     dark: palette.dark.background,
   });

@@ -107,6 +107,8 @@ export interface ErrorDetails {
   /** The participant who already has this contact. */
   name?: string;
   receipt?: Receipt;
+  /** With `unauthorized`: the token's account was deleted, so the device should erase its local data. */
+  accountDeleted?: boolean;
 }
 
 /** A named "no". Rules throw it, the server sends it, and the clients throw it again. */

@@ -29,4 +29,6 @@ export const LIFETIME = {
   longestDeadline: 366 * DAY,
   reminderLead: 3 * DAY,
   call: 15_000,
+  /** For the body of an exported file, once the response headers have arrived. */
+  download: 3 * MINUTE,
 } as const;

@@ -43,12 +43,3 @@ export const palette = { light, dark };
 export const PAPER = { sheet: '#FFFFFF', ink: '#10264A' };
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
-
-/** The mark on a 64-unit square: an H whose crossbar is a pen stroke. Both paths are stroked with round caps. */
-export const MARK = {
-  size: 64,
-  cornerRadius: 16,
-  ground: light.primary,
-  posts: { path: 'M22 16v32M42 16v32', color: '#FFFFFF', width: 6 },
-  stroke: { path: 'M11 37c6-9 12-9 18-4s12-1 24-7', color: '#A9D3FB', width: 4 },
-};

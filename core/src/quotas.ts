@@ -10,7 +10,7 @@ const QUOTAS = {
   verifyMisses: { limit: 100, window: 15 * MINUTE, refusal: 'too_many_requests' },
 } satisfies Record<string, { limit: number; window: number; refusal: ErrorCode }>;
 
-export type QuotaName = keyof typeof QUOTAS;
+type QuotaName = keyof typeof QUOTAS;
 
 /** No quota remembers anything for longer. */
 export const LONGEST_WINDOW = DAY;

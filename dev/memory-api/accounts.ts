@@ -1,5 +1,5 @@
 import { readEligibility } from '@handfast/core/accounts/eligibility';
-import { creationOptions } from '@handfast/core/accounts/passkeys';
+import { creationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
 import { depart, eraseDeparted, nobodyRemains } from '@handfast/core/agreement/erasure';
 import { refuse } from '@handfast/core/errors';
 import { readEmail } from '@handfast/core/people/email';
@@ -80,7 +80,7 @@ export const accountHandlers = {
   },
   /** Stores only the credential id. The attestation is not verified. */
   addPasskey(store, { label, credential }, token) {
-    const view = { id: generateId(), label, createdAt: store.now() };
+    const view = { id: generateId(), label: parsePasskeyLabel(label), createdAt: store.now() };
     store.passkeys.push({
       ...view,
       userId: requireFreshAccount(store, token).userId,

@@ -15,13 +15,15 @@ export type Handlers = {
 type Account = AccountCaller & { user: UserView };
 
 export function requireAccount(store: Store, token: string): Account {
-  const user = store.users.get(store.sessions.get(token)?.userId ?? '') ?? refuse('unauthorized');
+  const { userId } = store.sessions.get(token) ?? refuse('unauthorized');
+  const user = store.users.get(userId) ?? refuse('unauthorized', { accountDeleted: true });
   return { kind: 'account', userId: user.id, email: user.email, user };
 }
 
 export function requireFreshAccount(store: Store, token: string): Account {
+  const account = requireAccount(store, token);
   requireFreshSignIn(store.sessions.get(token)?.confirmedAt ?? refuse('unauthorized'), store.now());
-  return requireAccount(store, token);
+  return account;
 }
 
 export function requireEligibleAccount(store: Store, token: string): Account {
@@ -29,14 +31,18 @@ export function requireEligibleAccount(store: Store, token: string): Account {
   return found.user.eligibilityConfirmedAt ? found : refuse('eligibility_needed');
 }
 
-export function requireCeremony(store: Store, token: string): Ceremony {
+function findActiveCeremony(store: Store, token: string): Ceremony {
   const ceremony = store.ceremonies.get(store.ceremonyTokens.get(token) ?? '') ?? refuse('unauthorized');
   requireActive(ceremony, store.now());
-  return Object.assign(ceremony, { lastActiveAt: store.now() });
+  return ceremony;
+}
+
+export function requireCeremony(store: Store, token: string): Ceremony {
+  return Object.assign(findActiveCeremony(store, token), { lastActiveAt: store.now() });
 }
 
 export function requireParty(store: Store, token: string): Caller {
   return store.ceremonyTokens.has(token)
-    ? guestOf(requireCeremony(store, token))
+    ? guestOf(findActiveCeremony(store, token))
     : requireEligibleAccount(store, token);
 }

@@ -1,13 +1,13 @@
 import { passTime } from '@handfast/core/agreement/lifecycle';
 import { createClient } from '@handfast/core/api/client';
 import { parseInput } from '@handfast/core/api/requests';
-import type { Operation } from '@handfast/core/api/routes';
+import { ROUTES, type Operation } from '@handfast/core/api/routes';
 import { refuse, type ErrorCode } from '@handfast/core/errors';
 import { LIFETIME } from '@handfast/core/limits';
 import type { Backend } from '../scenarios/backend';
 import { accountHandlers } from './accounts';
 import { agreementHandlers } from './agreements';
-import type { Handlers } from './callers';
+import { requireEligibleAccount, type Handlers } from './callers';
 import { evidenceHandlers } from './evidence';
 import { signingHandlers } from './signing';
 import { Store } from './store';
@@ -27,6 +27,7 @@ interface MemoryApi extends Backend {
 }
 
 function callHandler<N extends Operation>(store: Store, operation: N, input: object, token: string): unknown {
+  if (ROUTES[operation][2] === 'eligible') requireEligibleAccount(store, token);
   return HANDLERS[operation](store, parseInput(operation, input), token);
 }
 

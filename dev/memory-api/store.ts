@@ -132,7 +132,7 @@ export class Store {
     );
     stored.versions = stored.versions.map((version) => ({
       ...version,
-      roster: version.roster && rosterWithout(version.roster, participantId),
+      roster: version.roster && rosterWithout(version.roster, payload),
     }));
   }
 

@@ -70,8 +70,11 @@ describe('after account deletion', async () => {
     expect(await findTablesContaining(server, fixture.guest.contact)).toEqual(['participants', 'signatures']);
   });
 
-  test('every session is invalid', async () => {
-    expect(await getOutcome(user.api.getMe())).toBe('unauthorized');
+  test('every session is refused with accountDeleted', async () => {
+    await expect(user.api.getMe()).rejects.toMatchObject({
+      code: 'unauthorized',
+      details: { accountDeleted: true },
+    });
   });
 
   test('no passkey remains', async () => {
@@ -167,4 +170,46 @@ test("correcting a contact deletes the previous contact's decline note", async (
   await owner.api.updateParticipant({ ...getParticipantKey(user), contact: 'corrected@example.org' });
   expect(await findTablesContaining(server, 'A note before the correction')).toEqual([]);
   expect((await getVerification()).result).toBe('match');
+});
+
+test('a signed-out session is not reported as a deleted account', async () => {
+  const { api } = await signUp(server, createPerson('Jonas'));
+  await api.signOut();
+  await expect(api.getMe()).rejects.not.toHaveProperty('details.accountDeleted');
+});
+
+test('a viewer is told of the cancellation when the only signer, its owner, deletes their account', async () => {
+  const [owner, viewer] = [await signUp(server, createPerson('Marta')), createPerson('Theo')];
+  await createSentAgreement(server, owner, { participants: [owner, { ...viewer, role: 'viewer' }] });
+  await owner.api.deleteMe();
+  await server.waitForJobs();
+  expect(server.mailbox.getMessagesTo(viewer.contact).at(-1)?.subject).toContain('cancelled');
+});
+
+describe('when the holder of a wrong contact deletes their account', async () => {
+  const stranger = await signUp(server, createPerson('Stranger'));
+  const intendedSigner = { name: 'Jonas Lindqvist', contact: stranger.contact };
+  const fixture = await setUpAgreement(server, [intendedSigner]);
+  await stranger.api.disown({ agreementId: fixture.agreementId });
+  await stranger.api.deleteMe();
+  await server.waitForJobs();
+
+  test('no table contains the address', async () => {
+    expect(await findTablesContaining(server, stranger.contact)).toEqual([]);
+  });
+
+  test("the agreement verifies with the intended signer's initials", async () => {
+    expect(await fixture.getVerification()).toMatchObject({
+      result: 'match',
+      signers: [{ initials: expect.stringContaining('J') }],
+    });
+  });
+
+  test('the owner can still correct the contact', async () => {
+    const correction = { ...fixture.getParticipantKey(intendedSigner), contact: 'jonas@example.org' };
+    expect(await fixture.owner.api.updateParticipant(correction)).toMatchObject({
+      name: 'Jonas Lindqvist',
+      inviteState: 'sent',
+    });
+  });
 });

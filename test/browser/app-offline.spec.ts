@@ -76,6 +76,6 @@ test('sending offline shows "Connection needed" and is not queued', async ({ pag
 
   await page.context().setOffline(false);
 
-  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeHidden();
+  await expect(getSheet(page).getByRole('alert')).toHaveText('You are back online. Try again.');
   expect((await owner.api.getAgreement({ agreementId })).status).toBe('draft');
 });

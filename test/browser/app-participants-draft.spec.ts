@@ -59,6 +59,26 @@ test('closing a form with unsaved input asks for confirmation', async ({ page })
   await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Sam');
 });
 
+test("the browser's Back button does not discard unsaved input", async ({ page, backend }) => {
+  await page.goto(backend.appUrl);
+  await getVisibleText(page, 'Loan of a ladder').click();
+  await clickButton(page, 'Add a participant');
+  await fillField(page, 'Full name', 'Sam');
+  await page.goBack();
+  await clickButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Sam');
+  await expect(page).toHaveURL(/\/agreements\//);
+});
+
+test('a double click on "Send now" sends one request', async ({ page }) => {
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await clickButton(page, 'Send invitations');
+  await page.getByRole('button', { name: 'Send now' }).dblclick();
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+  expect(requestUrls.filter((url) => url.endsWith('/send'))).toHaveLength(1);
+});
+
 test('a previously invited person can be added from the suggestions', async ({ page, backend, owner }) => {
   const sam = createPerson('Sam Whitlock');
   await createSentAgreement(backend, owner, { participants: [sam] });

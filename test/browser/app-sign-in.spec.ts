@@ -32,6 +32,12 @@ test('Acceptance check 1: an e-mail address and its code lead to Eligibility', a
   await expectNoAxeViolations(page);
 });
 
+test('Eligibility shows the errors of all fields at once', async ({ page, backend }) => {
+  await openApp(page, backend, await signIn(backend, createPerson('Kit')));
+  await clickButton(page, 'Continue');
+  await expect(page.getByRole('alert')).toHaveCount(3);
+});
+
 test('Acceptance check 2: a 17-year-old is blocked and cannot create an agreement', async ({
   page,
   backend,

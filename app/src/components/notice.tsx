@@ -1,8 +1,10 @@
 import { isTransient } from '@handfast/core/api/transient';
+import { isRefusal } from '@handfast/core/errors';
 import { explain } from '@handfast/core/lang/errors';
 import type { Tone } from '@handfast/core/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/contexts/connection';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
 import { TONES, layout, radius, size, space } from '@/theme';
@@ -43,9 +45,12 @@ export function Notice({
 /** Why something failed, with Retry where trying again can help. Nothing while `error` is null. */
 export function Problem({ error, onRetry }: { error: unknown; onRetry?(): void }): ReactNode {
   const language = useLanguage();
-  const { retry } = useWords(common);
+  const { retry, backOnline } = useWords(common);
+  const isOnline = useOnline();
   if (!error) return null;
   const action = onRetry && isTransient(error) ? { label: retry, onPress: onRetry } : undefined;
+  if (isOnline && isRefusal(error, 'offline'))
+    return <Notice alert tone="warning" icon="cloud-done" message={backOnline} action={action} />;
   return (
     <Notice alert tone="danger" icon="alert-circle" message={explain(error, language)} action={action} />
   );

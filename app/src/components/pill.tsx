@@ -2,6 +2,7 @@ import type { Phase } from '@handfast/core/agreement/model';
 import type { ParticipantLabel } from '@handfast/core/api/views';
 import { terms } from '@handfast/core/lang/terms';
 import type { Tone } from '@handfast/core/palette';
+import { LABEL_TONES } from '@handfast/core/views/label-tones';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useWords } from '@/contexts/preferences';
@@ -39,24 +40,28 @@ export function PhasePill({ phase }: { phase: Phase }): ReactNode {
   return <Pill label={useWords(terms).phase[phase]} {...PHASE_LOOKS[phase]} />;
 }
 
-export const LABEL_LOOKS: Record<ParticipantLabel, Look> = {
-  not_sent: { tone: 'neutral', icon: 'ellipse-outline' },
-  sent: { tone: 'neutral', icon: 'paper-plane' },
-  opened: { tone: 'primary', icon: 'mail-open' },
-  signed: { tone: 'success', icon: 'checkmark-circle' },
-  declined: { tone: 'danger', icon: 'close-circle' },
-  revoked: { tone: 'danger', icon: 'ban' },
-  waiting: { tone: 'neutral', icon: 'time' },
-  not_delivered: { tone: 'danger', icon: 'alert-circle' },
-  link_expired: { tone: 'warning', icon: 'hourglass' },
-  wrong_contact: { tone: 'danger', icon: 'help-circle' },
-  cannot_sign: { tone: 'danger', icon: 'remove-circle' },
-  must_sign_again: { tone: 'warning', icon: 'refresh-circle' },
-  erased: { tone: 'danger', icon: 'person-remove' },
+const LABEL_ICONS: Record<ParticipantLabel, IconName> = {
+  not_sent: 'ellipse-outline',
+  sent: 'paper-plane',
+  opened: 'mail-open',
+  signed: 'checkmark-circle',
+  declined: 'close-circle',
+  revoked: 'ban',
+  waiting: 'time',
+  not_delivered: 'alert-circle',
+  link_expired: 'hourglass',
+  wrong_contact: 'help-circle',
+  cannot_sign: 'remove-circle',
+  must_sign_again: 'refresh-circle',
+  erased: 'person-remove',
 };
 
+export function getLabelStyle(label: ParticipantLabel): Look {
+  return { tone: LABEL_TONES[label], icon: LABEL_ICONS[label] };
+}
+
 export function ParticipantPill({ label }: { label: ParticipantLabel }): ReactNode {
-  return <Pill label={useWords(terms).label[label]} {...LABEL_LOOKS[label]} />;
+  return <Pill label={useWords(terms).label[label]} {...getLabelStyle(label)} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useColors, useWords } from '@/contexts/preferences';
 import { useRequired } from '@/contexts/required';
 import { common } from '@/lang/common';
 import { useWindowInsets } from '@/navigation/insets';
+import { useLeaveListener } from '@/navigation/use-leave-listener';
 import { layout, radius, size, space } from '@/theme';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -51,6 +52,7 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   };
+  useLeaveListener(() => isOpen && dismiss(), isOpen && isDirty);
   const discardPrompt = isConfirmingDiscard && (
     <>
       <Notice alert tone="warning" icon="warning" message={messages.discardQuestion} />

@@ -59,7 +59,8 @@ export function createSignInStore(
 
   async function open({ token, user }: SignIn): Promise<void> {
     const watched = observe(api, (call) => {
-      if (isRefusal(call.error, 'unauthorized') && call.token === state.account?.token) void end('expired');
+      if (!isRefusal(call.error, 'unauthorized') || call.token !== state.account?.token) return;
+      void end(call.error.details.accountDeleted ? 'deleted' : 'expired');
     });
     cacheStorage = compartment(storage, `cache/${user.id}/`);
     publish({

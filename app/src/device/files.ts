@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type PickResult = Uint8Array<ArrayBuffer> | 'cancelled' | 'too_large';
+type PickResult = Uint8Array<ArrayBuffer> | 'cancelled' | 'too_large';
 
 export interface Files {
   /** Opens the share sheet on a phone, and starts a download in a browser. */

@@ -1,15 +1,11 @@
 import { catalogue, type Language } from '@handfast/core/lang/language';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/terms';
 import { firstName } from '@handfast/core/people/names';
 
 const joining = catalogue(
   { and: 'and', others: (count: number) => `${count} others` },
   { and: 'et', others: (count) => `${count} autres` },
 );
-
-export function fullName(name: string | null, language: Language): string {
-  return name ?? terms[language].erasedPerson;
-}
 
 /** "Marta, Jonas and Priya". Hermes has no `Intl.ListFormat`. */
 export function joinNames(names: string[], language: Language): string {
@@ -19,7 +15,7 @@ export function joinNames(names: string[], language: Language): string {
 
 /** "Jonas", "Jonas and Priya" or "Jonas and 4 others": short enough for one line. */
 export function shortNames(names: (string | null)[], language: Language): string {
-  const all = names.map((name) => fullName(name && firstName(name), language));
+  const all = names.map((name) => getDisplayName(name && firstName(name), language));
   return joinNames(
     all.length > 2 ? [...all.slice(0, 1), joining[language].others(all.length - 1)] : all,
     language,

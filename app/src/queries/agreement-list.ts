@@ -7,6 +7,8 @@ import { useSession } from '@/contexts/session';
 
 export type AgreementList = UseInfiniteQueryResult<AgreementSummary[]>;
 
+export const AGREEMENT_LISTS_KEY = ['agreements'];
+
 const REFETCH_INTERVAL_MS = 30_000;
 
 function joinPages({ pages }: InfiniteData<Outputs['listAgreements']>): AgreementSummary[] {
@@ -16,7 +18,7 @@ function joinPages({ pages }: InfiniteData<Outputs['listAgreements']>): Agreemen
 export function useAgreementList(status: Status): AgreementList {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: ['agreements', status],
+    queryKey: [...AGREEMENT_LISTS_KEY, status],
     queryFn: ({ pageParam }) => api.listAgreements({ status, cursor: pageParam ?? undefined }),
     // Page parameters are persisted as a JSON array, which cannot hold undefined.
     initialPageParam: null as string | null,

@@ -6,6 +6,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { useSession } from '@/contexts/session';
+import { AGREEMENT_LISTS_KEY } from './agreement-list';
 
 const REFRESH_EVERY = 5_000;
 
@@ -14,16 +15,22 @@ export function agreementKey(agreementId: string, ...rest: unknown[]): unknown[]
   return ['agreement', agreementId, ...rest];
 }
 
-/** With `live`, it refreshes by itself while its screen is in front and the agreement is open. */
-export function useAgreement(agreementId: string, { live = false } = {}): UseQueryResult<AgreementView> {
+type AgreementQuery = Pick<UseQueryResult<AgreementView>, 'data' | 'error' | 'refetch'>;
+
+/**
+ * With `live`, it polls while its screen is focused and the agreement is open.
+ * Cached data is withheld once the server answers `not_found`, which means that access was revoked.
+ */
+export function useAgreement(agreementId: string, { live = false } = {}): AgreementQuery {
   const { api } = useSession();
-  const inFront = useIsFocused();
-  return useQuery({
+  const isFocused = useIsFocused();
+  const { data, error, refetch } = useQuery({
     queryKey: agreementKey(agreementId),
     queryFn: () => api.getAgreement({ agreementId }),
     refetchInterval: ({ state }) =>
-      live && inFront && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && REFRESH_EVERY,
+      live && isFocused && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && REFRESH_EVERY,
   });
+  return { data: isRefusal(error, 'not_found') ? undefined : data, error, refetch };
 }
 
 /** Reads an agreement again, and the lists, after something has changed it. */
@@ -31,7 +38,7 @@ export function useRefreshAgreement(): (agreementId: string) => Promise<void> {
   const { cache } = useSession();
   return useCallback(
     (agreementId) => {
-      void cache.invalidateQueries({ queryKey: ['agreements'] });
+      void cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
       return cache.invalidateQueries({ queryKey: agreementKey(agreementId) });
     },
     [cache],

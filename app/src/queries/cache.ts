@@ -1,7 +1,12 @@
 import { isRefusal } from '@handfast/core/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import type { Store } from '@/device/store';
 
 /** Queries whose key starts with one of these can be read offline. */
@@ -9,6 +14,15 @@ const PERSISTED_KEY_PREFIXES = ['agreements', 'agreement', 'account', 'service']
 
 /** Android cannot read back a stored value over 2 MB, and a browser must keep room for drafts. */
 const MOST_CHARACTERS = 600_000;
+
+/** Increment it when a persisted response changes shape. The stored responses are then fetched again. */
+const CACHE_VERSION = '2';
+
+/** Serializing blocks the JavaScript thread, so it waits until the new data has been drawn. */
+const SAVE_DELAY_MS = 500;
+
+// With the default, a timer, the second press of a double press can arrive before its button is shown as busy.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createCache(): QueryClient {
   // Calls fail at once without a connection: nothing is ever queued to happen later.
@@ -36,25 +50,36 @@ function serializeNewest(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Creates a query cache that is hydrated from `storage` and persisted to it on each change. */
+function isPersisted({ queryKey }: Query): boolean {
+  return PERSISTED_KEY_PREFIXES.includes(String(queryKey[0]));
+}
+
+/** Creates a query cache that is hydrated from `storage` and written back after each change of a persisted query. */
 export async function restoreCache(storage: Store): Promise<QueryClient> {
   const queryClient = createCache();
-  const [, restored] = persistQueryClient({
+  const persistOptions: PersistQueryClientOptions = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, serialize: serializeNewest, throttleTime: 250 }),
+    persister: createAsyncStoragePersister({ storage, serialize: serializeNewest, throttleTime: 0 }),
+    buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
       // By default a query whose last refresh failed is dropped, which is every query once offline.
       // `not_found` means that access was revoked, so that data must not be readable after a restart.
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        PERSISTED_KEY_PREFIXES.includes(String(queryKey[0])) &&
-        state.data !== undefined &&
-        !isRefusal(state.error, 'not_found'),
+      shouldDehydrateQuery: (query) =>
+        isPersisted(query) && query.state.data !== undefined && !isRefusal(query.state.error, 'not_found'),
     },
-  });
+  };
   // A rejection means that the stored cache was corrupt and has been removed.
-  await Promise.allSettled([restored]);
+  await Promise.allSettled([persistQueryClientRestore(persistOptions)]);
   // Restored data is refetched on first use, even if it is younger than `staleTime`.
   await queryClient.invalidateQueries();
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  queryClient.getQueryCache().subscribe((event) => {
+    const hasSettled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
+    if (!isPersisted(event.query) || !(hasSettled || event.type === 'removed')) return;
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(() => persistQueryClientSave(persistOptions), SAVE_DELAY_MS);
+  });
   return queryClient;
 }

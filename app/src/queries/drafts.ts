@@ -1,18 +1,12 @@
 import type { Input } from '@handfast/core/api/requests';
-import type { AgreementView, VersionView } from '@handfast/core/api/views';
-import { LANGUAGES } from '@handfast/core/lang/language';
-import { isBlank, normalizeText } from '@handfast/core/text/clean';
-import { joinJurisdiction, splitJurisdiction, type DraftText } from '@handfast/core/text/draft';
+import type { AgreementView } from '@handfast/core/api/views';
+import { matchesVersionText, type DraftText } from '@handfast/core/text/draft';
 import type { Instant } from '@handfast/core/time';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { useToast } from '@/components/toast';
-import { useWords } from '@/contexts/preferences';
-import { useServices } from '@/contexts/services';
 import { useAccount, useSession } from '@/contexts/session';
 import { compartment, readJson } from '@/device/store';
-import { editorWords } from '@/lang/editor';
 
 /** Text that exists only on this device: a new agreement, or edits to a frozen version. */
 export interface Draft extends DraftText {
@@ -26,23 +20,10 @@ export interface Draft extends DraftText {
 
 export type SavedDraft = Draft & { updatedAt: Instant };
 
-export const NO_TEXT: DraftText = { title: '', body: '', jurisdiction: '' };
-
 const KEY = ['drafts'];
 
 /** Drafts whose write is pending or has failed. For these, the cache takes precedence over storage. */
 const unwrittenDraftIds = new Set<string>();
-
-export function isEmpty({ title, body, jurisdiction }: DraftText): boolean {
-  return [title, body, jurisdiction].every(isBlank);
-}
-
-export function isSameText(text: DraftText, version: VersionView | null): boolean {
-  return (
-    normalizeText(text.title).trim() === version?.title &&
-    LANGUAGES.some((language) => normalizeText(joinJurisdiction(text, language)) === version.body)
-  );
-}
 
 interface DraftStore {
   readAll(): Promise<SavedDraft[]>;
@@ -105,41 +86,5 @@ export function useDrafts(): UseQueryResult<SavedDraft[]> {
 /** The owner's edits to an agreement's text that are not frozen yet. */
 export function useTextEdits({ id, currentVersion, actions }: AgreementView): Draft | null {
   const draft = useDrafts().data?.find((saved) => saved.id === id);
-  return draft && actions.includes('freeze') && !isSameText(draft, currentVersion) ? draft : null;
-}
-
-function useOpenNewDraft<Source>(
-  contentOf: (source: Source) => DraftText & Pick<Draft, 'people'>,
-): UseMutationResult<string, Error, Source> {
-  const { crypto } = useServices();
-  const store = useDraftStore();
-  const toast = useToast();
-  const words = useWords(editorWords);
-  return useMutation({
-    async mutationFn(source) {
-      const id = crypto.randomId();
-      await store.save({ id, baseVersion: 0, ...contentOf(source) });
-      return id;
-    },
-    onSuccess: (id) => router.push(`/agreements/${id}/edit`),
-    onError: () => toast({ message: words.deviceFull }),
-  });
-}
-
-export function useCreateDraft(): UseMutationResult<string, Error, void> {
-  return useOpenNewDraft(() => ({ ...NO_TEXT, people: [] }));
-}
-
-/** Only the owner knows the contacts, so only the owner's copy brings the people along. */
-export function useCopyToDraft(): UseMutationResult<string, Error, AgreementView> {
-  const { crypto } = useServices();
-  return useOpenNewDraft(({ currentVersion, participants, isOwner }) => ({
-    ...(currentVersion ? splitJurisdiction(currentVersion) : NO_TEXT),
-    people: participants.flatMap(({ name, role, channel, contact, order, label }) => {
-      const welcome = !['revoked', 'wrong_contact', 'cannot_sign'].includes(label);
-      return isOwner && welcome && name && contact
-        ? { id: crypto.randomId(), name, role, channel, contact, order }
-        : [];
-    }),
-  }));
+  return draft && actions.includes('freeze') && !matchesVersionText(draft, currentVersion) ? draft : null;
 }

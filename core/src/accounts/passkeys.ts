@@ -1,5 +1,8 @@
 import type { PasskeyCreationOptions, PasskeyRequestOptions } from '../api/ceremony-views';
 import type { UserView } from '../api/views';
+import { refuse } from '../errors';
+import { LIMITS } from '../limits';
+import { readLine } from '../text/clean';
 import { MINUTE } from '../time';
 
 /** ES256, EdDSA and RS256 by their COSE numbers: the ones that the evidence checker can verify. */
@@ -14,11 +17,16 @@ interface Prompt {
   registered: { credentialId: string }[];
 }
 
+export function parsePasskeyLabel(label: string): string {
+  return readLine(label, 'label', LIMITS.passkeyLabel);
+}
+
 function descriptors({ registered }: Prompt): PasskeyRequestOptions['allowCredentials'] {
   return registered.map(({ credentialId }) => ({ id: credentialId, type: 'public-key' }));
 }
 
 export function creationOptions(prompt: Prompt, user: UserView): PasskeyCreationOptions {
+  if (prompt.registered.length >= LIMITS.passkeys) refuse('too_many_passkeys', { limit: LIMITS.passkeys });
   return {
     challenge: prompt.challenge,
     rp: { id: prompt.rpId, name: 'Handfast' },

@@ -37,6 +37,11 @@ export function sentRole(state: AgreementState, row: Participant): Role {
   return sealedRoster(state).find(({ id }) => id === row.id)?.role ?? 'viewer';
 }
 
+/** Returns the name on the sealed roster, or the row's own name if it is not on that roster. */
+export function getSentName(state: AgreementState, row: Participant): string | null {
+  return (sealedRoster(state).find(({ id }) => id === row.id) ?? row).name;
+}
+
 /** Why a link, code or ceremony from that epoch no longer lets anyone in. */
 export function lostAccess(row: Participant, accessEpoch: number): ErrorCode | null {
   if (hasAccess(row) && row.accessEpoch === accessEpoch) return null;

@@ -1,12 +1,29 @@
 import { belongsTo, hasAccess, withoutAccess } from './access';
 import type { Change } from './change';
-import type { ErasedPart } from './events';
+import type { ErasedPart, EventPayloads } from './events';
 import { voidSignatures } from './freeze';
 import { cancel } from './lifecycle';
 import type { AccountCaller, AgreementState, Participant, RosterEntry, Signature } from './model';
 import { phaseOf, sealedRoster, statusOf } from './progress';
 
 const DETAILS: ErasedPart[] = ['name', 'contact', 'declared_name', 'user_agent', 'notes'];
+
+/** A row that was answered with "This isn't me" names another person, unless it had already signed. */
+function isMisaddressed({ signatures }: AgreementState, row: Participant): boolean {
+  return row.bar === 'wrong_contact' && !signatures.some(({ participantId }) => participantId === row.id);
+}
+
+/** Keeps the name, so that the owner can still correct the contact. */
+function eraseContactOnly(change: Change, participantId: string): void {
+  change.setParticipant(participantId, {
+    userId: null,
+    contact: null,
+    contactSalt: null,
+    language: null,
+    declineNotes: [],
+  });
+  change.log('person_erased', { participantId, parts: ['contact', 'notes'] });
+}
 
 /** Takes a deleted account out of an agreement. `eraseDeparted` then removes what is known of the person. */
 export function depart(change: Change, account: AccountCaller): void {
@@ -18,6 +35,10 @@ export function depart(change: Change, account: AccountCaller): void {
   }
   const open = ['draft', 'pending'].includes(statusOf(change.state.agreement, change.now));
   for (const row of change.state.participants.filter((participant) => belongsTo(participant, account))) {
+    if (isMisaddressed(change.state, row)) {
+      eraseContactOnly(change, row.id);
+      continue;
+    }
     change.setParticipant(row.id, { erasedAt: change.now, userId: null, ...withoutAccess(row) });
     if (!open) continue;
     change.setParticipant(row.id, { inviteState: 'declined' });
@@ -30,9 +51,13 @@ export function awaitsErasure(row: Participant): boolean {
   return row.erasedAt !== null && row.contact !== null;
 }
 
-export function rosterWithout(roster: RosterEntry[], participantId: string): RosterEntry[] {
+/** Applies a `person_erased` event to `roster`. */
+export function rosterWithout(
+  roster: RosterEntry[],
+  { participantId, parts }: EventPayloads['person_erased'],
+): RosterEntry[] {
   return roster.map((entry) =>
-    entry.id === participantId ? { ...entry, name: null, nameSalt: null } : entry,
+    entry.id === participantId && parts.includes('name') ? { ...entry, name: null, nameSalt: null } : entry,
   );
 }
 
@@ -69,13 +94,19 @@ export function eraseDeparted(change: Change): void {
       language: null,
       declineNotes: [],
     });
-    if (version?.roster) change.set({ version: { ...version, roster: rosterWithout(version.roster, id) } });
-    change.log('person_erased', { participantId: id, parts });
+    const erasure = { participantId: id, parts };
+    if (version?.roster)
+      change.set({ version: { ...version, roster: rosterWithout(version.roster, erasure) } });
+    change.log('person_erased', erasure);
   }
 }
 
-/** An agreement stays while its owner or any signer or witness remains, guests included. */
+/**
+ * An agreement stays while its owner or any signer or witness remains, guests included.
+ * A cancelled one also stays for its viewers, whose cancellation notice is composed from it.
+ */
 export function nobodyRemains(state: AgreementState): boolean {
+  if (state.agreement.status === 'cancelled' && state.participants.some(hasAccess)) return false;
   const erased = (id: string): boolean => state.participants.some((row) => row.id === id && row.erasedAt);
   return state.owner.email === null && sealedRoster(state).every(({ id }) => erased(id));
 }

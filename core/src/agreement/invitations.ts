@@ -11,7 +11,7 @@ export function canBeInvited(row: Participant): boolean {
 }
 
 export function newLinkUse(row: Participant): QuotaUse {
-  return { quota: 'resends', subject: `${row.id} ${row.contact}` };
+  return { quota: 'resends', subject: `${row.agreementId} ${row.id} ${row.contact}` };
 }
 
 /** Counts `messageCount` messages towards the owner's daily limit. */
@@ -55,6 +55,13 @@ export function tellThoseWhoSigned(change: Change, kind: MessageKind, aboutId: s
     if (hasAccess(row) && countingSignature(state, row.id) && !isOwnersRow(state, row))
       change.tell(row.id, kind, aboutId);
   }
+}
+
+/** Queues `kind` for each participant with access, and for the owner if they are not one of those. */
+export function notifyParticipantsAndOwner(change: Change, kind: MessageKind): void {
+  const recipients = change.state.participants.filter(hasAccess);
+  for (const { id } of recipients) change.tell(id, kind);
+  if (!recipients.some((row) => isOwnersRow(change.state, row))) change.tellOwner(kind);
 }
 
 export function resend(change: Change, caller: Caller, participantId: string): void {

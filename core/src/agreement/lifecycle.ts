@@ -8,7 +8,13 @@ import { later, type Instant } from '../time';
 import { hasAccess } from './access';
 import { Change, type RuleContext } from './change';
 import { allow } from './guards';
-import { canBeInvited, invite, liveInTurn, spendInvitationQuota } from './invitations';
+import {
+  canBeInvited,
+  invite,
+  liveInTurn,
+  notifyParticipantsAndOwner,
+  spendInvitationQuota,
+} from './invitations';
 import type { Agreement, Caller, Owner } from './model';
 import { closedAt, statusOf } from './progress';
 import { currentRows, sealRoster } from './roster';
@@ -102,19 +108,23 @@ function closeUnsigned(change: Change, status: 'cancelled' | 'expired'): void {
     remindAt: null,
   });
   change.log(`agreement_${status}`, {});
-  for (const { id } of change.state.participants.filter(hasAccess)) change.tell(id, status);
 }
 
 export function cancel(change: Change, caller: Caller): void {
   allow(change, caller, 'cancel');
   closeUnsigned(change, 'cancelled');
+  for (const { id } of change.state.participants.filter(hasAccess)) change.tell(id, 'cancelled');
 }
 
 /** Does what the clock has made due: the expiry, or the one reminder. */
 export function passTime(change: Change): void {
   const { agreement } = change.state;
   if (agreement.status !== 'pending') return;
-  if (statusOf(agreement, change.now) === 'expired') return closeUnsigned(change, 'expired');
+  if (statusOf(agreement, change.now) === 'expired') {
+    closeUnsigned(change, 'expired');
+    notifyParticipantsAndOwner(change, 'expired');
+    return;
+  }
   if (!agreement.remindAt || agreement.remindAt > change.now) return;
   change.setAgreement({ remindAt: null });
   const participantIds = liveInTurn(change);

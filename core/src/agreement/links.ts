@@ -3,12 +3,11 @@ import { refuse, refuseIf, type ErrorCode } from '../errors';
 import { LIFETIME } from '../limits';
 import { maskContact } from '../people/contact';
 import { later, type Instant } from '../time';
-import { belongsTo, lostAccess, sentRole } from './access';
+import { belongsTo, getSentName, lostAccess, sentRole } from './access';
 import type { Change } from './change';
 import { AGREEMENT_GUARDS, situate, type Moment, type Situation } from './guards';
 import { newLinkUse } from './invitations';
 import type { AccountCaller, Link, Participant } from './model';
-import { sealedRoster } from './progress';
 import { bar } from './responses';
 
 export type Invitee = Situation & { row: Participant; contact: string };
@@ -52,7 +51,7 @@ export function landingOf(moment: Moment, link: Link, account: AccountCaller | n
     phase,
     ownerName: state.owner.legalName,
     ownerEmail: state.owner.email && maskContact('email', state.owner.email),
-    name: (sealedRoster(state).find(({ id }) => id === row.id) ?? row).name,
+    name: getSentName(state, row),
     role: sentRole(state, row),
     channel: row.channel,
     maskedContact: maskContact(row.channel, contact),

@@ -191,6 +191,8 @@ export interface GuestCaller {
   kind: 'guest';
   participantId: string;
   accessEpoch: number;
+  /** The version that was current when the ceremony started. */
+  versionId: string;
 }
 
 export type Caller = AccountCaller | GuestCaller;

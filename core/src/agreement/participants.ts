@@ -8,7 +8,8 @@ import type { Change } from './change';
 import type { ParticipantFacts } from './events';
 import { allow, allowOn, ownersRow } from './guards';
 import { invite, spendInvitationQuota, tellThoseWhoSigned } from './invitations';
-import type { Caller, Channel, Participant, Role } from './model';
+import type { AgreementState, Caller, Channel, Participant, Role } from './model';
+import { sealedRoster } from './progress';
 import { currentRows, draftRoster } from './roster';
 
 /** What a row knows of whoever is behind a contact that has not been written to yet: nothing. */
@@ -146,16 +147,27 @@ export function removeParticipant(change: Change, caller: Caller, participantId:
   if (hasAccess(row)) change.tell(row.id, 'removed');
 }
 
+/**
+ * Returns the `order` value of each of `stepCount` steps. A sealed roster's values can have gaps, such as 1 and 3.
+ * They are reused where they fit, so that the same sequence does not count as a changed roster.
+ */
+function getStepOrders(state: AgreementState, stepCount: number): number[] {
+  const sealedOrders = [...new Set(sealedRoster(state).flatMap(({ order }) => order ?? []))];
+  if (sealedOrders.length === stepCount) return sealedOrders;
+  return Array.from({ length: stepCount }, (_, index) => index + 1);
+}
+
 export function setOrder(change: Change, caller: Caller, { steps }: Input<'setOrder'>): void {
   allow(change, caller, 'add_participant');
   const roster = draftRoster(change.state);
-  const orders = roster.map(({ id }) => ({
-    participantId: id,
-    order: steps && steps.findIndex((step) => step.includes(id)) + 1,
-  }));
-  if (steps && (steps.flat().length !== roster.length || orders.some(({ order }) => order === 0))) {
-    refuse('order_incomplete', { field: 'steps' });
+  if (steps && steps.flat().length !== roster.length) refuse('order_incomplete', { field: 'steps' });
+  const stepOrders = getStepOrders(change.state, steps?.length ?? 0);
+  function getOrder(participantId: string): number | null {
+    if (!steps) return null;
+    const stepIndex = steps.findIndex((step) => step.includes(participantId));
+    return stepOrders[stepIndex] ?? refuse('order_incomplete', { field: 'steps' });
   }
+  const orders = roster.map(({ id }) => ({ participantId: id, order: getOrder(id) }));
   if (orders.every(({ order }, index) => order === roster[index]?.order)) return;
   for (const { participantId, order } of orders) change.setParticipant(participantId, { order });
   change.log('order_changed', { orders });

@@ -25,10 +25,10 @@ export function sealedRoster({ version }: AgreementState): RosterEntry[] {
 }
 
 /** A signature counts only while it stands, and only for the hash that it signed. */
-export function countingSignature(
-  { signatures, version }: AgreementState,
+export function countingSignature<T extends SignatureMark>(
+  { signatures, version }: Pick<AgreementState, 'version'> & { signatures: T[] },
   participantId: string,
-): SignatureMark | undefined {
+): T | undefined {
   return signatures.find(
     (signature) =>
       signature.participantId === participantId &&

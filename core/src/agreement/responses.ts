@@ -21,6 +21,7 @@ export function invitationOpenedBy(state: AgreementState, caller: Caller): strin
 
 export function decline(change: Change, caller: Caller, input: { note?: string | null }): void {
   const row = allow(change, caller, 'decline').row ?? refuse('role_forbids');
+  if (caller.kind === 'guest' && caller.versionId !== change.state.version?.id) refuse('ceremony_ended');
   const text = readText(input.note?.trim() ?? '', 'note', LIMITS.note);
   const salt = change.newSalt();
   change.log('declined', { participantId: row.id, noteCommitment: change.commit(text, salt) }, row.id);

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
+import { LIFETIME } from '../limits';
 import { createHttpClient } from './http-client';
 
 function downloadFourBytes(headers) {
@@ -14,5 +15,22 @@ test('a file shorter than its Content-Length is rejected', async () => {
 
 test('the Content-Length of a compressed response is not compared with the decoded file', async () => {
   const { bytes } = await downloadFourBytes({ 'content-length': '24', 'content-encoding': 'gzip' });
+  expect(bytes).toHaveLength(4);
+});
+
+afterEach(() => void vi.useRealTimers());
+
+test('the body of a file may take longer than the request timeout', async () => {
+  vi.useFakeTimers();
+  const sendRequest = async (_url, { signal }) => ({
+    ok: true,
+    headers: new Headers({ 'content-disposition': 'attachment; filename="agreement.pdf"' }),
+    async arrayBuffer() {
+      await vi.advanceTimersByTimeAsync(2 * LIFETIME.call);
+      signal.throwIfAborted();
+      return new ArrayBuffer(4);
+    },
+  });
+  const { bytes } = await createHttpClient('', sendRequest).exportFile({ agreementId: 'id', kind: 'pdf' });
   expect(bytes).toHaveLength(4);
 });

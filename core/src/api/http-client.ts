@@ -57,9 +57,14 @@ export function createHttpClient(baseUrl: string, send: SendRequest = fetch): Ap
       ...(token && { authorization: `Bearer ${token}` }),
     };
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), LIFETIME.call);
+    let timer = setTimeout(() => abort.abort(), LIFETIME.call);
     try {
-      return await parseResponse(await send(baseUrl + path, { method, headers, body, signal: abort.signal }));
+      const response = await send(baseUrl + path, { method, headers, body, signal: abort.signal });
+      if (operation === 'exportFile') {
+        clearTimeout(timer);
+        timer = setTimeout(() => abort.abort(), LIFETIME.download);
+      }
+      return await parseResponse(response);
     } catch (error) {
       throw error instanceof Refusal ? error : new Refusal(abort.signal.aborted ? 'timeout' : 'offline');
     } finally {

@@ -15,7 +15,7 @@ import type {
 import type { Language } from '../lang/language';
 import type { Instant } from '../time';
 
-// What the API answers. A null name always means an erased person: show `terms.erasedPerson`.
+// What the API answers. A null name always means an erased person: show it with `getDisplayName`.
 
 export interface ServiceView {
   publicUrl: string;
@@ -95,6 +95,9 @@ export type AgreementAction =
   | 'export_pdf'
   | 'export_evidence';
 
+/** An owner's action that unblocks a participant. */
+export type Remedy = 'resend' | 'correct_contact' | 'revise';
+
 export interface ParticipantView {
   id: string;
   name: string | null;
@@ -113,10 +116,14 @@ export interface ParticipantView {
   voidedVersion: number | null;
   declineNote: string | null;
   deliveryFailure: DeliveryFailure | null;
-  /** Whether the next Send or Freeze invites them. */
+  /** Whether any invitation was ever sent for this row, including to a contact that was since corrected. */
+  wasInvited: boolean;
+  /** Whether sending a version, or a copy of the agreement, would invite them. Always false for a non-owner. */
   willBeInvited: boolean;
   /** What the caller may do to this row now. */
   actions: ParticipantAction[];
+  /** The caller's allowed remedies if this row is blocked, most suitable first. */
+  remedies: Remedy[];
 }
 
 /** The one thing that most stands between the agreement and its completion. */
@@ -132,7 +139,7 @@ export type Blocker =
         | 'roster_changed';
     }
   /** The row's label says what is wrong. `remedy` is null for everyone but the owner. */
-  | { kind: 'participant'; participantId: string; remedy: 'resend' | 'correct_contact' | 'revise' | null }
+  | { kind: 'participant'; participantId: string; remedy: Remedy | null }
   | { kind: 'your_turn' };
 
 export type VersionView = Omit<Version, 'createdBy' | 'roster'>;
@@ -191,17 +198,20 @@ export interface History {
   notes: Record<number, string>;
 }
 
-export interface SignatureView {
-  id: string;
+export interface SignatureDetails {
   participantId: string;
-  name: string | null;
-  declaredName: string | null;
   role: SigningRole;
   versionNumber: number;
   versionSha256: string;
   factors: Factor[];
   skips: Skip[];
   signedAt: Instant;
+}
+
+export interface SignatureView extends SignatureDetails {
+  id: string;
+  name: string | null;
+  declaredName: string | null;
   voided: boolean;
   /** Base64; null once erased. */
   drawnImagePng: string | null;
@@ -224,17 +234,10 @@ export interface Landing {
   agreementId: string | null;
 }
 
-export interface Receipt {
+export interface Receipt extends SignatureDetails {
   signatureId: string;
   agreementId: string;
-  participantId: string;
   title: string;
-  role: SigningRole;
-  versionNumber: number;
-  versionSha256: string;
-  factors: Factor[];
-  skips: Skip[];
-  signedAt: Instant;
   verificationCode: string;
   chainHead: ChainHead;
   sealFingerprint: string;

@@ -2,7 +2,7 @@ import type { Landing } from '../api/views';
 import { isRefusal } from '../errors';
 import type { Language } from '../lang/language';
 import { links } from '../lang/links';
-import { terms } from '../lang/terms';
+import { getDisplayName } from '../lang/terms';
 
 export const DEAD_LINKS = {
   link_expired: { icon: 'time', renewable: true },
@@ -33,7 +33,7 @@ export function greetingOf(landing: Landing, language: Language): { title: strin
   if (inviteState === 'signed' || inviteState === 'declined') {
     return { title: t.answered[inviteState], note: t.codeOpens[inviteState] };
   }
-  return { title: t.invites[role](ownerName ?? terms[language].erasedPerson), note: null };
+  return { title: t.invites[role](getDisplayName(ownerName, language)), note: null };
 }
 
 const LANDING_ICONS = {

@@ -1,3 +1,4 @@
+import { createObservable, type Observable } from '../observable';
 import { extendStroke, PAD, padPoint, type Point, type Stroke } from './drawing';
 
 interface PenState {
@@ -7,9 +8,7 @@ interface PenState {
   stroke: Stroke;
 }
 
-export interface PenController {
-  getState(): PenState;
-  subscribe(listener: (state: PenState) => void): () => void;
+export interface PenController extends Observable<PenState> {
   addPoint(point: Point): void;
   endStroke(): void;
   /** Arrow keys move the cursor; Space and Enter start or end a stroke. Returns false for any other `key`. */
@@ -28,46 +27,34 @@ const KEY_OFFSETS: Record<string, Point> = {
 
 /** Holds the pen's state outside the view, because input events can arrive faster than renders. */
 export function createPenController(onStrokeEnd: (stroke: Stroke) => void): PenController {
-  let state = INITIAL_PEN_STATE;
-  const listeners = new Set<(state: PenState) => void>();
-
-  function updateState(change: Partial<PenState>): void {
-    state = { ...state, ...change };
-    listeners.forEach((listener) => listener(state));
-  }
+  const { getState, subscribe, updateState } = createObservable(INITIAL_PEN_STATE);
 
   function addPoint(point: Point): void {
-    updateState({ stroke: extendStroke(state.stroke, point) });
+    updateState({ stroke: extendStroke(getState().stroke, point) });
   }
 
   function endStroke(): void {
-    if (state.stroke.length === 0) return;
-    onStrokeEnd(state.stroke);
+    const { stroke } = getState();
+    if (stroke.length === 0) return;
+    onStrokeEnd(stroke);
     updateState({ stroke: [] });
   }
 
   function handleKey(key: string): boolean {
-    const isDown = state.stroke.length > 0;
+    const { cursor, stroke } = getState();
+    const isDown = stroke.length > 0;
     if (key === ' ' || key === 'Enter') {
       if (isDown) endStroke();
-      else addPoint(state.cursor);
+      else addPoint(cursor);
       return true;
     }
     const offset = KEY_OFFSETS[key];
     if (!offset) return false;
-    updateState({ cursor: padPoint(state.cursor[0] + offset[0], state.cursor[1] + offset[1]) });
-    if (isDown) addPoint(state.cursor);
+    const nextCursor = padPoint(cursor[0] + offset[0], cursor[1] + offset[1]);
+    updateState({ cursor: nextCursor });
+    if (isDown) addPoint(nextCursor);
     return true;
   }
 
-  return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    addPoint,
-    endStroke,
-    handleKey,
-  };
+  return { getState, subscribe, addPoint, endStroke, handleKey };
 }

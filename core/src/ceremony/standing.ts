@@ -1,7 +1,7 @@
 import type { AgreementView, ParticipantView, Party, VersionDiff } from '../api/views';
 import type { Language } from '../lang/language';
 import { review } from '../lang/review';
-import { terms } from '../lang/terms';
+import { getDisplayName, terms } from '../lang/terms';
 import type { Tone } from '../palette';
 
 export function yourRow(agreement: AgreementView): ParticipantView | undefined {
@@ -16,7 +16,7 @@ export function nameAndRole(
   { name, role }: Pick<ParticipantView, 'name' | 'role'>,
   language: Language,
 ): string {
-  return `${name ?? terms[language].erasedPerson}, ${terms[language].role[role].toLowerCase()}`;
+  return `${getDisplayName(name, language)}, ${terms[language].role[role].toLowerCase()}`;
 }
 
 /** Each change of parties as what it was and what it is, in words. */
@@ -43,7 +43,7 @@ export function standingOf(
   if (agreement.yourTurn)
     return you?.voidedVersion ? { text: t.signAgain(you.voidedVersion), tone: 'warning' } : null;
 
-  const names = waitingFor.slice(0, 3).map((name) => name ?? terms[language].erasedPerson);
+  const names = waitingFor.slice(0, 3).map((name) => getDisplayName(name, language));
   const waiting = names.length
     ? t.waitingFor(names.join(', '), waitingFor.length - names.length)
     : t.waitingForOwner;

@@ -60,12 +60,16 @@ export function isStep(stage: Stage): stage is CeremonyStep {
   return CEREMONY_STEPS.some((step) => step === stage);
 }
 
-/** `stepNumber` starts at 1. Surface `web` has no `device_auth` step. */
+export function listSteps(surface: Surface): CeremonyStep[] {
+  return CEREMONY_STEPS.filter((step) => surface === 'app' || step !== 'device_auth');
+}
+
+/** `stepNumber` starts at 1. */
 export function getStepProgress(
   state: CeremonyState,
   surface: Surface,
 ): { stepNumber: number; stepCount: number } {
-  const steps = CEREMONY_STEPS.filter((step) => surface === 'app' || step !== 'device_auth');
+  const steps = listSteps(surface);
   const stage = stageOf(state);
   return { stepNumber: isStep(stage) ? steps.indexOf(stage) + 1 : 1, stepCount: steps.length };
 }

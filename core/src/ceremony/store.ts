@@ -1,3 +1,4 @@
+import { createObservable, type Observable } from '../observable';
 import { BLANK, type CeremonyState } from './state';
 
 /** What outlives a reload. Each slot is apart because only `access` is secret, and only `drawing` is large. */
@@ -16,9 +17,7 @@ export interface CeremonyStorage {
   write(slot: Slot, value: string | null): Promise<void>;
 }
 
-export interface CeremonyStore {
-  getState(): CeremonyState;
-  subscribe(listener: () => void): () => void;
+export interface CeremonyStore extends Observable<CeremonyState> {
   /** Shows at once, and settles when the device has kept it. */
   update(change: Partial<CeremonyState>): Promise<void>;
   restore(): Promise<void>;
@@ -26,31 +25,26 @@ export interface CeremonyStore {
 
 /** Storage that is full or forbidden costs only the ability to resume, so its failures never stop a signature. */
 export function createStore(storage: CeremonyStorage): CeremonyStore {
-  let state = BLANK;
-  const listeners = new Set<() => void>();
+  const { getState, subscribe, updateState } = createObservable(BLANK);
 
   function contentOf(slot: Slot): string | null {
+    const state = getState();
     const filled = KEPT[slot].filter((key) => state[key] !== BLANK[key]);
     return filled.length ? JSON.stringify(Object.fromEntries(filled.map((key) => [key, state[key]]))) : null;
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     async update(change) {
-      state = { ...state, ...change };
-      listeners.forEach((listener) => listener());
+      updateState(change);
       const touched = SLOTS.filter((slot) => KEPT[slot].some((key) => key in change));
       await Promise.allSettled(touched.map((slot) => storage.write(slot, contentOf(slot))));
     },
     async restore() {
       await Promise.allSettled(
         SLOTS.map(async (slot) => {
-          const kept = JSON.parse((await storage.read(slot)) ?? '{}') as Partial<CeremonyState>;
-          state = { ...state, ...kept };
+          updateState(JSON.parse((await storage.read(slot)) ?? '{}') as Partial<CeremonyState>);
         }),
       );
     },

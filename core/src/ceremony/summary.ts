@@ -1,4 +1,4 @@
-import type { Factor } from '../agreement/model';
+import type { CeremonyStep } from '../agreement/events';
 import type { CeremonyView } from '../api/ceremony-views';
 import type { Receipt } from '../api/views';
 import { isRefusal } from '../errors';
@@ -18,7 +18,7 @@ const ICONS = {
 
 export interface FactorProgress extends Pick<Receipt, 'factors' | 'skips'> {
   /** Listed as pending unless passed or skipped. */
-  expectedFactors?: Factor[];
+  expectedSteps?: CeremonyStep[];
 }
 
 interface FactorRow {
@@ -31,7 +31,7 @@ interface FactorRow {
 
 /** Returns one row for each passed, skipped or pending factor, in the ceremony's order. */
 export function listFactorRows(
-  { factors, skips, expectedFactors = [] }: FactorProgress,
+  { factors, skips, expectedSteps = [] }: FactorProgress,
   language: Language,
 ): FactorRow[] {
   const { outcome, skipped } = signing[language];
@@ -42,7 +42,7 @@ export function listFactorRows(
     if (passedFactor) return { ...row, status: 'passed', result: outcome[passedFactor] };
     const reason = skips.find((skip) => skip.step === step)?.reason;
     if (reason) return { ...row, status: 'skipped', skipReason: skipped(skipReason[reason]) };
-    return expectedFactors.some((factor) => factor === step) ? { ...row, status: 'pending' } : [];
+    return expectedSteps.some((expectedStep) => expectedStep === step) ? { ...row, status: 'pending' } : [];
   });
 }
 

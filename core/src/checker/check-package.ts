@@ -17,7 +17,7 @@ export interface PackageTools extends Omit<CheckTools, 'sealHolds'> {
   readCertificate(pem: string): Certificate;
 }
 
-export type PackageCheckName = 'files' | 'certificate' | CheckName;
+type PackageCheckName = 'files' | 'certificate' | CheckName;
 
 export interface PackageReport {
   checks: Check<PackageCheckName>[];

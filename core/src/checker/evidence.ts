@@ -18,7 +18,7 @@ export interface RosterEvidence {
   names?: Record<string, Opening>;
 }
 
-export interface AgreementEvidence {
+interface AgreementEvidence {
   format: number;
   id: string;
   verificationCode: string;
@@ -31,7 +31,7 @@ export interface AgreementEvidence {
   head: ChainHead & { seal: string };
 }
 
-export type VersionEvidence = { number: number; sha256: string } | (VersionContent & { sha256: string });
+type VersionEvidence = { number: number; sha256: string } | (VersionContent & { sha256: string });
 
 export interface SignatureEvidence
   extends

@@ -4,7 +4,7 @@ import { peopleConcerned } from '../history/describe-event';
 import type { Instant } from '../time';
 
 /** A participant as derived from the events alone. */
-export interface ParticipantState extends ParticipantFacts {
+interface ParticipantState extends ParticipantFacts {
   inviteState: InviteState;
   removedAt: Instant | null;
   noteCommitments: string[];

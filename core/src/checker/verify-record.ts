@@ -1,4 +1,4 @@
-import { closedAt, phaseOf, statusOf } from '../agreement/progress';
+import { closedAt, countingSignature, phaseOf, statusOf } from '../agreement/progress';
 import type { CheckName, Verification } from '../api/verify-views';
 import { refuse } from '../errors';
 import { initials } from '../people/names';
@@ -26,9 +26,6 @@ export async function verifyRecord(
     name,
     passed: faults.length === 0,
   }));
-  const counting = signatures.filter(
-    ({ voidedAt, versionNumber }) => !voidedAt && versionNumber === version.number,
-  );
   return {
     title: version.title,
     versionNumber: version.number,
@@ -39,7 +36,7 @@ export async function verifyRecord(
     signers: (version.roster ?? []).map(({ id, name, role }) => ({
       initials: name ? initials(name) : null,
       role,
-      signedAt: counting.find(({ participantId }) => participantId === id)?.signedAt ?? null,
+      signedAt: countingSignature({ signatures, version }, id)?.signedAt ?? null,
     })),
     result: resultOf(checks.filter(({ passed }) => !passed).map(({ name }) => name)),
     checks,

@@ -3,7 +3,7 @@ import type { History } from '../api/views';
 import { shortHash } from '../evidence/show-hash';
 import { showDate } from '../lang/dates';
 import type { Language } from '../lang/language';
-import { terms } from '../lang/terms';
+import { getDisplayName, terms } from '../lang/terms';
 import { timelineWords } from '../lang/timeline';
 
 export function peopleConcerned({ payload, actorParticipantId }: AgreementEvent): string[] {
@@ -15,9 +15,7 @@ export function peopleConcerned({ payload, actorParticipantId }: AgreementEvent)
 
 export function namesIn(event: AgreementEvent, { people }: History, language: Language): string {
   return peopleConcerned(event)
-    .map((id) =>
-      id in people ? (people[id] ?? terms[language].erasedPerson) : timelineWords[language].someone,
-    )
+    .map((id) => (id in people ? getDisplayName(people[id], language) : timelineWords[language].someone))
     .join(', ');
 }
 

@@ -47,7 +47,7 @@ export const signing = catalogue(
     proof: 'Proof to keep',
     chainHead: (seq: number) => `Hash of the event log, at event ${seq}`,
     sealFingerprint: 'Fingerprint of the server’s seal',
-    outcome: { otp: 'Verified', passkey: 'Verified', device_auth: 'Reported by device', drawn: 'Drawn' },
+    outcome: { otp: 'Verified', passkey: 'Verified', device_auth: 'Reported by the device', drawn: 'Drawn' },
     skipped: (reason: string) => `Skipped: ${reason}`,
     problems: {
       passkey_unused: 'Your passkey was not used. It was cancelled, or it is not on this device.',
@@ -101,7 +101,7 @@ export const signing = catalogue(
     proof: 'Preuves à conserver',
     chainHead: (seq) => `Empreinte du journal, à l’événement ${seq}`,
     sealFingerprint: 'Empreinte du sceau du serveur',
-    outcome: { otp: 'Vérifié', passkey: 'Vérifiée', device_auth: 'Rapporté par l’appareil', drawn: 'Tracée' },
+    outcome: { otp: 'Vérifié', passkey: 'Vérifiée', device_auth: 'Signalé par l’appareil', drawn: 'Tracée' },
     skipped: (reason) => `Étape ignorée\u00a0: ${reason}`,
     problems: {
       passkey_unused:

@@ -1,6 +1,6 @@
 import type { Channel, DeliveryFailure, Factor, Phase, Role, SigningRole, Skip } from '../agreement/model';
 import type { ParticipantLabel } from '../api/views';
-import { catalogue } from './language';
+import { catalogue, type Language } from './language';
 
 interface Terms {
   tagline: string;
@@ -155,3 +155,8 @@ export const terms = catalogue<Terms>(
     voided: (number) => `A signé la version ${number}, ne compte plus`,
   },
 );
+
+/** Returns `name`, or the pseudonym of an erased person if there is none. */
+export function getDisplayName(name: string | null | undefined, language: Language): string {
+  return name ?? terms[language].erasedPerson;
+}

@@ -55,8 +55,8 @@ export function requireActive(ceremony: Ceremony, now: Instant): void {
   if (later(ceremony.lastActiveAt, LIFETIME.idleCeremony) <= now) refuse('ceremony_expired');
 }
 
-export function guestOf({ participantId, accessEpoch }: Ceremony): GuestCaller {
-  return { kind: 'guest', participantId, accessEpoch };
+export function guestOf({ participantId, accessEpoch, versionId }: Ceremony): GuestCaller {
+  return { kind: 'guest', participantId, accessEpoch, versionId };
 }
 
 /** Only what may end in a signature is logged step by step. Coming back to read is not an attempt to sign. */

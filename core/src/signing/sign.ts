@@ -1,7 +1,7 @@
-import { hasAccess, isOwnersRow } from '../agreement/access';
+import { isOwnersRow } from '../agreement/access';
 import type { Change } from '../agreement/change';
 import type { EventPayloads } from '../agreement/events';
-import { liveInTurn } from '../agreement/invitations';
+import { liveInTurn, notifyParticipantsAndOwner } from '../agreement/invitations';
 import type { Factor, Signature } from '../agreement/model';
 import { yetToSign } from '../agreement/progress';
 import type { Input } from '../api/requests';
@@ -57,9 +57,7 @@ function signedPayload(change: Change, ceremonyId: string, signature: Signature)
 function complete(change: Change, { versionNumber, versionSha256 }: Signature): void {
   change.setAgreement({ status: 'completed', closedAt: change.now, remindAt: null });
   change.log('agreement_completed', { number: versionNumber, sha256: versionSha256 });
-  const everyone = change.state.participants.filter(hasAccess);
-  for (const { id } of everyone) change.tell(id, 'completed');
-  if (!everyone.some((row) => isOwnersRow(change.state, row))) change.tellOwner('completed');
+  notifyParticipantsAndOwner(change, 'completed');
 }
 
 /** Records one signature and, if it is the last, completes the agreement in the same change. */
@@ -91,7 +89,8 @@ export function sign(change: Change, attempt: Attempt, claim: Claim, observed: O
     headSeq: 0,
     headHash: '',
   };
-  change.set({ signatures: [...change.state.signatures, signature] });
+  const earlierSignatures = change.state.signatures;
+  change.set({ signatures: [...earlierSignatures, signature] });
   change.log('signed', signedPayload(change, ceremony.id, signature), row.id);
   change.tell(row.id, 'receipt', signature.id);
 
@@ -100,8 +99,9 @@ export function sign(change: Change, attempt: Attempt, claim: Claim, observed: O
     if (!isOwnersRow(change.state, row)) change.tellOwner('someone_signed', row.id);
     for (const id of liveInTurn(change)) if (!alreadyInTurn.includes(id)) change.tell(id, 'your_turn');
   }
-  // The receipt names the head that this very change seals, which is known only now.
-  signature.headSeq = change.state.agreement.headSeq;
-  signature.headHash = change.state.agreement.headHash;
-  return signature;
+  // The receipt names the chain head after all of this change's events.
+  const { headSeq, headHash } = change.state.agreement;
+  const finalSignature = { ...signature, headSeq, headHash };
+  change.set({ signatures: [...earlierSignatures, finalSignature] });
+  return finalSignature;
 }

@@ -1,4 +1,4 @@
-export type Direction = 'ltr' | 'rtl';
+type Direction = 'ltr' | 'rtl';
 
 /** One line of an agreement's text. Level 0 is an ordinary line, which may be empty. */
 export interface Block {

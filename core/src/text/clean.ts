@@ -36,9 +36,14 @@ export function isBlank(text: string): boolean {
   return !/[^\s\p{Cf}\p{Cc}\u2800\u3164]/u.test(text);
 }
 
+/** Replaces each run of spaces, tabs and line ends with one space, and trims the result. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\t-\r \u0085\u2028\u2029]+/g, ' ').trim();
+}
+
 /** A required value of one line, such as a title or a name. */
 export function readLine(input: string, field: string, limit: number): string {
-  const line = readText(input.replace(/[\t-\r \u0085\u2028\u2029]+/g, ' ').trim(), field, limit);
+  const line = readText(collapseWhitespace(input), field, limit);
   if (isBlank(line)) refuse('required', { field });
   if (/\p{Cc}/u.test(line)) refuse('forbidden_character', { field, line: 1 });
   return line;

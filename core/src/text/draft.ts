@@ -2,13 +2,15 @@ import { refuse } from '../errors';
 import { LANGUAGES, type Language } from '../lang/language';
 import { terms } from '../lang/terms';
 import { LIMITS } from '../limits';
-import { isBlank, readLine, readText } from './clean';
+import { collapseWhitespace, isBlank, normalizeText, readLine, readText } from './clean';
 
 export interface DraftText {
   title: string;
   body: string;
   jurisdiction: string;
 }
+
+export const EMPTY_DRAFT_TEXT: DraftText = { title: '', body: '', jurisdiction: '' };
 
 function jurisdictionHeading(language: Language): string {
   return `\n\n# ${terms[language].jurisdiction}\n`;
@@ -42,4 +44,19 @@ export function readDraft(draft: DraftText, language: Language): { title: string
   const body = readText(draft.body, 'body', LIMITS.body);
   const jurisdiction = readText(draft.jurisdiction, 'jurisdiction', LIMITS.body);
   return { title, body: readText(joinJurisdiction({ body, jurisdiction }, language), 'body', LIMITS.body) };
+}
+
+export function isDraftEmpty({ title, body, jurisdiction }: DraftText): boolean {
+  return [title, body, jurisdiction].every(isBlank);
+}
+
+/** Whether freezing `draft`, in either language, would give the text of `version`. */
+export function matchesVersionText(
+  draft: DraftText,
+  version: { title: string; body: string } | null,
+): boolean {
+  return (
+    normalizeText(collapseWhitespace(draft.title)) === version?.title &&
+    LANGUAGES.some((language) => normalizeText(joinJurisdiction(draft, language)) === version.body)
+  );
 }

@@ -1,32 +1,20 @@
-import { AGREEMENT_GUARDS, PARTICIPANT_GUARDS, type Situation } from '../agreement/guards';
+import { AGREEMENT_GUARDS, type Situation } from '../agreement/guards';
 import { rosterChanged, findRosterError } from '../agreement/roster';
-import type { Blocker, ParticipantLabel } from '../api/views';
-import type { Place } from './participants';
-
-type Remedy = 'resend' | 'correct_contact' | 'revise';
-
-/** The labels that waiting will not cure, each with what usually does. */
-const REMEDIES: Partial<Record<ParticipantLabel, Remedy>> = {
-  declined: 'revise',
-  erased: 'revise',
-  cannot_sign: 'revise',
-  wrong_contact: 'correct_contact',
-  not_delivered: 'correct_contact',
-  revoked: 'resend',
-  link_expired: 'resend',
-};
+import type { Blocker, Remedy } from '../api/views';
+import { isBlockedLabel } from './blocked-labels';
+import { listAllowedRemedies, type Place } from './participants';
 
 /** The first signer or witness who cannot sign as things stand. Someone in the app needs no link of their own. */
 export function firstInTrouble(at: Situation, places: Place[]): Place | undefined {
   const canSignHere = AGREEMENT_GUARDS.sign(at) ? null : at.row?.id;
-  return places.find(({ row, label }) => row.role !== 'viewer' && row.id !== canSignHere && REMEDIES[label]);
+  return places.find(
+    ({ row, label }) => row.role !== 'viewer' && row.id !== canSignHere && isBlockedLabel(label),
+  );
 }
 
-function remedyFor(at: Situation, { row, label }: Place): Remedy | null {
-  if (!at.isOwner) return null;
-  const onlyUnreachable = label === 'not_delivered' && row.deliveryFailure === 'unreachable';
-  const remedy = onlyUnreachable ? 'resend' : (REMEDIES[label] ?? 'resend');
-  return remedy === 'revise' || PARTICIPANT_GUARDS[remedy](at, row) ? 'revise' : remedy;
+function remedyFor(at: Situation, place: Place): Remedy | null {
+  // For a participant who is not blocked, resending serves as a reminder.
+  return at.isOwner ? (listAllowedRemedies(at, place)[0] ?? 'resend') : null;
 }
 
 function pendingBlocker(at: Situation, places: Place[]): Blocker | null {

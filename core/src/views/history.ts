@@ -1,15 +1,18 @@
+import { getSentName } from '../agreement/access';
 import type { AgreementEvent } from '../agreement/events';
 import { allow, type Moment, type Situation } from '../agreement/guards';
 import type { Caller, Signature } from '../agreement/model';
-import { sealedRoster } from '../agreement/progress';
 import type { History, SignatureView } from '../api/views';
+import { pickSignatureDetails } from './receipt';
 
 /** Only the owner knows of people who were never invited, or of names changed in a revision under way. */
 function knownPeople({ state, isOwner }: Situation): History['people'] {
-  const roster = isOwner ? [] : sealedRoster(state);
   const known = state.participants.filter((row) => isOwner || row.linkSentAt);
   return Object.fromEntries(
-    known.map((row) => [row.id, row.erasedAt ? null : (roster.find(({ id }) => id === row.id) ?? row).name]),
+    known.map((row) => {
+      const name = isOwner ? row.name : getSentName(state, row);
+      return [row.id, row.erasedAt ? null : name];
+    }),
   );
 }
 
@@ -30,22 +33,14 @@ export function signatureViews(
 ): SignatureView[] {
   const people = knownPeople(allow(moment, caller, 'read_history'));
   return signatures.map((signature) => {
-    const { id, participantId, role, versionNumber, versionSha256, factors, skips, signedAt, drawnImagePng } =
-      signature;
-    const name = people[participantId] ?? null;
+    const name = people[signature.participantId] ?? null;
     return {
-      id,
-      participantId,
+      ...pickSignatureDetails(signature),
+      id: signature.id,
       name,
       declaredName: name && signature.declaredName,
-      role,
-      versionNumber,
-      versionSha256,
-      factors,
-      skips,
-      signedAt,
       voided: signature.voidedAt !== null,
-      drawnImagePng,
+      drawnImagePng: signature.drawnImagePng,
     };
   });
 }

@@ -1,14 +1,21 @@
 import { belongsTo, isLive } from '../agreement/access';
-import { PARTICIPANT_GUARDS, situationOf, type Moment, type Situation } from '../agreement/guards';
+import {
+  AGREEMENT_GUARDS,
+  PARTICIPANT_GUARDS,
+  situationOf,
+  type Moment,
+  type Situation,
+} from '../agreement/guards';
 import { canBeInvited } from '../agreement/invitations';
 import type { Caller, Participant } from '../agreement/model';
 import { countingSignature, inTurn, sealedRoster } from '../agreement/progress';
 import { currentRows, draftRoster } from '../agreement/roster';
-import type { ParticipantAction, ParticipantLabel, ParticipantView } from '../api/views';
+import type { ParticipantAction, ParticipantLabel, ParticipantView, Remedy } from '../api/views';
 import { refuse } from '../errors';
 import { LIFETIME } from '../limits';
 import { maskContact } from '../people/contact';
 import { later } from '../time';
+import { REMEDIES_BY_LABEL } from './blocked-labels';
 
 /** A row as this caller knows it, with where it stands. */
 export interface Place {
@@ -62,7 +69,16 @@ export function placesOf(at: Situation): Place[] {
   }));
 }
 
-export function viewPlace(at: Situation, caller: Caller, { row, theirTurn, label }: Place): ParticipantView {
+export function listAllowedRemedies(at: Situation, { row, label }: Place): Remedy[] {
+  const isTemporaryFailure = label === 'not_delivered' && row.deliveryFailure === 'unreachable';
+  const remedies: Remedy[] = isTemporaryFailure ? ['resend'] : (REMEDIES_BY_LABEL[label] ?? []);
+  return remedies.filter((remedy) =>
+    remedy === 'revise' ? !AGREEMENT_GUARDS.revise(at) : !PARTICIPANT_GUARDS[remedy](at, row),
+  );
+}
+
+export function viewPlace(at: Situation, caller: Caller, place: Place): ParticipantView {
+  const { row, theirTurn, label } = place;
   const { id, role, channel, order, inviteState, deliveryFailure } = row;
   const isYou =
     caller.kind === 'account' ? belongsTo(row, caller) && !row.removedAt : id === caller.participantId;
@@ -85,8 +101,10 @@ export function viewPlace(at: Situation, caller: Caller, { row, theirTurn, label
     voidedVersion: voidedVersion(at, row),
     declineNote: (seesPeople && label === 'declined' && row.declineNotes.at(-1)?.text) || null,
     deliveryFailure,
-    willBeInvited: isEditing(at) && canBeInvited(row),
+    wasInvited: row.linkSentAt !== null,
+    willBeInvited: at.isOwner && canBeInvited(row),
     actions: actions.filter((action) => !PARTICIPANT_GUARDS[action](at, row)),
+    remedies: listAllowedRemedies(at, place),
   };
 }
 

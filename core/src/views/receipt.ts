@@ -1,25 +1,22 @@
 import type { Moment } from '../agreement/guards';
 import type { SignatureMark } from '../agreement/model';
 import { countingSignature, statusOf } from '../agreement/progress';
-import type { Receipt } from '../api/views';
+import type { Receipt, SignatureDetails } from '../api/views';
+
+export function pickSignatureDetails(signature: SignatureMark): SignatureDetails {
+  const { participantId, role, versionNumber, versionSha256, factors, skips, signedAt } = signature;
+  return { participantId, role, versionNumber, versionSha256, factors, skips, signedAt };
+}
 
 export function receiptFor({ state: { agreement }, now }: Moment, signature: SignatureMark): Receipt {
-  const { participantId, role, versionNumber, versionSha256, factors, skips, signedAt, sealFingerprint } =
-    signature;
   return {
+    ...pickSignatureDetails(signature),
     signatureId: signature.id,
     agreementId: agreement.id,
-    participantId,
     title: agreement.title,
-    role,
-    versionNumber,
-    versionSha256,
-    factors,
-    skips,
-    signedAt,
     verificationCode: agreement.verificationCode,
     chainHead: { seq: signature.headSeq, hash: signature.headHash },
-    sealFingerprint,
+    sealFingerprint: signature.sealFingerprint,
     status: statusOf(agreement, now),
   };
 }

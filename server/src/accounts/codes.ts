@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { codes } from '../db/schema';
-import { codeLetter } from '../messages/compose';
+import { codeLetter } from '../messages/compose-code';
 import { post } from '../messages/post';
 import { networkOf, refundQuota, requireQuota, spendQuotas } from '../quotas';
 import { hmac } from '../secrets';

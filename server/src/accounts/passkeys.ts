@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { requireFreshSignIn } from '@handfast/core/accounts/codes';
-import { creationOptions } from '@handfast/core/accounts/passkeys';
+import { creationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
 import { refuse } from '@handfast/core/errors';
-import { LIMITS } from '@handfast/core/limits';
-import { readLine } from '@handfast/core/text/clean';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { passkeys } from '../db/schema';
@@ -32,7 +30,6 @@ export const passkeyHandlers = {
   async beginPasskey(context, { caller }) {
     requireFreshSignIn(caller.session.confirmedAt, context.now());
     const registered = await passkeysOf(context.db, caller.userId);
-    if (registered.length >= LIMITS.passkeys) refuse('too_many_passkeys', { limit: LIMITS.passkeys });
     const challenge = mintToken().token;
     await updateSession(context.db, caller.session, { passkeyChallenge: challenge });
     return creationOptions({ rpId: relyingPartyId(context), challenge, registered }, caller.user);
@@ -42,7 +39,7 @@ export const passkeyHandlers = {
     requireFreshSignIn(caller.session.confirmedAt, context.now());
     const view = {
       id: randomUUID(),
-      label: readLine(input.label, 'label', LIMITS.passkeyLabel),
+      label: parsePasskeyLabel(input.label),
       createdAt: context.now(),
     };
     const key = await checkRegistration(context, input.credential, caller.session.passkeyChallenge);

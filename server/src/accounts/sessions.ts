@@ -5,7 +5,7 @@ import { refuse } from '@handfast/core/errors';
 import type { Language } from '@handfast/core/lang/language';
 import { LIFETIME } from '@handfast/core/limits';
 import { later, MINUTE } from '@handfast/core/time';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
 import { sessions, users } from '../db/schema';
@@ -50,7 +50,7 @@ export async function openSession(
     .onConflictDoUpdate({ target: users.email, set: { email, language } })
     .returning();
   const user = userView(row);
-  const { token, tokenHash } = mintToken();
+  const { token, tokenHash } = mintToken(`${user.id}.`);
   await context.db.insert(sessions).values({ tokenHash, userId: user.id, confirmedAt: now, lastUsedAt: now });
   return { token, user };
 }
@@ -59,8 +59,16 @@ export async function updateSession(db: Db, { tokenHash }: Session, fields: Part
   await db.update(sessions).set(fields).where(eq(sessions.tokenHash, tokenHash));
 }
 
+/** Deletion removes the session rows, so the account is identified by the user id that `token` starts with. */
+async function isAccountDeleted(db: Db, token: string | null): Promise<boolean> {
+  const userId = token?.match(/^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\./)?.[1];
+  if (!userId) return false;
+  return (await db.$count(users, and(eq(users.id, userId), isNotNull(users.deletionRequestedAt)))) > 0;
+}
+
 export async function resumeSession(context: Context, token: string | null): Promise<Account> {
   const [found] = token ? await findSession(context.db).execute({ tokenHash: sha256(token) }) : [];
+  if (!found && (await isAccountDeleted(context.db, token))) refuse('unauthorized', { accountDeleted: true });
   const now = context.now();
   if (!found || later(found.session.lastUsedAt, LIFETIME.idleSignIn) <= now) refuse('unauthorized');
   const { session } = found;

@@ -9,8 +9,9 @@ import { eq } from 'drizzle-orm';
 import { lockAccount } from '../accounts/sessions';
 import { agreements } from '../db/schema';
 import type { Handler, Handlers } from '../http/handler';
+import { beginChange, ruleContext } from './rule-context';
 import { changeAgreement } from './save';
-import { beginChange, findAgreement, readMoment, ruleContext } from './store';
+import { findAgreement, readMoment } from './store';
 import { writeChangeRows } from './write-change';
 
 function handlerFor<N extends ActionName>(name: N): Handler<N> {

@@ -1,25 +1,18 @@
 import type { Change } from '@handfast/core/agreement/change';
-import { erasedSignatureFields, rosterWithout } from '@handfast/core/agreement/erasure';
-import type { EventPayloads } from '@handfast/core/agreement/events';
 import type { AgreementState } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
+import { changedFields } from '../db/changed-fields';
 import type { Db } from '../db/database';
-import { buildInputTable } from '../db/json-rows';
-import { ceremonies, participants, signatures, versions } from '../db/schema';
-import { canOverwriteRows } from '../evidence/overwrite-guard';
-import type { HeadSeal } from '../evidence/seal';
+import { participants, signatures, versions } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { spendQuotas } from '../quotas';
-import { beginChange, lockAgreement, type StoredAgreement } from './store';
+import { applyErasure } from './apply-erasure';
+import { renewSeal } from './renew-seal';
+import { beginChange } from './rule-context';
+import { lockAgreement, type StoredAgreement } from './store';
 import { writeChangeRows } from './write-change';
-
-/** The fields that a rule replaced, or null if none. */
-export function changedFields<T extends object>(before: T, after: T): Partial<T> | null {
-  const changed = Object.entries(after).filter(([field, value]) => before[field as keyof T] !== value);
-  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<T>) : null;
-}
 
 async function saveVersion(
   tx: Db,
@@ -53,58 +46,12 @@ async function markVoidedSignatures(tx: Db, { events, now }: Change): Promise<vo
   await tx.update(signatures).set({ voidedAt: now }).where(inArray(signatures.id, signatureIds));
 }
 
-/** Reaches what the rules' state leaves out: whole signatures, earlier rosters and ceremonies. */
-async function applyErasure(
-  tx: Db,
-  agreementId: string,
-  { participantId, parts }: EventPayloads['person_erased'],
-): Promise<void> {
-  await tx
-    .update(signatures)
-    .set(erasedSignatureFields(parts))
-    .where(and(eq(signatures.agreementId, agreementId), eq(signatures.participantId, participantId)));
-  await tx
-    .update(ceremonies)
-    .set({ assertion: null })
-    .where(and(eq(ceremonies.agreementId, agreementId), eq(ceremonies.participantId, participantId)));
-  const rosterColumns = { id: versions.id, roster: versions.roster };
-  const storedRosters = await tx
-    .select(rosterColumns)
-    .from(versions)
-    .where(eq(versions.agreementId, agreementId));
-  const erasedRosters = storedRosters.map(({ id, roster }) => ({
-    id,
-    roster: roster && rosterWithout(roster, participantId),
-  }));
-  await tx
-    .update(versions)
-    .set({ roster: sql`input.roster` })
-    .from(buildInputTable(rosterColumns, 'rosters'))
-    .where(and(eq(versions.agreementId, agreementId), eq(versions.id, sql`input.id`)))
-    .execute({ rosters: JSON.stringify(erasedRosters) });
-}
-
 function buildJobs({ events, messages }: Change): Job[] {
   const completions = events.filter(({ type }) => type === 'agreement_completed');
   return [
     ...completions.map(({ agreementId }): Job => ({ identifier: 'seal', payload: { agreementId } })),
     ...messages.map((payload): Job => ({ identifier: 'deliver', payload })),
   ];
-}
-
-/** Returns the seal of the new head, or null if the stored record was tampered with and must not be sealed again. */
-async function renewSeal(
-  context: Context,
-  tx: Db,
-  stored: StoredAgreement,
-  change: Change,
-): Promise<HeadSeal | null> {
-  if (change.events.length === 0) return stored.seal;
-  const { agreement } = stored.state;
-  const isIntact =
-    context.seal.holds(agreement, stored.seal) &&
-    (await canOverwriteRows(context, tx, agreement, change.events));
-  return isIntact ? context.seal.sealHead(change.state.agreement) : null;
 }
 
 /** Stores the state, events, seal, jobs and quota uses of `change` in the transaction `tx`. */

@@ -1,16 +1,12 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { Change, type RuleContext } from '@handfast/core/agreement/change';
 import type { Moment } from '@handfast/core/agreement/guards';
 import type { AgreementState, Version } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
-import { phoneCountries } from '@handfast/core/people/contact';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Db } from '../db/database';
 import { buildJsonObject, selectJsonRow, selectJsonRows } from '../db/json-rows';
 import { agreements, participants, signatures, users, versions } from '../db/schema';
 import type { HeadSeal } from '../evidence/seal';
-import { sha256 } from '../secrets';
 
 export interface StoredAgreement {
   state: AgreementState;
@@ -94,25 +90,4 @@ export async function lockAgreement(tx: Db, id: string): Promise<StoredAgreement
 export async function readMoment(context: Context, id: string): Promise<Moment> {
   const { state } = (await findAgreement(context.db, id)) ?? refuse('not_found');
   return { state, now: context.now() };
-}
-
-export function ruleContext({ settings, sms, now }: Context): RuleContext {
-  return {
-    publicUrl: settings.publicUrl,
-    now: now(),
-    newId: randomUUID,
-    randomHex: (bytes) => randomBytes(bytes).toString('hex'),
-    sha256,
-    phoneRefusal(phone) {
-      if (!sms) return 'sms_unavailable';
-      const allowed = settings.smsCountries;
-      return !allowed || phoneCountries(phone).some((country) => allowed.includes(country))
-        ? null
-        : 'sms_country_refused';
-    },
-  };
-}
-
-export function beginChange(context: Context, state: AgreementState): Change {
-  return new Change(state, ruleContext(context));
 }

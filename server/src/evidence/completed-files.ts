@@ -7,8 +7,10 @@ import type { Context } from '../context';
 import { sealedFiles } from '../db/schema';
 import { sha256 } from '../secrets';
 import { findExport, recordExport } from './export-records';
-import { asFile, makePdf, openEdition } from './make-files';
+import { asFile } from './exported-file';
+import { openEdition } from './load-export-source';
 import { makePackage } from './package';
+import { makePdf } from './render-pdf';
 
 type Kept = Record<ExportKind, Uint8Array>;
 type Files = Record<ExportKind, ExportedFile>;

@@ -2,7 +2,8 @@ import type { Evidence, SignatureEvidence } from '@handfast/core/checker/evidenc
 
 /**
  * What a package may hold: the text of sent versions, the names of the current roster and, once the agreement
- * is completed, that roster's contacts. Everyone else stays a commitment that nobody can open.
+ * is completed, that roster's contacts. Other names and contacts stay commitments. A voided signature keeps its
+ * drawing and assertion, which the parties also see in the Case file.
  */
 export function disclose(evidence: Evidence): Evidence {
   const { agreement, versions, signatures } = evidence;

@@ -1,9 +1,9 @@
 import type { RosterEntry, Signature, Version } from '@handfast/core/agreement/model';
-import { phaseOf } from '@handfast/core/agreement/progress';
+import { countingSignature, phaseOf } from '@handfast/core/agreement/progress';
 import type { StoredRecord } from '@handfast/core/checker/record';
 import { showDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { directionOf } from '@handfast/core/text/blocks';
 import type { Instant } from '@handfast/core/time';
 import type { Written } from '../pdf/content';
@@ -46,9 +46,7 @@ export function statusLine(edition: Edition): string {
 export function partiesOf({ record, version, language }: Edition): Party[] {
   return (version.roster ?? []).map((entry) => ({
     ...entry,
-    name: written(entry.name ?? terms[language].erasedPerson),
-    signature: record.signatures.find(
-      ({ participantId, voidedAt }) => participantId === entry.id && !voidedAt,
-    ),
+    name: written(getDisplayName(entry.name, language)),
+    signature: countingSignature({ signatures: record.signatures, version }, entry.id),
   }));
 }

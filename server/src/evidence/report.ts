@@ -4,14 +4,14 @@ import { allPassed } from '@handfast/core/checker/faults';
 import { showVerificationCode } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { verifyWords } from '@handfast/core/lang/verify';
 import { pdfWords } from './lang/pdf';
 import { reportWords } from './lang/report';
 
 function summary({ agreement, versions, signatures }: Evidence, language: Language): string[] {
   const say = pdfWords[language];
-  const { phase, role: roles, erasedPerson } = terms[language];
+  const { phase, role: roles } = terms[language];
   const { entries = [], names } = agreement.rosters.at(-1) ?? {};
   const parties = entries.map(({ id, role }) => {
     const signature = signatures.find(
@@ -20,7 +20,7 @@ function summary({ agreement, versions, signatures }: Evidence, language: Langua
     const state = signature
       ? say.signedOn(showDate(signature.signedAt, 'full', language, 'UTC'))
       : say.notSigned;
-    return `  ${signature?.declaredName?.value ?? names?.[id]?.value ?? erasedPerson} · ${roles[role]} · ${state}`;
+    return `  ${getDisplayName(signature?.declaredName?.value ?? names?.[id]?.value, language)} · ${roles[role]} · ${state}`;
   });
   return versions
     .slice(-1)

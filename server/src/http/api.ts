@@ -11,7 +11,8 @@ import { actionHandlers } from '../agreements/actions';
 import { listHandlers } from '../agreements/list';
 import { readingHandlers } from '../agreements/reading';
 import type { Context } from '../context';
-import { evidenceHandlers } from '../evidence/handlers';
+import { exportHandlers } from '../evidence/export-handlers';
+import { verifyHandlers } from '../evidence/verify-handlers';
 import { linkHandlers } from '../participants/links';
 import { suggestionHandlers } from '../participants/suggestions';
 import { entryHandlers } from '../signing/entry';
@@ -33,7 +34,8 @@ const HANDLERS: Handlers = {
   ...entryHandlers,
   ...stepHandlers,
   ...signHandlers,
-  ...evidenceHandlers,
+  ...exportHandlers,
+  ...verifyHandlers,
   getService: async ({ settings: { publicUrl, operator }, sms, seal }) => ({
     publicUrl,
     operator,

@@ -3,7 +3,7 @@ import { isRefusal, refuse } from '@handfast/core/errors';
 import { guestOf } from '@handfast/core/signing/entry';
 import { resumeSession, type Account } from '../accounts/sessions';
 import type { Context } from '../context';
-import { isCeremonyToken, resumeCeremony } from '../signing/ceremonies';
+import { findActiveCeremony, isCeremonyToken, resumeCeremony } from '../signing/ceremonies';
 
 /** Who a handler is given, by the kind of bearer that its route needs. */
 export interface Bearers {
@@ -27,8 +27,9 @@ export const authenticate: {
   account: resumeSession,
   eligible,
   ceremony: resumeCeremony,
+  // An unattended guest page polls these routes, so they must not keep its ceremony active.
   party: async (context, token) =>
-    isCeremonyToken(token) ? guestOf(await resumeCeremony(context, token)) : eligible(context, token),
+    isCeremonyToken(token) ? guestOf(await findActiveCeremony(context, token)) : eligible(context, token),
 };
 
 export async function accountIfAny(context: Context, token: string | null): Promise<AccountCaller | null> {

@@ -18,9 +18,13 @@ export function buildAddJobsCall(placeholderName: string): SQL {
       select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder(placeholderName)})))`;
 }
 
-/** Left to itself, the queue holds a killed server's jobs for four hours. No job of ours runs for two minutes. */
+/**
+ * By default, graphile-worker keeps a killed server's jobs locked for four hours. `locked_by` identifies a whole
+ * server, so its newest lock is tested: one slow job must not release the other jobs of a running server.
+ */
 export async function releaseOrphanedJobs(db: Db): Promise<void> {
   await db.execute(sql`
     select graphile_worker.force_unlock_workers(array(
-      select locked_by from graphile_worker.jobs where locked_at < now() - interval '2 minutes'))`);
+      select locked_by from graphile_worker.jobs where locked_at is not null
+      group by locked_by having max(locked_at) < now() - interval '2 minutes'))`);
 }

@@ -1,19 +1,15 @@
-import type { CodePurpose } from '@handfast/core/accounts/codes';
-import { isLive, sentRole } from '@handfast/core/agreement/access';
+import { getSentName, isLive, sentRole } from '@handfast/core/agreement/access';
 import type { Moment } from '@handfast/core/agreement/guards';
 import type { Message } from '@handfast/core/agreement/messages';
 import type { Participant, SignatureMark } from '@handfast/core/agreement/model';
-import { closedAt, inTurn, sealedRoster, statusOf, yetToSign } from '@handfast/core/agreement/progress';
+import { closedAt, inTurn, statusOf, yetToSign } from '@handfast/core/agreement/progress';
 import type { ExportedFile } from '@handfast/core/api/verify-views';
 import { showVerificationCode, verifyUrl } from '@handfast/core/evidence/verification-code';
 import { showDate } from '@handfast/core/lang/dates';
-import { catalogue, type Language } from '@handfast/core/lang/language';
-import { terms } from '@handfast/core/lang/terms';
+import type { Language } from '@handfast/core/lang/language';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import type { Fact, LabelledLink, Letter } from './letter';
-import { wordingEn } from './wording.en';
-import { wordingFr } from './wording.fr';
-
-const wording = catalogue(wordingEn, wordingFr);
+import { privacyLink, wording } from './wording';
 
 interface MessageInput extends Moment {
   message: Message;
@@ -24,32 +20,6 @@ interface MessageInput extends Moment {
   link: string | null;
   attachments: ExportedFile[];
   publicUrl: string;
-}
-
-function privacyLink(publicUrl: string, language: Language): LabelledLink {
-  return { label: wording[language].privacy, url: `${publicUrl}/privacy` };
-}
-
-export function codeLetter(
-  publicUrl: string,
-  purpose: CodePurpose,
-  code: string,
-  language: Language,
-): Letter {
-  const { advice, notYou, [purpose]: words } = wording[language].code;
-  return {
-    language,
-    subject: words.line(code),
-    heading: words.heading,
-    paragraphs: [advice],
-    code,
-    facts: [],
-    footnotes: [notYou],
-    privacy: privacyLink(publicUrl, language),
-    attachments: [],
-    // The last line binds the code to our domain, so that a phone offers to fill it in there and nowhere else.
-    sms: `${words.line(code)}. ${advice}\n\n@${new URL(publicUrl).hostname} #${code}`,
-  };
 }
 
 /** With these a party holds proof against the operator too. */
@@ -122,14 +92,14 @@ export function composeMessage(input: MessageInput): Letter {
   } = input;
   const language = row?.language ?? state.owner.language;
   const words = wording[language];
-  const { erasedPerson, deliveryFailure } = terms[language];
+  const { deliveryFailure } = terms[language];
   const about = state.participants.find(({ id }) => id === aboutId);
   const signature = state.signatures.find(({ id }) => id === aboutId);
 
   const [subject, ...paragraphs] = words.kinds[kind]({
-    owner: state.owner.legalName ?? erasedPerson,
+    owner: getDisplayName(state.owner.legalName, language),
     title: input.title,
-    person: (sealedRoster(state).find(({ id }) => id === aboutId) ?? about)?.name ?? erasedPerson,
+    person: getDisplayName(about && getSentName(state, about), language),
     role: signature?.role ?? (row ? sentRole(state, row) : 'viewer'),
     version: versionNumber,
   });

@@ -1,7 +1,7 @@
 /** Typst source. All text comes in as JSON strings, so nothing that a person wrote is ever read as markup. */
 export const TEMPLATE = `
 #let words = json(bytes(sys.inputs.content))
-#let (language, title, made, url, fonts, colors, mark, qr) = json(bytes(sys.inputs.setup))
+#let (language, title, made, url, fonts, colors, logo, qr) = json(bytes(sys.inputs.setup))
 #let color(name) = rgb(colors.at(name))
 #let sans = text.with(font: fonts.sans)
 #let mono = text.with(font: fonts.mono, features: (calt: 0))
@@ -33,7 +33,7 @@ export const TEMPLATE = `
 
 // Each static part is one block with no context expression, so Typst lays it out once and reuses it on every page.
 #let header = block(width: 100%, height: 18pt, {
-  place(left + horizon, image(bytes(mark), width: 18pt, alt: "Handfast"))
+  place(left + horizon, image(bytes(logo), width: 18pt, alt: "Handfast"))
   place(left + horizon, dx: 24pt, sans(size: 11pt, weight: 600, "Handfast"))
   place(right + horizon, pill(if words.status.completed { "success" } else { "warning" }, words.status.text))
 })

@@ -1,6 +1,7 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { MARK, palette } from '@handfast/core/palette';
+import { LOGO, renderLogoSvg } from '@handfast/core/logo';
+import { palette } from '@handfast/core/palette';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import QRCode from 'qrcode';
 import type { PdfJob } from './content';
@@ -11,12 +12,6 @@ import { TEMPLATE } from './template';
 /** Typst's root. Nothing is written there: the drawings are mapped into it from memory. */
 const workspace = join(tmpdir(), 'handfast-pdf');
 const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontPaths: FONT_FILES }] });
-
-const strokes = [MARK.posts, MARK.stroke].map(
-  ({ path, color, width }) => `<path d="${path}" stroke="${color}" stroke-width="${width}"/>`,
-);
-const mark = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARK.size} ${MARK.size}" fill="none" stroke-linecap="round">
-  <rect width="100%" height="100%" rx="${MARK.cornerRadius}" fill="${MARK.ground}"/>${strokes.join('')}</svg>`;
 
 /** A tagged PDF/A-3a file, not yet sealed. */
 export async function typeset(job: PdfJob): Promise<Uint8Array> {
@@ -33,7 +28,7 @@ export async function typeset(job: PdfJob): Promise<Uint8Array> {
     url: job.verifyUrl,
     fonts: { serif, sans: [SANS.family, ...serif], mono: MONO.family },
     colors: palette.light,
-    mark,
+    logo: renderLogoSvg(LOGO.size),
     qr: await QRCode.toString(job.verifyUrl, { type: 'svg', margin: 0 }),
   });
   try {

@@ -5,8 +5,9 @@ import { requireActive } from '@handfast/core/signing/entry';
 import type { Attempt } from '@handfast/core/signing/steps';
 import { later } from '@handfast/core/time';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
-import { changeAgreement, changedFields } from '../agreements/save';
+import { changeAgreement } from '../agreements/save';
 import type { Context } from '../context';
+import { changedFields } from '../db/changed-fields';
 import { prepared, type Db } from '../db/database';
 import { buildJsonObject, prepareInsert, selectJsonRows } from '../db/json-rows';
 import { ceremonies, participants, passkeys, users } from '../db/schema';
@@ -81,12 +82,19 @@ export async function saveCeremony(
   if (fields) await db.update(ceremonies).set(fields).where(eq(ceremonies.id, before.id));
 }
 
-export async function resumeCeremony(context: Context, token: string | null): Promise<Ceremony> {
+/** Does not reset the idle timeout. */
+export async function findActiveCeremony(context: Context, token: string | null): Promise<Ceremony> {
   if (!isCeremonyToken(token)) refuse('unauthorized');
   const [ceremony] = await byToken(context.db).execute({ tokenHash: sha256(token) });
   if (!ceremony) refuse('ceremony_expired');
+  requireActive(ceremony, context.now());
+  return ceremony;
+}
+
+/** Resets the idle timeout. */
+export async function resumeCeremony(context: Context, token: string | null): Promise<Ceremony> {
+  const ceremony = await findActiveCeremony(context, token);
   const now = context.now();
-  requireActive(ceremony, now);
   if (later(ceremony.lastActiveAt, NOTE_ACTIVITY_EVERY) <= now)
     await saveCeremony(context.db, ceremony, { ...ceremony, lastActiveAt: now });
   return ceremony;

@@ -132,6 +132,15 @@ describe.each(await startContractBackends())('%s', (_name, backend) => {
       expect(await getOutcome(api.sign(signRequest))).toBe(expected);
     });
 
+    test('after 61 minutes of only polling the agreement gives ceremony_expired', async () => {
+      const { ana } = await setUpGuests();
+      const { api, agreementId, signRequest } = await startGuestCeremony(backend, ana);
+      await backend.advanceClock(59 * MINUTE);
+      await api.getAgreement({ agreementId });
+      await backend.advanceClock(2 * MINUTE);
+      expect(await getOutcome(api.sign(signRequest))).toBe('ceremony_expired');
+    });
+
     test.each([
       ['cancel', 'agreement_cancelled'],
       ['revise', 'being_revised'],

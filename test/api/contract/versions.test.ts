@@ -22,6 +22,24 @@ describe.each(await startContractBackends())('%s', (_name, backend) => {
     return { ...fixture, ana, ben };
   }
 
+  test('a ceremony of an earlier version cannot decline the current one', async () => {
+    const { owner, agreementId, ben } = await setUpPartlySignedAgreement();
+    const { api } = await startGuestCeremony(backend, ben);
+    await sendNextVersion(backend, owner, agreementId, 'Twenty euros.');
+    expect(await getOutcome(api.decline({ agreementId }))).toBe('ceremony_ended');
+  });
+
+  test('saving the same sequence over sealed orders 1 and 3 does not change the roster', async () => {
+    const participants = [
+      { ...createPerson('Ana'), order: 1 },
+      { ...createPerson('Ben'), order: 3 },
+    ];
+    const { owner, agreementId } = await setUpAgreement(backend, participants);
+    const revision = await owner.api.revise({ agreementId });
+    await owner.api.setOrder({ agreementId, steps: revision.participants.map(({ id }) => [id]) });
+    expect(await getOutcome(owner.api.resume({ agreementId }))).toBe('ok');
+  });
+
   describe('freeze', () => {
     test('hashes the canonical JSON of the version', async () => {
       const { agreementId, freezeVersion } = await createDraft();

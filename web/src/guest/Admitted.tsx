@@ -57,7 +57,7 @@ export function Admitted({ token, view, onDisowned, ...step }: Props): VNode {
         reader={reader}
         agreement={agreement}
         version={agreement.currentVersion}
-        onDeclined={reload}
+        reloadAgreement={reload}
         onDisowned={onDisowned}
         onReceipt={() => setHiddenReceiptId(undefined)}
       />

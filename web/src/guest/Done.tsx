@@ -15,7 +15,7 @@ import { Fact, HashFact } from '../ui/Fact';
 import { Hero } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
 import { pageAddress, useLanguage } from '../ui/language';
-import { Pill } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
 import { useLoaded } from '../ui/use-loaded';
 import { Downloads } from './Downloads';
 import { FactorList } from './FactorList';

@@ -1,3 +1,4 @@
+import { validateEligibility, type EligibilityAnswers } from '@handfast/core/accounts/validate-eligibility';
 import { showDate } from '@handfast/core/lang/dates';
 import { CONFIRMATIONS, eligibility } from '@handfast/core/lang/eligibility';
 import { explainGuestError } from '@handfast/core/lang/errors';
@@ -12,26 +13,27 @@ import { Field } from '../ui/Field';
 import { Hero } from '../ui/Heading';
 import { useLanguage } from '../ui/language';
 import { Notice } from '../ui/Notice';
-import { answersIn, examine, type Answers } from './eligibility-form';
+import { answersIn } from './eligibility-form';
 import type { StepProps } from './step-props';
 
 export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { signs: boolean }): VNode {
   const language = useLanguage();
   const t = { ...eligibility[language], ...guest[language] };
-  const [faults, setFaults] = useState(new Map<string, unknown>());
-  const [ofMinor, setOfMinor] = useState<Answers | null>(null);
-  const faultAt = (field: string): string | false =>
-    faults.has(field) && explainGuestError(faults.get(field), language);
-  const unconfirmed = CONFIRMATIONS.map(faultAt).find(Boolean);
+  const [errors, setErrors] = useState(new Map<string, unknown>());
+  const [minorAnswers, setMinorAnswers] = useState<EligibilityAnswers | null>(null);
+  const today = localDay(new Date());
+  const getFieldError = (field: string): string | false =>
+    errors.has(field) && explainGuestError(errors.get(field), language);
+  const confirmationError = CONFIRMATIONS.map(getFieldError).find(Boolean);
 
   function submit(event: Event): void {
     event.preventDefault();
     const answers = answersIn(event.currentTarget as HTMLFormElement);
-    const found = examine(answers);
-    const [firstFault] = found.faults.keys();
-    setFaults(found.faults);
-    if (firstFault) document.getElementsByName(firstFault)[0]?.focus();
-    else if (found.minor) setOfMinor(answers);
+    const validation = validateEligibility(answers, today);
+    const [firstInvalidField] = validation.errors.keys();
+    setErrors(validation.errors);
+    if (firstInvalidField) document.getElementsByName(firstInvalidField)[0]?.focus();
+    else if (validation.isMinor) setMinorAnswers(answers);
     else void flow.declare(answers);
   }
 
@@ -40,18 +42,25 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
       class="screen"
       noValidate
       onSubmit={submit}
-      onInput={(event) => faults.size && setFaults(examine(answersIn(event.currentTarget)).faults)}
+      onInput={(event) =>
+        errors.size && setErrors(validateEligibility(answersIn(event.currentTarget), today).errors)
+      }
     >
       <Hero icon="person" title={t.title} text={t.intro} />
       <Field
         name="legalName"
         label={t.legalName}
         hint={signs ? t.legalNameHint : undefined}
-        fault={faultAt('legalName')}
+        fault={getFieldError('legalName')}
       >
         {(control) => <input {...control} required dir="auto" autocomplete="name" autocapitalize="words" />}
       </Field>
-      <Field name="birthDate" label={t.birthDate} hint={t.birthDateNotKept} fault={faultAt('birthDate')}>
+      <Field
+        name="birthDate"
+        label={t.birthDate}
+        hint={t.birthDateNotKept}
+        fault={getFieldError('birthDate')}
+      >
         {(control) => (
           <input
             {...control}
@@ -59,7 +68,7 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
             type="date"
             autocomplete="bday"
             min={EARLIEST_BIRTH_DATE}
-            max={localDay(new Date())}
+            max={today}
           />
         )}
       </Field>
@@ -68,14 +77,14 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
         <div class="card rows">
           {CONFIRMATIONS.map((name) => (
             <label class="row">
-              <input type="checkbox" name={name} aria-invalid={faults.has(name)} />
+              <input type="checkbox" name={name} aria-invalid={errors.has(name)} />
               {t.confirmations[name]}
             </label>
           ))}
         </div>
-        {unconfirmed && (
+        {confirmationError && (
           <p class="fault" role="alert">
-            {unconfirmed}
+            {confirmationError}
           </p>
         )}
       </fieldset>
@@ -84,14 +93,14 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
         <Notice text={errorMessage} />
         <Button busy={state.busy}>{t.submit}</Button>
       </div>
-      {ofMinor && (
+      {minorAnswers && (
         <ConfirmSheet
           title={t.underAgeTitle}
-          text={t.underAgeText(showDate(ofMinor.birthDate, 'day', language, 'UTC'))}
+          text={t.underAgeText(showDate(minorAnswers.birthDate, 'day', language, 'UTC'))}
           confirm={t.underAgeConfirm}
           dismiss={t.underAgeCorrect}
-          onConfirm={() => flow.declare(ofMinor)}
-          onClose={() => setOfMinor(null)}
+          onConfirm={() => flow.declare(minorAnswers)}
+          onClose={() => setMinorAnswers(null)}
         />
       )}
     </form>

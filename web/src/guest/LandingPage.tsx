@@ -3,7 +3,7 @@ import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
 import { showDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/terms';
 import type { VNode } from 'preact';
 import { guest } from '../lang/guest';
 import { Button } from '../ui/Button';
@@ -37,7 +37,7 @@ export function LandingPage({ flow, state, errorMessage, landing, onDisown }: Pr
       <Hero {...getLandingIcon(landing)} title={title} text={note ?? landing.ownerEmail} />
       <dl class="card facts">
         <Fact label={signing[language].agreement}>{landing.title}</Fact>
-        <Fact label={messages.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Fact>
+        <Fact label={messages.invitationFor}>{getDisplayName(landing.name, language)}</Fact>
         <Fact label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Fact>
       </dl>
       {!note && (

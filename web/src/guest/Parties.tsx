@@ -2,19 +2,17 @@ import type { AgreementView, ParticipantView } from '@handfast/core/api/views';
 import { partiesOf } from '@handfast/core/ceremony/standing';
 import { showDate } from '@handfast/core/lang/dates';
 import { review } from '@handfast/core/lang/review';
-import { terms } from '@handfast/core/lang/terms';
-import type { Tone } from '@handfast/core/palette';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { LABEL_TONES } from '@handfast/core/views/label-tones';
 import type { VNode } from 'preact';
 import type { IconName } from '../ui/icon-names';
 import { useLanguage } from '../ui/language';
-import { Pill } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
 
-const PILL_STYLES: Partial<Record<ParticipantView['label'], { tone: Tone; icon?: IconName }>> = {
-  signed: { tone: 'success' },
-  opened: { tone: 'primary', icon: 'mail-open' },
-  sent: { tone: 'neutral', icon: 'paper-plane' },
-  waiting: { tone: 'neutral' },
-  declined: { tone: 'danger' },
+/** Other labels use the default icon of their tone. */
+const LABEL_ICONS: Partial<Record<ParticipantView['label'], IconName>> = {
+  opened: 'mail-open',
+  sent: 'paper-plane',
 };
 
 export function Parties({ agreement }: { agreement: AgreementView }): VNode {
@@ -33,12 +31,12 @@ export function Parties({ agreement }: { agreement: AgreementView }): VNode {
           <li class="row split">
             <div>
               <strong>
-                <bdi>{name ?? termMessages.erasedPerson}</bdi>
+                <bdi>{getDisplayName(name, language)}</bdi>
                 {isYou && ` (${messages.you})`}
               </strong>
               <p class="hint">{termMessages.role[role]}</p>
             </div>
-            <Pill tone="warning" {...PILL_STYLES[label]} text={termMessages.label[label]} />
+            <Pill tone={LABEL_TONES[label]} icon={LABEL_ICONS[label]} text={termMessages.label[label]} />
           </li>
         ))}
       </ul>

@@ -26,7 +26,7 @@ interface Props extends StepProps {
   reader: ApiClient;
   agreement: AgreementView;
   version: VersionView;
-  onDeclined: () => Promise<void>;
+  reloadAgreement: () => Promise<void>;
   onDisowned: () => void;
   onReceipt: () => void;
 }
@@ -38,7 +38,7 @@ export function Review({
   reader,
   agreement,
   version,
-  onDeclined,
+  reloadAgreement,
   onDisowned,
   onReceipt,
 }: Props): VNode {
@@ -53,9 +53,9 @@ export function Review({
     <div class="spread">
       {actions.includes('decline') && (
         <Decline
-          // Detects an expired token before the guest types a note.
-          onOpen={() => reader.getCeremony().catch(flow.report)}
-          onDecline={(note) => reader.decline({ agreementId, note }).then(onDeclined)}
+          // Detects an expired token or a newer version before the guest types a note.
+          onOpen={() => reader.getCeremony().then(reloadAgreement, flow.report)}
+          onDecline={(note) => reader.decline({ agreementId, note }).then(reloadAgreement)}
         />
       )}
       {actions.includes('disown') && (

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView } from '@handfast/core/api/views';
 import { endsAccess } from '@handfast/core/ceremony/session';
-import { isRefusal } from '@handfast/core/errors';
+import { isRefusal, Refusal } from '@handfast/core/errors';
 import { useCallback, useEffect } from 'preact/hooks';
 import { useLoaded, type Loaded } from '../ui/use-loaded';
 import type { StepProps } from './step-props';
@@ -36,7 +36,7 @@ export function useAgreement(
 ): Loaded<AgreementView> {
   const query = useLoaded(useCallback(() => client.getAgreement({ agreementId }), [client, agreementId]));
   const { value: agreement, error, reload } = query;
-  const { receipt, problem } = state;
+  const { receipt, problem, view } = state;
   const isWaiting = !!agreement && !agreement.closedAt && (!agreement.yourTurn || !!receipt);
   usePolling(isWaiting && !endsAccess(error), reload);
 
@@ -45,11 +45,11 @@ export function useAgreement(
     if (lastOutcome) void reload();
   }, [lastOutcome, reload]);
 
-  // A newer version voids the receipt. Resuming drops it, which lets the guest sign again.
-  const signedVersion = receipt?.versionNumber;
+  // Sending a newer version replaces this page's link, and only the new link can sign it.
+  const hasNewerVersion = !!agreement && agreement.currentVersion?.id !== view?.versionId;
   useEffect(() => {
-    if (signedVersion && signedVersion < (agreement?.versionNumber ?? 0)) void flow.resume();
-  }, [agreement, signedVersion, flow]);
+    if (hasNewerVersion) void flow.report(new Refusal('link_replaced'));
+  }, [hasNewerVersion, flow]);
 
   useEffect(() => {
     // After an idle timeout the loaded text stays readable, and the next action asks for a new code.

@@ -67,10 +67,6 @@
   background: var(--tint);
   color: var(--tone);
   font-size: 0.875rem;
-  strong {
-    display: block;
-    font-size: inherit;
-  }
 }
 details.card {
   padding-block: 0;

@@ -1,6 +1,6 @@
 import type { Verification } from '@handfast/core/api/verify-views';
 import { showDate } from '@handfast/core/lang/dates';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { VNode } from 'preact';
 import { Fact, HashFact } from '../ui/Fact';
@@ -21,7 +21,7 @@ export function Summary({ signers, sha256, result }: Verification): VNode {
             />
             <div class="grow">
               <strong>
-                <bdi>{initials ?? terms[language].erasedPerson}</bdi>
+                <bdi>{getDisplayName(initials, language)}</bdi>
               </strong>
               <p class="hint">{signedAt ? showDate(signedAt, 'full', language) : words.notSigned}</p>
             </div>

@@ -1,3 +1,4 @@
+import { isDraftEmpty } from '@handfast/core/text/draft';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -7,7 +8,7 @@ import { useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useAccount, useSession } from '@/contexts/session';
 import { accountWords } from '@/lang/account';
-import { isEmpty, useDrafts } from '@/queries/drafts';
+import { useDrafts } from '@/queries/drafts';
 import { doneIf } from '@/queries/done-if';
 
 export function SignOutPage(): ReactNode {
@@ -16,7 +17,7 @@ export function SignOutPage(): ReactNode {
   const { token } = useAccount();
   // Not the session's client, which would take a 401 for an expired sign-in and keep the drafts.
   const { api } = useServices();
-  const draftCount = useDrafts().data?.filter((draft) => !isEmpty(draft)).length ?? 0;
+  const draftCount = useDrafts().data?.filter((draft) => !isDraftEmpty(draft)).length ?? 0;
   const action = useMutation({
     mutationFn: () => api.as(token).signOut().catch(doneIf('unauthorized')),
     onSuccess: () => end('signed_out'),

@@ -11,7 +11,7 @@ import { useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { common } from '@/lang/common';
 import { useResumeCeremonyOnLaunch } from '@/queries/ceremony';
-import { useCreateDraft } from '@/queries/drafts';
+import { useCreateDraft } from '@/queries/new-draft';
 import { AgreementCard } from './agreement-card';
 import { LIST_TABS, useTabs, type Entry } from './use-tabs';
 

@@ -1,7 +1,8 @@
+import { isDraftEmpty } from '@handfast/core/text/draft';
 import type { AgreementSummary } from '@handfast/core/api/views';
 import { useState } from 'react';
 import { useAgreementList, type AgreementList } from '@/queries/agreement-list';
-import { isEmpty, useDrafts, type SavedDraft } from '@/queries/drafts';
+import { useDrafts, type SavedDraft } from '@/queries/drafts';
 
 export const LIST_TABS = ['draft', 'pending', 'completed', 'cancelled'] as const;
 type Tab = (typeof LIST_TABS)[number];
@@ -28,7 +29,8 @@ export function useTabs(): ListTabs {
     completed: useAgreementList('completed'),
     cancelled: useAgreementList('cancelled'),
   };
-  const localDrafts = useDrafts().data?.filter((draft) => draft.baseVersion === 0 && !isEmpty(draft)) ?? [];
+  const localDrafts =
+    useDrafts().data?.filter((draft) => draft.baseVersion === 0 && !isDraftEmpty(draft)) ?? [];
   const [selection, setSelection] = useState<{ tab?: Tab; agreementId?: string }>({});
 
   function getEntries(tab: Tab): Entry[] {

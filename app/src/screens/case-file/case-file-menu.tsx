@@ -7,7 +7,7 @@ import { Sheet, SheetPage } from '@/components/sheet';
 import { useWords } from '@/contexts/preferences';
 import { caseFileWords } from '@/lang/case-file';
 import { participantsWords } from '@/lang/participants';
-import { useCopyToDraft } from '@/queries/drafts';
+import { useCopyToDraft } from '@/queries/new-draft';
 import { useCopyLink } from '../verify/use-copy-link';
 
 export function CaseFileMenu({ agreement }: { agreement: AgreementView }): ReactNode {

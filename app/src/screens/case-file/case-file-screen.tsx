@@ -1,5 +1,4 @@
 import type { AgreementView } from '@handfast/core/api/views';
-import { isRefusal } from '@handfast/core/errors';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/notice';
@@ -54,7 +53,7 @@ export function CaseFileScreen({ agreementId }: { agreementId: string }): ReactN
   const words = useWords(caseFileWords);
   const query = useAgreement(agreementId, { live: true });
   const agreement = query.data;
-  if (!agreement || isRefusal(query.error, 'not_found')) {
+  if (!agreement) {
     return (
       <Screen title={words.title}>
         <Pending query={query} />

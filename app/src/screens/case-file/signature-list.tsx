@@ -1,6 +1,6 @@
 import type { SignatureView } from '@handfast/core/api/views';
 import { showDate } from '@handfast/core/lang/dates';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Labelled } from '@/components/card';
@@ -16,9 +16,9 @@ import { layout } from '@/theme';
 function SignatureCard({ signature }: { signature: SignatureView }): ReactNode {
   const language = useLanguage();
   const words = caseFileWords[language];
-  const { role, factor, skipReason, voided, erasedPerson } = terms[language];
+  const { role, factor, skipReason, voided } = terms[language];
   const { declaredName, drawnImagePng, versionNumber, factors, skips } = signature;
-  const name = signature.name ?? erasedPerson;
+  const name = getDisplayName(signature.name, language);
   return (
     <Card>
       <View style={layout.spread}>

@@ -1,6 +1,7 @@
 import type { AgreementView, VersionListing } from '@handfast/core/api/views';
 import { showDate } from '@handfast/core/lang/dates';
 import { verifyWords } from '@handfast/core/lang/verify';
+import { previousReadable } from '@handfast/core/views/versions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -71,7 +72,7 @@ export function VersionList({ agreement }: { agreement: AgreementView }): ReactN
       key={version.number}
       agreement={agreement}
       version={version}
-      hasDiff={newestFirst.some(({ number, title }) => number < version.number && title !== null)}
+      hasDiff={previousReadable(query.data, version.number) !== undefined}
     />
   ));
 }

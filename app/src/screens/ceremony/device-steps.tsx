@@ -1,34 +1,20 @@
-import type { Factor, Surface } from '@handfast/core/agreement/model';
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-
+import { listSteps } from '@handfast/core/ceremony/state';
 import { signing } from '@handfast/core/lang/signing';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { Hero } from '@/components/states';
-import { Text } from '@/components/text';
 import { useWords } from '@/contexts/preferences';
 import { ceremonyWords } from '@/lang/ceremony';
 import type { Ceremony } from '@/queries/ceremony';
 import { FactorList } from './factor-list';
+import { StepHint } from './step-hint';
 import { StepScreen } from './step-screen';
 
-const EXPECTED_FACTORS: Record<Surface, Factor[]> = {
-  app: ['otp', 'passkey', 'device_auth', 'drawn'],
-  web: ['otp', 'passkey', 'drawn'],
-};
-
 function FactorChecklist({ view: { factors, skips, surface } }: { view: CeremonyView }): ReactNode {
-  return <FactorList factors={factors} skips={skips} expectedFactors={EXPECTED_FACTORS[surface]} />;
-}
-
-export function Aside({ text }: { text: string | null | false }): ReactNode {
-  return text ? (
-    <Text variant="caption" color="muted" center>
-      {text}
-    </Text>
-  ) : null;
+  return <FactorList factors={factors} skips={skips} expectedSteps={listSteps(surface)} />;
 }
 
 /** After a failed attempt, surface `web` can skip the passkey. Surface `app` must remove it from the account. */
@@ -48,9 +34,9 @@ export function PasskeyStep({ flow, state, view }: Ceremony & { view: CeremonyVi
     >
       <Hero icon="key" title={messages.passkeyTitle} message={messages.passkeyText} />
       {/* On iOS, react-native-passkeys rejects without a prompt if the app cannot use biometrics. */}
-      <Aside text={hasFailed && Platform.OS === 'ios' && messages.passkeyNeedsBiometrics} />
+      <StepHint text={hasFailed && Platform.OS === 'ios' && messages.passkeyNeedsBiometrics} />
       <FactorChecklist view={view} />
-      <Aside text={hasFailed && isBrowser && messages.skipPasskeyNote} />
+      <StepHint text={hasFailed && isBrowser && messages.skipPasskeyNote} />
     </StepScreen>
   );
 }

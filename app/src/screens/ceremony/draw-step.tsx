@@ -9,7 +9,7 @@ import { Heading } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import type { Ceremony } from '@/queries/ceremony';
 import { layout } from '@/theme';
-import { Aside } from './device-steps';
+import { StepHint } from './step-hint';
 import { Pad } from './pad';
 import { StepScreen } from './step-screen';
 
@@ -35,7 +35,7 @@ export function DrawStep({ flow, state, view }: Ceremony & { view: CeremonyView 
         <Button kind="plain" icon="arrow-undo-outline" label={messages.undo} onPress={flow.undo} />
         <Button kind="plain" icon="trash-outline" label={messages.clear} onPress={flow.clear} />
       </View>
-      <Aside text={flow.surface === 'web' && passkeySkipNote(view, language)} />
+      <StepHint text={flow.surface === 'web' && passkeySkipNote(view, language)} />
     </StepScreen>
   );
 }

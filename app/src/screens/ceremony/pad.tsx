@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { useColors, useWords } from '@/contexts/preferences';
 import { ceremonyWords } from '@/lang/ceremony';
 import { radius, space } from '@/theme';
-import { Aside } from './device-steps';
+import { StepHint } from './step-hint';
 import { usePen } from './use-pen';
 
 interface PadProps {
@@ -84,7 +84,7 @@ export function Pad({ drawing, name, onStroke }: PadProps): ReactNode {
           </Svg>
         </View>
       </GestureDetector>
-      <Aside text={isCursorVisible && messages.padKeys} />
+      <StepHint text={isCursorVisible && messages.padKeys} />
     </>
   );
 }

@@ -1,13 +1,16 @@
+import type { Observable } from '@handfast/core/observable';
 import { normalizeText } from '@handfast/core/text/clean';
-import { joinJurisdiction, type DraftText } from '@handfast/core/text/draft';
+import { joinJurisdiction } from '@handfast/core/text/draft';
 import type { ReactNode } from 'react';
 import { MarkedText } from '@/components/diff-view';
 import { Heading, Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { editorWords } from '@/lang/editor';
+import { useDraftSelector, type DraftState } from './draft-state';
 
-export function DraftPreview({ draft }: { draft: DraftText }): ReactNode {
+export function DraftPreview({ draftState }: { draftState: Observable<DraftState> }): ReactNode {
+  const draft = useDraftSelector(draftState, (state) => state.draft);
   const language = useLanguage();
   const body = normalizeText(joinJurisdiction(draft, language));
   return (

@@ -1,23 +1,43 @@
 import { LOCALES } from '@handfast/core/lang/language';
 import { LIMITS } from '@handfast/core/limits';
+import type { Observable } from '@handfast/core/observable';
 import { countCharacters, normalizeText } from '@handfast/core/text/clean';
-import { joinJurisdiction, type DraftText } from '@handfast/core/text/draft';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { joinJurisdiction } from '@handfast/core/text/draft';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { editorWords } from '@/lang/editor';
 import { layout } from '@/theme';
-import type { SaveState } from './use-autosave';
+import type { DraftState } from './draft-state';
 
-export function DraftStatus({ draft, saveState }: { draft: DraftText; saveState: SaveState }): ReactNode {
+/** Long enough that the typed character is drawn before the text is counted. */
+const UPDATE_DELAY_MS = 80;
+
+function useDebouncedState(draftState: Observable<DraftState>): DraftState {
+  const [state, setState] = useState(draftState.getState);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = draftState.subscribe((nextState) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setState(nextState), UPDATE_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [draftState]);
+  return state;
+}
+
+export function DraftStatus({ draftState }: { draftState: Observable<DraftState> }): ReactNode {
   const language = useLanguage();
-  const words = useWords(editorWords);
-  const numbers = useMemo(() => new Intl.NumberFormat(LOCALES[language]), [language]);
-  const counted = useDeferredValue(draft);
-  const count = useMemo(
-    () => countCharacters(normalizeText(joinJurisdiction(counted, language))),
-    [counted, language],
+  const messages = useWords(editorWords);
+  const numberFormat = useMemo(() => new Intl.NumberFormat(LOCALES[language]), [language]);
+  const { draft, saveState } = useDebouncedState(draftState);
+  const characterCount = useMemo(
+    () => countCharacters(normalizeText(joinJurisdiction(draft, language))),
+    [draft, language],
   );
   return (
     <View style={layout.fill}>
@@ -27,10 +47,10 @@ export function DraftStatus({ draft, saveState }: { draft: DraftText; saveState:
         numberOfLines={1}
         style={styles.end}
       >
-        {words.saveState[saveState]}
+        {messages.saveState[saveState]}
       </Text>
-      <Text variant="caption" color={count > LIMITS.body ? 'danger' : 'muted'} style={styles.end}>
-        {numbers.format(count)} / {numbers.format(LIMITS.body)}
+      <Text variant="caption" color={characterCount > LIMITS.body ? 'danger' : 'muted'} style={styles.end}>
+        {numberFormat.format(characterCount)} / {numberFormat.format(LIMITS.body)}
       </Text>
     </View>
   );

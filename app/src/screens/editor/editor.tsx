@@ -1,6 +1,6 @@
 import type { AgreementView } from '@handfast/core/api/views';
 import { terms } from '@handfast/core/lang/terms';
-import { readDraft, type DraftText } from '@handfast/core/text/draft';
+import { matchesVersionText, readDraft, type DraftText } from '@handfast/core/text/draft';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -17,10 +17,11 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
 import { editorWords } from '@/lang/editor';
 import { goBack } from '@/navigation/go-back';
-import { isSameText, type Draft } from '@/queries/drafts';
+import type { Draft } from '@/queries/drafts';
 import { NewVersionPage } from '../participants/sending/new-version-page';
 import { DraftFields } from './draft-fields';
 import { DraftPreview } from './draft-preview';
+import { useDraftSelector } from './draft-state';
 import { DraftStatus } from './draft-status';
 import { useAutosave } from './use-autosave';
 import { useFreeze } from './use-freeze';
@@ -40,7 +41,14 @@ export function Editor({
   const language = useLanguage();
   const messages = useWords(editorWords);
   const frozenVersion = agreement?.currentVersion ?? null;
-  const { draft, saveState, change, saveNow, discard } = useAutosave(initial, frozenVersion);
+  const { draftState, updateDraft, saveDraft, discardDraft } = useAutosave(initial, frozenVersion);
+  const getDraft = (): Draft => draftState.getState().draft;
+  const hasSaveFailed = useDraftSelector(draftState, ({ saveState }) => saveState === 'failed');
+  const isBaseOutdated = useDraftSelector(
+    draftState,
+    ({ draft }) =>
+      (frozenVersion?.number ?? 0) > draft.baseVersion && !matchesVersionText(draft, frozenVersion),
+  );
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [sheet, setSheet] = useState<'new-version' | 'discard' | null>(null);
   const isKeyboardShown = useKeyboardShown();
@@ -49,19 +57,19 @@ export function Editor({
 
   const createExitHandler = (navigate: () => void) => (): void => {
     setSheet(null);
-    discard();
+    discardDraft();
     navigate();
   };
-  const exitToParticipants = createExitHandler(() => router.dismissTo(`/agreements/${draft.id}`));
-  const directFreeze = useFreeze(draft, exitToParticipants);
+  const exitToParticipants = createExitHandler(() => router.dismissTo(`/agreements/${initial.id}`));
+  const directFreeze = useFreeze(getDraft, exitToParticipants);
   const confirmedFreeze = useMutation({
-    mutationFn: async () => readDraft(draft, language),
+    mutationFn: async () => readDraft(getDraft(), language),
     onSuccess: () => setSheet('new-version'),
   });
   const freezeMutation = agreement?.phase === 'revising' ? confirmedFreeze : directFreeze;
   const errors = useFieldErrors(freezeMutation.error, isPreviewing ? [] : ['title', 'body', 'jurisdiction']);
   const updateText = (text: Partial<DraftText>): void => {
-    change(text);
+    updateDraft(text);
     if (freezeMutation.isError) freezeMutation.reset();
   };
 
@@ -97,28 +105,28 @@ export function Editor({
       trailing={trailing}
       footer={footer}
     >
-      {saveState === 'failed' && (
+      {hasSaveFailed && (
         <Notice
           alert
           tone="danger"
           icon="alert-circle"
           message={messages.deviceFull}
-          action={{ label: common[language].retry, onPress: saveNow }}
+          action={{ label: common[language].retry, onPress: saveDraft }}
         />
       )}
-      {frozenVersion && frozenVersion.number > draft.baseVersion && !isSameText(draft, frozenVersion) && (
-        <Notice tone="warning" message={messages.overtaken(draft.baseVersion, frozenVersion.number)} />
+      {frozenVersion && isBaseOutdated && (
+        <Notice tone="warning" message={messages.overtaken(getDraft().baseVersion, frozenVersion.number)} />
       )}
       {isPreviewing ? (
-        <DraftPreview draft={draft} />
+        <DraftPreview draftState={draftState} />
       ) : (
         <DraftFields
-          draft={draft}
+          draftState={draftState}
           errors={errors.at}
           readOnly={freezeMutation.isPending}
           onChange={updateText}
         >
-          <DraftStatus draft={draft} saveState={saveState} />
+          <DraftStatus draftState={draftState} />
           <RoundButton
             icon="trash-outline"
             label={(frozenVersion ? messages.dropEdits : messages.deleteDraft).confirm}
@@ -139,7 +147,7 @@ export function Editor({
           agreement && (
             <NewVersionPage
               agreement={agreement}
-              edits={isSameText(draft, frozenVersion) ? null : draft}
+              edits={matchesVersionText(getDraft(), frozenVersion) ? null : getDraft()}
               onDone={exitToParticipants}
             />
           )

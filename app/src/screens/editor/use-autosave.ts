@@ -1,81 +1,76 @@
 import type { VersionView } from '@handfast/core/api/views';
-import type { DraftText } from '@handfast/core/text/draft';
+import { createObservable, type Observable } from '@handfast/core/observable';
+import { isDraftEmpty, matchesVersionText, type DraftText } from '@handfast/core/text/draft';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { isEmpty, isSameText, useDraftStore, type Draft } from '@/queries/drafts';
-
-export type SaveState = 'saving' | 'saved' | 'failed';
+import { useDraftStore, type Draft } from '@/queries/drafts';
+import type { DraftState } from './draft-state';
 
 interface Autosave {
-  draft: Draft;
-  saveState: SaveState;
-  change(text: Partial<DraftText>): void;
-  saveNow(): void;
-  /** Takes the draft off the device, once it is frozen or no longer wanted. */
-  discard(): void;
+  draftState: Observable<DraftState>;
+  updateDraft(text: Partial<DraftText>): void;
+  saveDraft(): void;
+  /** Removes the draft from the device, after a freeze or at the user's request. */
+  discardDraft(): void;
 }
 
-/** Writing 50,000 characters at each key press would be felt. */
-const SAVE_EVERY = 500;
+/** Limits how often a text of up to 50,000 characters is written to storage. */
+const AUTOSAVE_DELAY_MS = 500;
 
-export function useAutosave(initial: Draft, frozen: VersionView | null): Autosave {
+export function useAutosave(initialDraft: Draft, frozenVersion: VersionView | null): Autosave {
   const store = useDraftStore();
-  const [draft, setDraft] = useState(initial);
-  const [saveState, setSaveState] = useState<SaveState>('saved');
-  const latest = useRef(initial);
-  const unsaved = useRef(false);
+  const [draftState] = useState(() =>
+    createObservable<DraftState>({ draft: initialDraft, saveState: 'saved' }),
+  );
+  const { getState, updateState } = draftState;
+  const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const saveNow = useCallback(() => {
-    if (!unsaved.current) return;
-    const written = latest.current;
-    (isSameText(written, frozen) ? store.remove(written.id) : store.save(written)).then(
+  const saveDraft = useCallback(() => {
+    clearTimeout(saveTimer.current);
+    saveTimer.current = undefined;
+    const { draft, saveState } = getState();
+    if (saveState === 'saved') return;
+    const pendingWrite = matchesVersionText(draft, frozenVersion)
+      ? store.remove(draft.id)
+      : store.save(draft);
+    pendingWrite.then(
       () => {
-        if (latest.current !== written) return;
-        unsaved.current = false;
-        setSaveState('saved');
+        if (getState().draft === draft) updateState({ saveState: 'saved' });
       },
-      () => setSaveState('failed'),
+      () => updateState({ saveState: 'failed' }),
     );
-  }, [frozen, store]);
-
-  useEffect(() => {
-    if (saveState !== 'saving') return;
-    const timer = setInterval(saveNow, SAVE_EVERY);
-    return () => clearInterval(timer);
-  }, [saveNow, saveState]);
+  }, [frozenVersion, getState, store, updateState]);
 
   useEffect(() => {
     // Another browser tab may have saved this draft while this one was hidden.
     async function reloadDraft(): Promise<void> {
-      const storedDraft = (await store.readAll()).find(({ id }) => id === latest.current.id);
-      if (!storedDraft || unsaved.current) return;
-      latest.current = storedDraft;
-      setDraft(storedDraft);
+      const storedDraft = (await store.readAll()).find(({ id }) => id === getState().draft.id);
+      if (storedDraft && getState().saveState === 'saved') updateState({ draft: storedDraft });
     }
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void reloadDraft();
-      else saveNow();
+      else saveDraft();
     });
     return () => {
       subscription.remove();
-      if (isEmpty(latest.current)) void store.remove(latest.current.id);
-      else saveNow();
+      clearTimeout(saveTimer.current);
+      saveTimer.current = undefined;
+      const { draft } = getState();
+      if (isDraftEmpty(draft)) void store.remove(draft.id);
+      else saveDraft();
     };
-  }, [saveNow, store]);
+  }, [getState, saveDraft, store, updateState]);
 
   return {
-    draft,
-    saveState,
-    saveNow,
-    change(text) {
-      latest.current = { ...latest.current, ...text };
-      unsaved.current = true;
-      setDraft(latest.current);
-      setSaveState('saving');
+    draftState,
+    saveDraft,
+    updateDraft(text) {
+      updateState({ draft: { ...getState().draft, ...text }, saveState: 'saving' });
+      saveTimer.current ??= setTimeout(saveDraft, AUTOSAVE_DELAY_MS);
     },
-    discard() {
-      unsaved.current = false;
-      void store.remove(initial.id);
+    discardDraft() {
+      updateState({ saveState: 'saved' });
+      void store.remove(initialDraft.id);
     },
   };
 }

@@ -10,15 +10,19 @@ import { useAgreementChange } from '@/queries/agreement';
 import type { Draft } from '@/queries/drafts';
 
 /** Freezes a draft that was never sent. Each call can be repeated, so Retry simply starts again from the top. */
-export function useFreeze(draft: Draft, onFrozen: () => void): UseMutationResult<string, Error, void> {
+export function useFreeze(
+  getDraft: () => Draft,
+  onFrozen: () => void,
+): UseMutationResult<string, Error, void> {
   const language = useLanguage();
   const words = useWords(editorWords);
   const { haptics } = useServices();
   const toast = useToast();
-  const agreementId = draft.id;
+  const agreementId = getDraft().id;
   return useAgreementChange(
     agreementId,
     async (api) => {
+      const draft = getDraft();
       const text = readDraft(draft, language);
       const { currentVersion: last, phase } = await (draft.baseVersion === 0
         ? api.createAgreement({ id: agreementId, title: text.title })

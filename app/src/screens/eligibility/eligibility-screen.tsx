@@ -1,6 +1,8 @@
-import type { Input } from '@handfast/core/api/requests';
+import { validateEligibility, type EligibilityAnswers } from '@handfast/core/accounts/validate-eligibility';
 import { CONFIRMATIONS, eligibility } from '@handfast/core/lang/eligibility';
+import { explain } from '@handfast/core/lang/errors';
 import { terms } from '@handfast/core/lang/terms';
+import { localDay } from '@handfast/core/people/age';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { BirthDateField } from '@/components/birth-date-field';
@@ -13,14 +15,12 @@ import { RowGroup } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useFieldErrors } from '@/components/use-field-errors';
-import { useWords } from '@/contexts/preferences';
+import { useLanguage, useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { accountWords } from '@/lang/account';
 
-type FormValues = Input<'confirmEligibility'>;
-
-const INITIAL_VALUES: FormValues = {
+const INITIAL_VALUES: EligibilityAnswers = {
   legalName: '',
   birthDate: '',
   adult: false,
@@ -29,18 +29,28 @@ const INITIAL_VALUES: FormValues = {
 };
 
 export function EligibilityScreen(): ReactNode {
+  const language = useLanguage();
   const messages = useWords(eligibility);
   const { disclaimer } = useWords(terms);
   const signOutLabel = useWords(accountWords).signOut.title;
   const { locale } = useServices();
   const { api, updateUser, end: endSession } = useSession();
   const [values, setValues] = useState(INITIAL_VALUES);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const saveMutation = useMutation({
     mutationFn: async () =>
       updateUser(await api.confirmEligibility({ ...values, timeZone: locale.timeZone() })),
   });
-  const errors = useFieldErrors(saveMutation.error, ['legalName', 'birthDate']);
-  const updateValues = (changes: Partial<FormValues>): void => {
+  const serverErrors = useFieldErrors(saveMutation.error, ['legalName', 'birthDate']);
+  const { errors } = validateEligibility(values, localDay(new Date()));
+  const getFieldError = (field: string): string | undefined =>
+    wasSubmitted && errors.has(field) ? explain(errors.get(field), language) : undefined;
+  const confirmationError = CONFIRMATIONS.map(getFieldError).find(Boolean);
+  const submitForm = (): void => {
+    setWasSubmitted(true);
+    if (errors.size === 0) saveMutation.mutate();
+  };
+  const updateValues = (changes: Partial<EligibilityAnswers>): void => {
     setValues((previous) => ({ ...previous, ...changes }));
     if (saveMutation.isError) saveMutation.reset();
   };
@@ -49,8 +59,9 @@ export function EligibilityScreen(): ReactNode {
 
   const footer = (
     <>
-      <Problem error={errors.elsewhere} onRetry={saveMutation.mutate} />
-      <Button label={messages.submit} busy={saveMutation.isPending} onPress={saveMutation.mutate} />
+      {confirmationError && <Notice alert tone="danger" icon="alert-circle" message={confirmationError} />}
+      <Problem error={serverErrors.elsewhere} onRetry={saveMutation.mutate} />
+      <Button label={messages.submit} busy={saveMutation.isPending} onPress={submitForm} />
     </>
   );
   return (
@@ -63,7 +74,7 @@ export function EligibilityScreen(): ReactNode {
       <Field
         label={messages.legalName}
         hint={messages.legalNameHint}
-        error={errors.at.legalName}
+        error={getFieldError('legalName') ?? serverErrors.at.legalName}
         value={values.legalName}
         onChangeText={(legalName) => updateValues({ legalName })}
         autoComplete="name"
@@ -72,7 +83,7 @@ export function EligibilityScreen(): ReactNode {
       />
       <BirthDateField
         label={messages.birthDate}
-        error={errors.at.birthDate}
+        error={getFieldError('birthDate') ?? serverErrors.at.birthDate}
         value={values.birthDate}
         onChange={(birthDate) => updateValues({ birthDate })}
       />

@@ -19,7 +19,7 @@ export function BrowserButton({
   });
   return (
     <>
-      <Problem error={opening.error} />
+      <Problem error={opening.error} onRetry={opening.mutate} />
       <Button {...look} icon="open-outline" busy={opening.isPending} onPress={opening.mutate} />
     </>
   );

@@ -47,7 +47,7 @@ export function ClaimNumber({
   if (!token) {
     return (
       <Invitation {...invitation}>
-        <Problem error={state.problem} />
+        <Problem error={state.problem} onRetry={flow.sendCode} />
         <Button label={words.sendCode(maskedContact)} busy={state.busy} onPress={flow.sendCode} />
         <BrowserButton kind="plain" label={words.useBrowser} linkToken={linkToken} />
       </Invitation>
@@ -55,7 +55,10 @@ export function ClaimNumber({
   }
   const footer = (
     <>
-      <Problem error={claiming.variables === token && claiming.error} />
+      <Problem
+        error={claiming.variables === token && claiming.error}
+        onRetry={() => claiming.mutate(token)}
+      />
       <Button label={words.claim} busy={claiming.isPending} onPress={() => claiming.mutate(token)} />
       <BrowserButton kind="plain" label={words.notMine} linkToken={linkToken} />
     </>

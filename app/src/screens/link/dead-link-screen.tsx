@@ -17,7 +17,7 @@ export function DeadLinkScreen({ why, linkToken }: { why: DeadLink; linkToken: s
   const { icon, renewable } = DEAD_LINKS[why];
   const footer = renewable && !renewal.data && (
     <>
-      <Problem error={renewal.error} />
+      <Problem error={renewal.error} onRetry={renewal.mutate} />
       <Button label={words.renew} busy={renewal.isPending} onPress={renewal.mutate} />
     </>
   );

@@ -3,7 +3,7 @@ import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
 import { showDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/terms';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card, Labelled } from '@/components/card';
@@ -43,7 +43,7 @@ export function Invitation({
       />
       <Card>
         <Labelled label={signing[language].agreement}>{landing.title}</Labelled>
-        <Labelled label={messages.invitationFor}>{landing.name ?? terms[language].erasedPerson}</Labelled>
+        <Labelled label={messages.invitationFor}>{getDisplayName(landing.name, language)}</Labelled>
         <Labelled label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
       </Card>
       {advice && <Notice message={advice} />}

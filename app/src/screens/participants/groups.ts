@@ -15,8 +15,12 @@ export interface Group {
   people: ParticipantView[];
 }
 
+function haveAllSigned(people: ParticipantView[]): boolean {
+  return people.every(({ signedAt }) => signedAt);
+}
+
 function toneOf(people: ParticipantView[]): Tone {
-  if (people.every(({ signedAt }) => signedAt)) return 'success';
+  if (haveAllSigned(people)) return 'success';
   return people.some(({ theirTurn }) => theirTurn) ? 'primary' : 'neutral';
 }
 
@@ -33,9 +37,9 @@ export function groupsOf(participants: ParticipantView[], language: Language): G
   }
 
   const ordered = steps.map((people, index): Group => {
-    const title = index === 0 ? words.first : index === steps.length - 1 ? words.last : words.next;
+    const position = index === 0 ? 'first' : index === steps.length - 1 ? 'last' : 'next';
     return {
-      title: title(people.length),
+      title: haveAllSigned(people) ? words.signed[position] : words[position](people.length),
       mark: { text: String(index + 1) },
       tone: toneOf(people),
       note: noteOf(people, steps[index - 1]),
@@ -48,7 +52,7 @@ export function groupsOf(participants: ParticipantView[], language: Language): G
   return [
     ...ordered,
     {
-      title: restTitle,
+      title: steps.length === 0 && haveAllSigned(rest) ? words.signed.only : restTitle,
       mark: { icon: 'create' },
       tone: steps.length > 0 ? 'warning' : toneOf(rest),
       people: rest,

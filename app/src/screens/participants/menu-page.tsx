@@ -7,7 +7,7 @@ import { useWords } from '@/contexts/preferences';
 import { orderWords } from '@/lang/order';
 import { participantsWords } from '@/lang/participants';
 import { sendingWords } from '@/lang/sending';
-import { useCopyToDraft } from '@/queries/drafts';
+import { useCopyToDraft } from '@/queries/new-draft';
 import type { PageProps } from './pages';
 
 export function MenuPage({ agreement, show }: PageProps): ReactNode {

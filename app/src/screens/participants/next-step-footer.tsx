@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
-import { useCopyToDraft, useTextEdits } from '@/queries/drafts';
+import { useTextEdits } from '@/queries/drafts';
+import { useCopyToDraft } from '@/queries/new-draft';
 import { getNextStep } from './next-step';
 import type { PageProps } from './pages';
 

@@ -1,4 +1,3 @@
-import { isRefusal } from '@handfast/core/errors';
 import { useState, type ReactNode } from 'react';
 import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
@@ -21,7 +20,7 @@ export function ParticipantsScreen({ agreementId }: { agreementId: string }): Re
   const [page, show] = useState<Page | null>(null);
   const agreement = query.data;
 
-  if (!agreement || isRefusal(query.error, 'not_found')) {
+  if (!agreement) {
     return (
       <Screen title={words.title}>
         <Pending query={query} />

@@ -1,22 +1,22 @@
 import type { AgreementView } from '@handfast/core/api/views';
 import { partiesOf } from '@handfast/core/ceremony/standing';
 import { review } from '@handfast/core/lang/review';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import type { ReactNode } from 'react';
 import { ParticipantPill } from '@/components/pill';
 import { Row, RowGroup } from '@/components/rows';
-import { useWords } from '@/contexts/preferences';
+import { useLanguage, useWords } from '@/contexts/preferences';
 
 export function Parties({ agreement }: { agreement: AgreementView }): ReactNode {
   const words = useWords(review);
-  const shared = useWords(terms);
+  const language = useLanguage();
   return (
     <RowGroup title={`${words.parties} · ${words.progress(agreement.signedCount, agreement.requiredCount)}`}>
       {partiesOf(agreement).map(({ id, name, role, label, isYou }) => (
         <Row
           key={id}
-          label={`${name ?? shared.erasedPerson}${isYou ? ` (${words.you})` : ''}`}
-          detail={shared.role[role]}
+          label={`${getDisplayName(name, language)}${isYou ? ` (${words.you})` : ''}`}
+          detail={terms[language].role[role]}
           trailing={<ParticipantPill label={label} />}
         />
       ))}

@@ -8,6 +8,7 @@ import { Field } from '@/components/field';
 import { Sheet } from '@/components/sheet';
 import { useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
+import { AGREEMENT_LISTS_KEY } from '@/queries/agreement-list';
 import { agreementKey, useAgreementChange } from '@/queries/agreement';
 
 export type RefusalKind = 'decline' | 'disown';
@@ -43,7 +44,7 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
     onClose();
     router.dismissTo('/');
     cache.removeQueries({ queryKey: agreementKey(agreementId) });
-    await cache.invalidateQueries({ queryKey: ['agreements'] });
+    await cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
   }
 
   const pages = {

@@ -67,7 +67,7 @@ export function ReviewActions({
         {actions.includes('decline') && (
           <Button kind="plain" label={messages.decline} onPress={() => onRefuse('decline')} />
         )}
-        {actions.includes('disown') && !agreement.isOwner && (
+        {actions.includes('disown') && (
           <Button kind="plain" label={notMe} onPress={() => onRefuse('disown')} />
         )}
       </View>

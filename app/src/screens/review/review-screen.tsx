@@ -1,4 +1,3 @@
-import { isRefusal } from '@handfast/core/errors';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Pending, StaleBanner } from '@/components/states';
@@ -12,14 +11,14 @@ import { VersionReview } from './version-review';
 export function ReviewScreen({ agreementId, number }: { agreementId: string; number?: number }): ReactNode {
   const words = useWords(ceremonyWords);
   const query = useAgreement(agreementId, { live: true });
-  const agreement = isRefusal(query.error, 'not_found') ? undefined : query.data;
+  const agreement = query.data;
   const current = agreement?.currentVersion;
-  const wanted = number ?? current?.number ?? 1;
+  const requestedNumber = number ?? current?.number ?? 1;
   const earlier = useEarlierVersion(
     agreementId,
-    agreement && wanted !== current?.number ? wanted : undefined,
+    agreement && requestedNumber !== current?.number ? requestedNumber : undefined,
   );
-  const version = wanted === current?.number ? current : earlier.data;
+  const version = requestedNumber === current?.number ? current : earlier.data;
 
   if (!agreement || !version) {
     return (

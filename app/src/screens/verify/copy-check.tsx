@@ -35,7 +35,7 @@ export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useC
   const words = useWords(verifyWords).copy;
   return (
     <>
-      <Problem error={mutation.error} />
+      <Problem error={mutation.error} onRetry={mutation.mutate} />
       {mutation.data === 'unreadable' && (
         <Notice alert tone="danger" icon="alert-circle" message={words.unreadable} />
       )}

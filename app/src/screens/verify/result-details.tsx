@@ -1,6 +1,6 @@
 import type { Verification } from '@handfast/core/api/verify-views';
 import { showDate } from '@handfast/core/lang/dates';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export function Summary({ signers, sha256, result }: Verification): ReactNode {
           <ResultRow
             key={index}
             state={signedAt ? signedState : 'pending'}
-            title={initials ?? terms[language].erasedPerson}
+            title={getDisplayName(initials, language)}
             value={terms[language].role[role]}
             detail={signedAt ? showDate(signedAt, 'full', language) : words.notSigned}
           />

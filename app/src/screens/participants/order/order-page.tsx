@@ -1,5 +1,5 @@
 import type { ParticipantView } from '@handfast/core/api/views';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -13,7 +13,6 @@ import { Heading, Text } from '@/components/text';
 import { useAnnounce } from '@/components/use-announce';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { orderWords } from '@/lang/order';
-import { fullName } from '@/lang/people';
 import { useAgreementChange } from '@/queries/agreement';
 import { layout, space } from '@/theme';
 import type { PageProps } from '../pages';
@@ -33,7 +32,7 @@ export function OrderPage({ agreement, show }: PageProps): ReactNode {
   );
 
   function arrow(person: ParticipantView, by: -1 | 1): ReactNode {
-    const name = fullName(person.name, language);
+    const name = getDisplayName(person.name, language);
     const next = moved(steps, person, by);
     const move = (): void => {
       if (!next) return;
@@ -59,7 +58,7 @@ export function OrderPage({ agreement, show }: PageProps): ReactNode {
     ...step.map((person) => (
       <Card key={person.id} style={styles.person}>
         <Row
-          label={fullName(person.name, language)}
+          label={getDisplayName(person.name, language)}
           detail={terms[language].role[person.role]}
           trailing={
             <>

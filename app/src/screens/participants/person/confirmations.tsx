@@ -1,8 +1,8 @@
+import { getDisplayName } from '@handfast/core/lang/terms';
 import type { ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
 import { useLanguage, useWords } from '@/contexts/preferences';
-import { fullName } from '@/lang/people';
 import { personWords } from '@/lang/person';
 import { doneIf } from '@/queries/done-if';
 import { contactOf } from '../contact-of';
@@ -13,7 +13,7 @@ import { useRemove } from './use-remove';
 export function ResendPage(props: PersonPageProps): ReactNode {
   const { agreement, person } = props;
   const words = useWords(personWords);
-  const name = fullName(person.name, useLanguage());
+  const name = getDisplayName(person.name, useLanguage());
   const action = usePageChange(
     props,
     (api) => api.resend({ agreementId: agreement.id, participantId: person.id }),
@@ -27,7 +27,7 @@ export function ResendPage(props: PersonPageProps): ReactNode {
 export function RevokePage(props: PersonPageProps): ReactNode {
   const { agreement, person } = props;
   const words = useWords(personWords);
-  const name = fullName(person.name, useLanguage());
+  const name = getDisplayName(person.name, useLanguage());
   const action = usePageChange(
     props,
     (api) =>
@@ -44,6 +44,6 @@ export function RevokePage(props: PersonPageProps): ReactNode {
 }
 
 export function RemovePage(props: PersonPageProps): ReactNode {
-  const name = fullName(props.person.name, useLanguage());
+  const name = getDisplayName(props.person.name, useLanguage());
   return <ConfirmPage {...useWords(personWords).remove(name)} danger action={useRemove(props)} />;
 }

@@ -1,15 +1,14 @@
 import type { ParticipantAction } from '@handfast/core/api/views';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Labelled } from '@/components/card';
 import { Notice, Problem } from '@/components/notice';
-import { LABEL_LOOKS, ParticipantPill } from '@/components/pill';
+import { getLabelStyle, ParticipantPill } from '@/components/pill';
 import { Row, RowGroup } from '@/components/rows';
 import { SheetPage } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
-import { fullName } from '@/lang/people';
 import { personWords } from '@/lang/person';
 import { layout } from '@/theme';
 import { contactOf } from '../contact-of';
@@ -41,12 +40,12 @@ export function PersonPage(props: PersonPageProps): ReactNode {
     (action) => action !== 'correct_contact' || !person.actions.includes('edit'),
   );
   const run = (action: ParticipantAction): void =>
-    action === 'remove' && person.inviteState === 'not_sent'
+    action === 'remove' && !person.wasInvited
       ? removing.mutate()
       : show({ name: action, participantId: person.id });
 
   return (
-    <SheetPage title={fullName(person.name, language)}>
+    <SheetPage title={getDisplayName(person.name, language)}>
       <Card>
         <View style={layout.tight}>
           <View style={layout.spread}>
@@ -63,7 +62,7 @@ export function PersonPage(props: PersonPageProps): ReactNode {
           <Labelled label={words.contact[person.channel]}>{contactOf(person, agreement)}</Labelled>
         ) : null}
       </Card>
-      {trouble ? <Notice {...LABEL_LOOKS[person.label]} message={trouble} /> : null}
+      {trouble ? <Notice {...getLabelStyle(person.label)} message={trouble} /> : null}
       <RowGroup>
         {actions.map((action) => (
           <Row

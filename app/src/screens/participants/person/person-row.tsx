@@ -1,15 +1,14 @@
 import { showDate } from '@handfast/core/lang/dates';
-import { terms } from '@handfast/core/lang/terms';
+import { getDisplayName, terms } from '@handfast/core/lang/terms';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { Avatar } from '@/components/disc';
 import { Icon } from '@/components/icon';
-import { LABEL_LOOKS, ParticipantPill } from '@/components/pill';
+import { getLabelStyle, ParticipantPill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
-import { fullName } from '@/lang/people';
 import { layout, radius, space } from '@/theme';
 import { contactOf } from '../contact-of';
 import type { PersonPageProps } from '../pages';
@@ -26,7 +25,7 @@ function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode 
   const isShown = person.declineNote !== null || (agreement.isOwner && isRelevantToOwner);
   const reason = describeProblem(person, language);
   if (!isShown || !reason) return null;
-  const action = findFixAction(person, agreement, language);
+  const action = findFixAction(person, language);
   return (
     <View style={[styles.blocked, { backgroundColor: background }]}>
       <View style={styles.reason}>
@@ -39,7 +38,7 @@ function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode 
           kind="plain"
           small
           label={action.label}
-          spokenLabel={`${action.label}, ${fullName(person.name, language)}`}
+          spokenLabel={`${action.label}, ${getDisplayName(person.name, language)}`}
           onPress={() => show(action.page)}
         />
       )}
@@ -53,7 +52,7 @@ export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactN
   const messages = useWords(participantsWords);
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
-  const name = fullName(person.name, language);
+  const name = getDisplayName(person.name, language);
   const signatureStatus = person.signedAt
     ? messages.signedOn(showDate(person.signedAt, 'short', language))
     : person.voidedVersion && terms[language].voided(person.voidedVersion);
@@ -64,7 +63,7 @@ export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactN
         onPress={() => show({ name: 'person', participantId: person.id })}
         style={({ pressed }) => [styles.row, pressed && layout.pressed]}
       >
-        {hasAvatar && <Avatar name={person.name} tone={LABEL_LOOKS[person.label].tone} />}
+        {hasAvatar && <Avatar name={person.name} tone={getLabelStyle(person.label).tone} />}
         <View style={styles.content}>
           <View style={styles.headline}>
             <Text variant="strong" numberOfLines={2} style={styles.name}>

@@ -1,4 +1,4 @@
-import type { AgreementView, ParticipantView } from '@handfast/core/api/views';
+import type { ParticipantView } from '@handfast/core/api/views';
 import type { Language } from '@handfast/core/lang/language';
 import { terms } from '@handfast/core/lang/terms';
 import { participantsWords } from '@/lang/participants';
@@ -17,20 +17,15 @@ export function describeProblem(person: ParticipantView, language: Language): st
   return lines[label] ?? null;
 }
 
-/** Returns the first allowed action that resolves the participant's problem, or null. */
+/** Returns the row's button. It prefers an action on the participant, because the screen's footer offers Revise. */
 export function findFixAction(
-  person: ParticipantView,
-  agreement: AgreementView,
+  { id: participantId, channel, remedies }: ParticipantView,
   language: Language,
 ): { label: string; page: Page } | null {
   const { fix } = participantsWords[language];
-  const { id: participantId, label, channel, deliveryFailure, actions } = person;
-  if (label === 'signed') return null;
-  const isContactWrong =
-    label === 'wrong_contact' || (label === 'not_delivered' && deliveryFailure === 'refused');
-  if (isContactWrong && actions.includes('correct_contact')) {
+  if (remedies.includes('correct_contact')) {
     return { label: fix.correct_contact[channel], page: { name: 'correct_contact', participantId } };
   }
-  if (actions.includes('resend')) return { label: fix.resend, page: { name: 'resend', participantId } };
-  return agreement.actions.includes('revise') ? { label: fix.revise, page: { name: 'revise' } } : null;
+  if (remedies.includes('resend')) return { label: fix.resend, page: { name: 'resend', participantId } };
+  return remedies.includes('revise') ? { label: fix.revise, page: { name: 'revise' } } : null;
 }

@@ -1,9 +1,9 @@
+import { getDisplayName } from '@handfast/core/lang/terms';
 import { explain } from '@handfast/core/lang/errors';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/components/toast';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
-import { fullName } from '@/lang/people';
 import { personWords } from '@/lang/person';
 import { useAgreementChange } from '@/queries/agreement';
 import { doneIf } from '@/queries/done-if';
@@ -36,9 +36,9 @@ export function useRemove({
     agreementId,
     (api) => api.removeParticipant({ agreementId, participantId: person.id }).catch(doneIf('not_found')),
     () => {
-      const message = words.removed(fullName(name, language));
+      const message = words.removed(getDisplayName(name, language));
       show(null);
-      if (person.inviteState === 'not_sent') offerUndo(message, crypto.randomId());
+      if (!person.wasInvited && person.willBeInvited) offerUndo(message, crypto.randomId());
       else toast({ message });
     },
   );

@@ -6,6 +6,7 @@ import { Notice } from '@/components/notice';
 import { useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { sendingWords } from '@/lang/sending';
+import { AGREEMENT_LISTS_KEY } from '@/queries/agreement-list';
 import { agreementKey } from '@/queries/agreement';
 import { useDraftStore, useTextEdits } from '@/queries/drafts';
 import { doneIf } from '@/queries/done-if';
@@ -75,7 +76,7 @@ export function DeletePage({ agreement: { id: agreementId }, show }: PageProps):
       show(null);
       router.dismissTo('/');
       cache.removeQueries({ queryKey: agreementKey(agreementId) });
-      void cache.invalidateQueries({ queryKey: ['agreements'] });
+      void cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
     },
   });
   return <ConfirmPage {...useWords(sendingWords).delete} danger action={action} />;

@@ -1,3 +1,4 @@
+import { getDisplayName } from '@handfast/core/lang/terms';
 import type { AgreementView } from '@handfast/core/api/views';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/disc';
@@ -5,7 +6,7 @@ import { Notice, Problem } from '@/components/notice';
 import { Row, RowGroup } from '@/components/rows';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
-import { fullName, joinNames } from '@/lang/people';
+import { joinNames } from '@/lang/people';
 import { sendingWords } from '@/lang/sending';
 import { contactOf } from '../contact-of';
 import { useAddMe } from '../person/use-save-person';
@@ -25,7 +26,7 @@ export function Invitees({
   const me = participants.find(({ isYou }) => isYou);
   const leftOut = participants
     .filter(({ role, willBeInvited }) => role !== 'viewer' && !willBeInvited)
-    .map(({ name }) => fullName(name, language));
+    .map(({ name }) => getDisplayName(name, language));
   return (
     <>
       {(!me || me.role === 'viewer') && (
@@ -47,7 +48,7 @@ export function Invitees({
             <Row
               key={person.id}
               leading={<Avatar name={person.name} size={36} />}
-              label={fullName(person.name, language)}
+              label={getDisplayName(person.name, language)}
               detail={`${words.asked[person.role]} · ${words.by[person.channel]} ${contactOf(person, agreement)}`}
             />
           ))}

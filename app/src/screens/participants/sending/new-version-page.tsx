@@ -1,12 +1,13 @@
+import { getDisplayName } from '@handfast/core/lang/terms';
 import type { AgreementView } from '@handfast/core/api/views';
-import type { DraftText } from '@handfast/core/text/draft';
+import { EMPTY_DRAFT_TEXT, type DraftText } from '@handfast/core/text/draft';
 import { useState, type ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
 import { useLanguage, useWords } from '@/contexts/preferences';
-import { fullName, joinNames } from '@/lang/people';
+import { joinNames } from '@/lang/people';
 import { sendingWords } from '@/lang/sending';
-import { NO_TEXT, useDraftStore } from '@/queries/drafts';
+import { useDraftStore } from '@/queries/drafts';
 import { usePageChange } from '../use-page-change';
 import { Invitees } from './invitees';
 import { useDeadline } from './use-deadline';
@@ -26,7 +27,7 @@ export function NewVersionPage({ agreement, edits, onDone }: NewVersionPageProps
   const { expiresAt, field } = useDeadline();
   // Settled once, so that Retry repeats the same request even if a refresh has brought the new version by then.
   const [number] = useState((agreement.versionNumber ?? 0) + 1);
-  const { title, body } = edits ?? agreement.currentVersion ?? NO_TEXT;
+  const { title, body } = edits ?? agreement.currentVersion ?? EMPTY_DRAFT_TEXT;
   const action = usePageChange(
     { agreement, show: onDone },
     async (api) => {
@@ -45,7 +46,7 @@ export function NewVersionPage({ agreement, edits, onDone }: NewVersionPageProps
   );
   const voided = agreement.participants
     .filter(({ signedAt }) => signedAt)
-    .map(({ name }) => fullName(name, language));
+    .map(({ name }) => getDisplayName(name, language));
   return (
     <ConfirmPage
       title={words.newVersion.title(number)}

@@ -1,19 +1,14 @@
 import { allow, type Situation } from '@handfast/core/agreement/guards';
 import type { ExportedFile, ExportKind } from '@handfast/core/api/verify-views';
-import { verifyRecord } from '@handfast/core/checker/verify-record';
-import { refuse } from '@handfast/core/errors';
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
 import { readMoment } from '../agreements/store';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handler';
-import { limitVerifyMisses } from '../quotas';
 import { completedFiles } from './completed-files';
-import { findExport, recordExport } from './export-records';
-import { asFile, makePdf, openEdition } from './make-files';
+import { recordExport } from './export-records';
+import { asFile } from './exported-file';
+import { openEdition } from './load-export-source';
 import { makePackage } from './package';
-import { readRecord, createCheckTools } from './records';
-
-const codeIn = (typed: string): string => readVerificationCode(typed) ?? refuse('no_document');
+import { makePdf } from './render-pdf';
 
 /** Made afresh, in the caller's language. Null if the agreement is completed, even if only since it was read. */
 async function exportUnfinished(
@@ -48,18 +43,7 @@ async function exportCompleted(
   return file;
 }
 
-export const evidenceHandlers = {
-  verify: (context, { input, ip }) =>
-    limitVerifyMisses(context, ip, async () => {
-      const record = await readRecord(context.db, codeIn(input.code));
-      return verifyRecord(record, context.now(), createCheckTools(record, context.seal));
-    }),
-
-  checkCopy: (context, { input, ip }) =>
-    limitVerifyMisses(context, ip, async () => ({
-      file: await findExport(context, codeIn(input.code), input.sha256),
-    })),
-
+export const exportHandlers = {
   async exportFile(context, { caller, input: { agreementId, kind } }) {
     const situation = allow(await readMoment(context, agreementId), caller, `export_${kind}`);
     return (await exportUnfinished(context, situation, kind)) ?? exportCompleted(context, situation, kind);
