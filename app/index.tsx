@@ -2,9 +2,9 @@ import '@expo/metro-runtime';
 import { createHttpClient } from '@handfast/core/api/http-client';
 import { registerRootComponent } from 'expo';
 import { device } from '@/device/device';
-import { serverAddress } from '@/device/server-address';
+import { getServerUrl } from '@/device/server-address';
 import { Root } from '@/root';
 
-const services = { ...device, api: createHttpClient(serverAddress()) };
+const services = { ...device, api: createHttpClient(getServerUrl()) };
 
 registerRootComponent(() => <Root services={services} />);

@@ -1,4 +1,4 @@
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
 import { createSentAgreement, sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest } from '@handfast/dev/scenarios/signing';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
@@ -181,7 +181,7 @@ describe('Verify', () => {
     const { launchApp, agreement } = await setUpPhone();
     await launchApp('/v');
     await pressButton('Scan the QR code');
-    await fillField('Verification code', showVerificationCode(agreement.verificationCode));
+    await fillField('Verification code', formatVerificationCode(agreement.verificationCode));
     await pressButton('Verify');
     await expectText('Match');
   });

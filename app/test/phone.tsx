@@ -53,7 +53,7 @@ export function createPhone(serviceOverrides = {}) {
     /** Renders the whole app at `url`, signed in as `user` if given. A second call simulates a restart. */
     async launchApp(url = '/', user?) {
       if (!screen.isDetached) screen.unmount();
-      if (user) await createSignInStore(services, () => {}).start(user);
+      if (user) await createSignInStore(services, () => {}).startSession(user);
       const app = renderRouter('./src/app', {
         initialUrl: url,
         wrapper: ({ children }) => <Providers services={services}>{children}</Providers>,

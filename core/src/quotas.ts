@@ -23,7 +23,7 @@ export interface QuotaUse {
 }
 
 /** Takes the times, in milliseconds, of earlier uses, and gives those to keep. The window slides. */
-export function spend({ quota, count = 1 }: QuotaUse, uses: number[], now: Instant): number[] {
+export function consumeQuota({ quota, count = 1 }: QuotaUse, uses: number[], now: Instant): number[] {
   const { limit, window, refusal } = QUOTAS[quota];
   const time = Date.parse(now);
   const recent = uses.filter((use) => use > time - window);

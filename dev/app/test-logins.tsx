@@ -27,12 +27,12 @@ async function askInbox<T>(inboxUrl: string, body?: object): Promise<T> {
 }
 
 function LoginBar({ inboxUrl }: { inboxUrl: string }): ReactNode {
-  const { start } = useSession();
+  const { startSession } = useSession();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const logins = useQuery({ queryKey: ['test-logins'], queryFn: () => askInbox<Login[]>(inboxUrl) });
   const signIn = useMutation({
-    mutationFn: async (email: string) => start(await askInbox<Outputs['signIn']>(inboxUrl, { email })),
+    mutationFn: async (email: string) => startSession(await askInbox<Outputs['signIn']>(inboxUrl, { email })),
   });
   const error = logins.error ?? signIn.error;
   return (

@@ -1,9 +1,13 @@
-import { readEligibility } from '@handfast/core/accounts/eligibility';
-import { creationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
-import { depart, eraseDeparted, nobodyRemains } from '@handfast/core/agreement/erasure';
+import { parseEligibility } from '@handfast/core/accounts/eligibility';
+import { buildPasskeyCreationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
+import {
+  detachDeletedAccount,
+  eraseDeletedParticipants,
+  areAllPartiesErased,
+} from '@handfast/core/agreement/erasure';
 import { refuse } from '@handfast/core/errors';
-import { readEmail } from '@handfast/core/people/email';
-import { suggestionsFrom } from '@handfast/core/views/suggestions';
+import { parseEmail } from '@handfast/core/people/email';
+import { buildSuggestions } from '@handfast/core/views/suggestions';
 import { requireAccount, requireEligibleAccount, requireFreshAccount, type Handlers } from './callers';
 import { generateHex, generateId } from './random';
 
@@ -11,11 +15,11 @@ export const RP_ID = 'handfast.test';
 
 export const accountHandlers = {
   requestSignInCode(store, input) {
-    const email = readEmail(input.email, 'email');
+    const email = parseEmail(input.email, 'email');
     return { expiresAt: store.sendCode(email, email, null) };
   },
   signIn(store, input) {
-    const email = readEmail(input.email, 'email');
+    const email = parseEmail(input.email, 'email');
     store.useCode(email, null, input.code);
     const user = [...store.users.values()].find((known) => known.email === email) ?? {
       id: generateId(),
@@ -42,7 +46,7 @@ export const accountHandlers = {
   updateMe: (store, input, token) => Object.assign(requireAccount(store, token).user, input),
   confirmEligibility(store, input, token) {
     const { user } = requireAccount(store, token);
-    const eligibility = readEligibility(input, store.now()) ?? refuse('under_age', { field: 'birthDate' });
+    const eligibility = parseEligibility(input, store.now()) ?? refuse('under_age', { field: 'birthDate' });
     if (user.eligibilityConfirmedAt) return user;
     return Object.assign(user, eligibility, { eligibilityConfirmedAt: store.now() });
   },
@@ -51,10 +55,10 @@ export const accountHandlers = {
     store.users.delete(account.userId);
     for (const id of [...store.agreements.keys()]) {
       store.applyChange(id, (change) => {
-        depart(change, account);
-        eraseDeparted(change);
+        detachDeletedAccount(change, account);
+        eraseDeletedParticipants(change);
       });
-      if (nobodyRemains(store.getAgreement(id).state)) store.agreements.delete(id);
+      if (areAllPartiesErased(store.getAgreement(id).state)) store.agreements.delete(id);
     }
     return {};
   },
@@ -69,7 +73,7 @@ export const accountHandlers = {
   },
   beginPasskey(store, _input, token) {
     const { user } = requireFreshAccount(store, token);
-    return creationOptions(
+    return buildPasskeyCreationOptions(
       {
         rpId: RP_ID,
         challenge: generateHex(32),
@@ -102,7 +106,7 @@ export const accountHandlers = {
       ({ state }) => state.agreement.ownerId === owner.userId,
     );
     return {
-      items: suggestionsFrom(
+      items: buildSuggestions(
         owned.flatMap(({ state }) => state.participants),
         owner,
       ),

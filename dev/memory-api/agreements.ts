@@ -1,6 +1,6 @@
-import { findAccountRow } from '@handfast/core/agreement/access';
+import { findAccountParticipant } from '@handfast/core/agreement/access';
 import { ACTIONS, type ActionName } from '@handfast/core/agreement/actions';
-import { allow } from '@handfast/core/agreement/guards';
+import { authorizeAction } from '@handfast/core/agreement/guards';
 import { createAgreement } from '@handfast/core/agreement/lifecycle';
 import type { Status, Version } from '@handfast/core/agreement/model';
 import type { AgreementSummary, VersionListing } from '@handfast/core/api/views';
@@ -8,8 +8,13 @@ import { diffVersions } from '@handfast/core/diff/diff-versions';
 import { refuse } from '@handfast/core/errors';
 import { LIMITS } from '@handfast/core/limits';
 import { agreementSummary, agreementView } from '@handfast/core/views/agreement';
-import { historyView, signatureViews } from '@handfast/core/views/history';
-import { listVersions, previousReadable, readVersion, versionView } from '@handfast/core/views/versions';
+import { historyView, buildSignatureViews } from '@handfast/core/views/history';
+import {
+  listVersions,
+  findPreviousReadableNumber,
+  requireReadableVersion,
+  versionView,
+} from '@handfast/core/views/versions';
 import { requireEligibleAccount, requireParty, type Handlers } from './callers';
 import type { Store } from './store';
 
@@ -33,7 +38,7 @@ function listReadableVersions(store: Store, token: string, id: string): VersionL
 }
 
 function getReadableVersion(store: Store, token: string, id: string, number: number): Version {
-  return readVersion(
+  return requireReadableVersion(
     store.beginChange(id),
     requireParty(store, token),
     store.getAgreement(id).versions[number - 1],
@@ -51,14 +56,16 @@ export const agreementHandlers = {
     return agreementView(store.beginChange(input.id), owner);
   },
   deleteAgreement(store, { agreementId }, token) {
-    allow(store.beginChange(agreementId), requireParty(store, token), 'delete');
+    authorizeAction(store.beginChange(agreementId), requireParty(store, token), 'delete');
     store.agreements.delete(agreementId);
     return {};
   },
   listAgreements(store, { status, cursor }, token) {
     const caller = requireEligibleAccount(store, token);
     const all = [...store.agreements.values()]
-      .filter(({ state }) => state.agreement.ownerId === caller.userId || findAccountRow(state, caller))
+      .filter(
+        ({ state }) => state.agreement.ownerId === caller.userId || findAccountParticipant(state, caller),
+      )
       .map(({ state }) => agreementSummary({ state, now: store.now() }, caller))
       .filter((summary) => !status || getListStatuses(summary).includes(status))
       .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
@@ -72,7 +79,7 @@ export const agreementHandlers = {
   getVersion: (store, { agreementId, number }, token) =>
     versionView(getReadableVersion(store, token, agreementId, number)),
   getDiff(store, { agreementId, number, from }, token) {
-    const earlier = previousReadable(listReadableVersions(store, token, agreementId), number);
+    const earlier = findPreviousReadableNumber(listReadableVersions(store, token, agreementId), number);
     const [start, to] = [from ?? earlier, getReadableVersion(store, token, agreementId, number)];
     return { diff: start ? diffVersions(getReadableVersion(store, token, agreementId, start), to) : null };
   },
@@ -83,7 +90,7 @@ export const agreementHandlers = {
       store.getAgreement(agreementId).events,
     ),
   listSignatures: (store, { agreementId }, token) => ({
-    items: signatureViews(
+    items: buildSignatureViews(
       store.beginChange(agreementId),
       requireParty(store, token),
       store.getAgreement(agreementId).signatures,

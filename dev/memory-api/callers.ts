@@ -5,7 +5,7 @@ import type { Input } from '@handfast/core/api/requests';
 import type { Operation } from '@handfast/core/api/routes';
 import type { UserView } from '@handfast/core/api/views';
 import { refuse } from '@handfast/core/errors';
-import { guestOf, requireActive } from '@handfast/core/signing/entry';
+import { toGuestCaller, requireActive } from '@handfast/core/signing/lifecycle';
 import type { Store } from './store';
 
 export type Handlers = {
@@ -43,6 +43,6 @@ export function requireCeremony(store: Store, token: string): Ceremony {
 
 export function requireParty(store: Store, token: string): Caller {
   return store.ceremonyTokens.has(token)
-    ? guestOf(findActiveCeremony(store, token))
+    ? toGuestCaller(findActiveCeremony(store, token))
     : requireEligibleAccount(store, token);
 }

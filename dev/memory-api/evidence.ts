@@ -1,8 +1,8 @@
-import { allow } from '@handfast/core/agreement/guards';
+import { authorizeAction } from '@handfast/core/agreement/guards';
 import { statusOf } from '@handfast/core/agreement/progress';
 import { verifyRecord } from '@handfast/core/checker/verify-record';
 import { refuse } from '@handfast/core/errors';
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { utf8ToBytes } from '@noble/hashes/utils';
 import { requireParty, type Handlers } from './callers';
 import { PUBLIC_URL, sha256, type StoredAgreement, type Store } from './store';
@@ -10,7 +10,7 @@ import { PUBLIC_URL, sha256, type StoredAgreement, type Store } from './store';
 export const SEAL_FINGERPRINT = sha256('no seal');
 
 function findByCode(store: Store, typed: string): StoredAgreement {
-  const code = readVerificationCode(typed);
+  const code = parseVerificationCode(typed);
   return (
     [...store.agreements.values()].find(
       ({ state }) => state.version && state.agreement.verificationCode === code,
@@ -42,13 +42,13 @@ export const evidenceHandlers = {
     };
     return verifyRecord(record, store.now(), {
       sha256,
-      sealHolds: () => true,
-      assertionHolds: async () => true,
+      verifySeal: () => true,
+      verifyAssertion: async () => true,
     });
   },
   /** The file is the record as JSON: typesetting and sealing need the server. */
   exportFile(store, { agreementId, kind }, token) {
-    const { state, now } = allow(
+    const { state, now } = authorizeAction(
       store.beginChange(agreementId),
       requireParty(store, token),
       `export_${kind}`,

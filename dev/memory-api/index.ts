@@ -1,4 +1,4 @@
-import { passTime } from '@handfast/core/agreement/lifecycle';
+import { applyDueDeadlines } from '@handfast/core/agreement/lifecycle';
 import { createClient } from '@handfast/core/api/client';
 import { parseInput } from '@handfast/core/api/requests';
 import { ROUTES, type Operation } from '@handfast/core/api/routes';
@@ -59,7 +59,7 @@ export function createMemoryApi(): MemoryApi {
     waitForJobs: async () => undefined,
     async advanceClock(milliseconds) {
       store.clockOffset += milliseconds;
-      for (const id of store.agreements.keys()) store.applyChange(id, passTime);
+      for (const id of store.agreements.keys()) store.applyChange(id, applyDueDeadlines);
     },
   };
 }

@@ -1,31 +1,31 @@
-import { requestOptions } from '@handfast/core/accounts/passkeys';
+import { buildPasskeyRequestOptions } from '@handfast/core/accounts/passkeys';
 import { belongsTo } from '@handfast/core/agreement/access';
 import type { Change } from '@handfast/core/agreement/change';
-import { disownLink, inviteeOf, landingOf, renewLink } from '@handfast/core/agreement/links';
+import { disownLink, requireInvitee, buildLandingView, renewLink } from '@handfast/core/agreement/links';
 import type { Ceremony, Link } from '@handfast/core/agreement/model';
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import { refuse } from '@handfast/core/errors';
 import { hashStatement } from '@handfast/core/evidence/hashes';
 import { maskContact } from '@handfast/core/people/contact';
-import * as entry from '@handfast/core/signing/entry';
+import * as entry from '@handfast/core/signing/lifecycle';
 import { sign } from '@handfast/core/signing/sign';
 import * as steps from '@handfast/core/signing/steps';
 import { ceremonyView } from '@handfast/core/views/ceremony';
-import { receiptFor } from '@handfast/core/views/receipt';
+import { buildReceipt } from '@handfast/core/views/receipt';
 import { RP_ID } from './accounts';
 import { requireAccount, requireCeremony, requireEligibleAccount, type Handlers } from './callers';
 import { SEAL_FINGERPRINT } from './evidence';
 import { generateHex } from './random';
 import { sha256, type Store } from './store';
 
-type Attempt = steps.Attempt & { accountName: string | null; registered: Store['passkeys'] };
+type Attempt = steps.CeremonyContext & { accountName: string | null; registered: Store['passkeys'] };
 
 const getLink = (store: Store, token: string): Link => store.links.get(token) ?? refuse('not_found');
 const getStartedCeremony = (store: Store, id = ''): Ceremony =>
   store.ceremonies.get(id) ?? refuse('ceremony_expired');
 
 function loadAttempt(store: Store, ceremony: Ceremony): Attempt {
-  const row = store.beginChange(ceremony.agreementId).participant(ceremony.participantId);
+  const row = store.beginChange(ceremony.agreementId).getParticipant(ceremony.participantId);
   const user = [...store.users.values()].find(({ id, email }) => belongsTo(row, { userId: id, email }));
   const registered = store.passkeys.filter(({ userId }) => userId === user?.id);
   return { ceremony, registered, hasPasskey: registered.length > 0, accountName: user?.legalName ?? null };
@@ -46,7 +46,7 @@ function applyStep(
 export const signingHandlers = {
   readLink(store, { linkToken }, token) {
     const link = getLink(store, linkToken);
-    return landingOf(
+    return buildLandingView(
       store.beginChange(link.agreementId),
       link,
       store.sessions.has(token) ? requireAccount(store, token) : null,
@@ -81,7 +81,7 @@ export const signingHandlers = {
   },
   passCode(store, { ceremonyId, code }) {
     const ceremony = applyStep(store, getStartedCeremony(store, ceremonyId), (change, attempt) => {
-      store.useCode(inviteeOf(change, attempt.ceremony).row.id, ceremonyId, code);
+      store.useCode(requireInvitee(change, attempt.ceremony).row.id, ceremonyId, code);
       return entry.passCode(change, attempt.ceremony, attempt.accountName);
     });
     const token = generateHex(32);
@@ -115,7 +115,7 @@ export const signingHandlers = {
   challengePasskey(store, _input, token) {
     const attempt = loadAttempt(store, requireCeremony(store, token));
     const statement = steps.passkeyStatement(store.beginChange(attempt.ceremony.agreementId), attempt);
-    return requestOptions({
+    return buildPasskeyRequestOptions({
       rpId: RP_ID,
       challenge: hashStatement(sha256, statement),
       registered: attempt.registered,
@@ -147,7 +147,7 @@ export const signingHandlers = {
     return store.applyChange(attempt.ceremony.agreementId, (change) => {
       const signature = sign(change, attempt, claim, observed);
       store.getAgreement(signature.agreementId).signatures.push({ ...signature, drawnImagePng });
-      return receiptFor(change, signature);
+      return buildReceipt(change, signature);
     });
   },
 } satisfies Partial<Handlers>;

@@ -1,6 +1,6 @@
-import { newCode, readCode, tryCode, type StoredCode } from '@handfast/core/accounts/codes';
+import { newCode, parseOneTimeCode, checkCodeAttempt, type StoredCode } from '@handfast/core/accounts/codes';
 import { Change, type RuleContext } from '@handfast/core/agreement/change';
-import { erasedSignatureFields, rosterWithout } from '@handfast/core/agreement/erasure';
+import { erasedSignatureFields, redactRosterEntry } from '@handfast/core/agreement/erasure';
 import type { AgreementEvent } from '@handfast/core/agreement/events';
 import { recordDeliveryFailure } from '@handfast/core/agreement/invitations';
 import { newLink } from '@handfast/core/agreement/links';
@@ -9,7 +9,7 @@ import type { AgreementState, Ceremony, Link, Signature, Version } from '@handfa
 import type { CopyCheck } from '@handfast/core/api/verify-views';
 import type { PasskeyView, UserView } from '@handfast/core/api/views';
 import { refuse } from '@handfast/core/errors';
-import { spend, type QuotaUse } from '@handfast/core/quotas';
+import { consumeQuota, type QuotaUse } from '@handfast/core/quotas';
 import type { Instant } from '@handfast/core/time';
 import { sha256 as digest } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
@@ -53,7 +53,7 @@ export class Store {
       newId: generateId,
       randomHex: generateHex,
       sha256,
-      phoneRefusal: () => null,
+      findPhoneError: () => null,
     };
   }
 
@@ -106,7 +106,7 @@ export class Store {
 
   useCode(holder: string, ceremonyId: string | null, typed: string): void {
     const code = this.codes.get(holder);
-    const miss = tryCode(code, { digest: readCode(typed), ceremonyId }, this.now());
+    const miss = checkCodeAttempt(code, { digest: parseOneTimeCode(typed), ceremonyId }, this.now());
     if (!code || !miss) return void this.codes.delete(holder);
     code.attemptsLeft = miss.attemptsLeft;
     throw miss.refusal;
@@ -114,7 +114,7 @@ export class Store {
 
   private spend(use: QuotaUse): void {
     const key = `${use.quota} ${use.subject}`;
-    this.quotas.set(key, spend(use, this.quotas.get(key) ?? [], this.now()));
+    this.quotas.set(key, consumeQuota(use, this.quotas.get(key) ?? [], this.now()));
   }
 
   private apply(stored: StoredAgreement, { type, payload, at }: AgreementEvent): void {
@@ -132,7 +132,7 @@ export class Store {
     );
     stored.versions = stored.versions.map((version) => ({
       ...version,
-      roster: version.roster && rosterWithout(version.roster, payload),
+      roster: version.roster && redactRosterEntry(version.roster, payload),
     }));
   }
 

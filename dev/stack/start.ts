@@ -3,7 +3,7 @@ import { createHttpClient } from '@handfast/core/api/http-client';
 import { sweep } from '@handfast/server/jobs/sweep';
 import { createSmsSender } from '@handfast/server/messages/sms';
 import { createMailer } from '@handfast/server/messages/smtp';
-import type { WorkerOptions } from '@handfast/server/pdf/lane';
+import type { WorkerOptions } from '@handfast/server/pdf/worker-queue';
 import { createPdfRenderer } from '@handfast/server/pdf/renderer';
 import { createServer, type Server } from '@handfast/server/server';
 import { readSettings } from '@handfast/server/settings';

@@ -1,15 +1,15 @@
 import { isRefusal } from '@handfast/core/errors';
-import { spend, type QuotaUse } from '@handfast/core/quotas';
+import { consumeQuota, type QuotaUse } from '@handfast/core/quotas';
 import type { Instant } from '@handfast/core/time';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import type { Context } from './context';
-import { prepared, type Db } from './db/database';
+import { cachePerConnection, type Db } from './db/database';
 import { buildInputTable } from './db/json-rows';
 import { quotas } from './db/schema';
 import { hmac } from './secrets';
 
-const readUses = prepared((db) =>
+const readUses = cachePerConnection((db) =>
   db
     .select({ uses: quotas.uses })
     .from(quotas)
@@ -19,7 +19,7 @@ const readUses = prepared((db) =>
 
 const inputRows = buildInputTable(getTableColumns(quotas), 'rows');
 
-const getLockStatement = prepared((db) =>
+const getLockStatement = cachePerConnection((db) =>
   db
     .insert(quotas)
     .select(sql`select * from ${inputRows}`)
@@ -28,7 +28,7 @@ const getLockStatement = prepared((db) =>
     .prepare('lock_quotas'),
 );
 
-const getWriteStatement = prepared((db) =>
+const getWriteStatement = cachePerConnection((db) =>
   db
     .insert(quotas)
     .select(sql`select * from ${inputRows}`)
@@ -63,7 +63,7 @@ async function updateQuotas(
 
 /** Spends within the caller's transaction, so that a refused action costs nothing. */
 export function spendQuotas(context: Context, tx: Db, uses: QuotaUse[]): Promise<void> {
-  return updateQuotas(context, tx, uses, spend);
+  return updateQuotas(context, tx, uses, consumeQuota);
 }
 
 export function refundQuota(context: Context, use: QuotaUse): Promise<void> {
@@ -75,11 +75,11 @@ export function refundQuota(context: Context, use: QuotaUse): Promise<void> {
 /** Refuses if the quota is used up, and spends nothing. */
 export async function requireQuota(context: Context, db: Db, use: QuotaUse): Promise<void> {
   const [row] = await readUses(db).execute({ key: getQuotaKey(context, use) });
-  spend(use, row?.uses ?? [], context.now());
+  consumeQuota(use, row?.uses ?? [], context.now());
 }
 
 /** An IPv6 household holds a whole /64. */
-export function networkOf(ip: string): string {
+export function getNetworkPrefix(ip: string): string {
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
@@ -90,7 +90,7 @@ export async function limitVerifyMisses<T>(
   ip: string,
   lookUp: () => Promise<T>,
 ): Promise<T> {
-  const use: QuotaUse = { quota: 'verifyMisses', subject: networkOf(ip) };
+  const use: QuotaUse = { quota: 'verifyMisses', subject: getNetworkPrefix(ip) };
   await requireQuota(context, context.db, use);
   try {
     return await lookUp();

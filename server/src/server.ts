@@ -9,7 +9,7 @@ import { agreements } from './db/schema';
 import { createSeal } from './evidence/seal';
 import { createApp } from './http/app';
 import { startBackgroundWork, type BackgroundWork } from './jobs/background';
-import { faultOf } from './log';
+import { redactError } from './redact-error';
 import { StartError } from './settings';
 
 export interface Server {
@@ -38,7 +38,7 @@ async function requireKnownSeals(context: Context, after = ''): Promise<void> {
     .orderBy(fingerprint)
     .limit(1);
   if (!next) return;
-  if (!context.seal.trusted.has(next.fingerprint)) {
+  if (!context.seal.trustedCertificates.has(next.fingerprint)) {
     throw new StartError(
       `SEAL_OLD_CERTS_FILE lacks the certificate ${next.fingerprint}, which sealed stored agreements.`,
     );
@@ -66,7 +66,7 @@ async function drain(http: HttpServer): Promise<void> {
 export function createServer(services: Services): Server {
   const { settings, logger } = services;
   const database = openDatabase(settings.databaseUrl, (error) =>
-    logger.warn({ fault: faultOf(error) }, 'database connection lost'),
+    logger.warn({ fault: redactError(error) }, 'database connection lost'),
   );
   const context: Context = { ...services, ...database, seal: createSeal(settings.seal) };
   // Idle connections outlast a proxy's usual minute, so that it never reuses one that we are closing.

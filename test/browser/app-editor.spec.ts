@@ -1,4 +1,4 @@
-import { hashGroups } from '@handfast/core/evidence/show-hash';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
 import { clickButton, expectNoAxeViolations, fillField, getVisibleText, openApp } from './app-actions';
 import { expect, test } from './app-fixtures';
 import { freezeDraft, getAgreementId, submitSheet, writeDraft } from './app-owner-actions';
@@ -20,7 +20,7 @@ test('Acceptance check 3: freezing a draft creates version 1 with a 64-character
   expect(status).toBe('draft');
   expect(currentVersion.sha256).toMatch(/^[\da-f]{64}$/);
   await expect(getVisibleText(page, 'Version 1 · SHA-256')).toBeVisible();
-  await expect(getVisibleText(page, hashGroups(currentVersion.sha256).join(' '))).toBeVisible();
+  await expect(getVisibleText(page, splitHashIntoGroups(currentVersion.sha256).join(' '))).toBeVisible();
   await expect(getVisibleText(page, 'Draft')).toBeVisible();
   await expectNoAxeViolations(page);
 });

@@ -1,4 +1,4 @@
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import { buildLoanBody } from '@handfast/dev/samples/texts';
 import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
 import { getLinkToken, signAsGuest, signAsUser } from '@handfast/dev/scenarios/signing';
@@ -167,5 +167,5 @@ test('a rejected final copy is shown on the row of a signer', async ({ page, bac
   await signAsUser(backend, owner, id);
   await backend.waitForJobs();
   await openApp(page, backend, owner, `/agreements/${id}`);
-  await expect(getVisibleText(page, terms.en.deliveryFailure.email.refused)).toBeVisible();
+  await expect(getVisibleText(page, glossary.en.deliveryFailure.email.refused)).toBeVisible();
 });

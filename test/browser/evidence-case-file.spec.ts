@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
 import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest } from '@handfast/dev/scenarios/signing';
 import { createPerson } from '@handfast/dev/scenarios/users';
@@ -31,7 +31,7 @@ test('Acceptance check 7: after the last signature, the Case file shows Complete
 
   await expect(getVisibleText(page, 'Completed')).toBeVisible();
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
-  await expect(getVisibleText(page, showVerificationCode(agreement.verificationCode!))).toBeVisible();
+  await expect(getVisibleText(page, formatVerificationCode(agreement.verificationCode!))).toBeVisible();
 });
 
 test('Acceptance check 10: the exported package has the PDF, JSON files and PNGs, and an export record', async ({

@@ -1,6 +1,6 @@
-import { hashGroups } from '@handfast/core/evidence/show-hash';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Page } from '@playwright/test';
 import QRCode from 'qrcode';
 import { createCompletedAgreement, createPendingAgreement, exportBytes } from '../evidence/scenarios';
@@ -27,9 +27,11 @@ test('Acceptance check 8: scanning the Case file’s QR code shows Match, the ha
   await runWithFakeCamera(qrCodePng, async (scannerPage) => {
     await openApp(scannerPage, backend, null, '/v');
     await expect(getVisibleText(scannerPage, 'Match')).toBeVisible();
-    await expect(getVisibleText(scannerPage, hashGroups(signature.versionSha256).join(' '))).toBeVisible();
     await expect(
-      getVisibleText(scannerPage, showDate(signature.signedAt, 'full', 'en', 'Europe/London')),
+      getVisibleText(scannerPage, splitHashIntoGroups(signature.versionSha256).join(' ')),
+    ).toBeVisible();
+    await expect(
+      getVisibleText(scannerPage, formatDate(signature.signedAt, 'full', 'en', 'Europe/London')),
     ).toBeVisible();
   });
 });
@@ -61,7 +63,7 @@ for (const [surface, urlKey] of [
       await page.goto(`${backend[urlKey]}/v`);
       await clickButton(page, 'Scan the QR code');
       await expect(page.getByText(/The camera .* Type the code instead/)).toBeVisible();
-      await submitCode(page, ` ${showVerificationCode(code).toLowerCase()} `);
+      await submitCode(page, ` ${formatVerificationCode(code).toLowerCase()} `);
       await expect(getVisibleText(page, 'Match')).toBeVisible();
     });
 

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import { LIFETIME } from '@handfast/core/limits';
 import { buildLoanBody } from '@handfast/dev/samples/texts';
 import { sendNextVersion } from '@handfast/dev/scenarios/agreements';
@@ -62,7 +62,7 @@ test('a witness invited by SMS waits on Review, then signs when the turn comes',
   await startSigningFromReview(page);
   await drawSignature(page);
   await getButton(page, 'Continue').click();
-  await expect(page.getByText(terms.en.consent.witness)).toBeInViewport();
+  await expect(page.getByText(glossary.en.consent.witness)).toBeInViewport();
   await getButton(page, 'Confirm and sign').click();
   await expect(getHeading(page, 'You signed version 1 as a witness')).toBeVisible();
 });

@@ -130,6 +130,6 @@ test('after revise and resume, begin starts a new ceremony', async () => {
   await flow.sign();
   expect(getStage(flow)).toBe('blocked');
   await flow.backToReview();
-  await flow.begin(version);
+  await flow.beginSigning(version);
   expect(getStage(flow)).toBe('otp');
 });

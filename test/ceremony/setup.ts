@@ -50,7 +50,7 @@ export async function setUpCeremony(targetStage: string, serviceOverrides = {}) 
   const flow = await reloadFlow();
   const getLastCode = () => backend.mailbox.getLastCode(user.contact);
   const stageActions = {
-    start: () => flow.begin(version),
+    start: () => flow.beginSigning(version),
     otp: () => flow.enterCode(getLastCode()),
     passkey: flow.presentPasskey,
     device_auth: flow.unlock,

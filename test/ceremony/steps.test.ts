@@ -21,7 +21,7 @@ test('without an unlock service the signature has no device_auth factor', async 
 test.each(['title', 'body'])('begin sends no code if the %s does not match the hash', async (field) => {
   const { flow, version, countCodes } = await setUpCeremony('start');
   const codeCount = countCodes();
-  await flow.begin({ ...version, [field]: 'Altered' });
+  await flow.beginSigning({ ...version, [field]: 'Altered' });
   expect(flow.getState().problem).toMatchObject({ code: 'hash_mismatch' });
   expect(countCodes()).toBe(codeCount);
 });
@@ -58,7 +58,7 @@ test('a cancelled unlock prompt keeps the step', async () => {
 test('a flow that signed version 1 signs version 2 with a new code', async () => {
   const { flow, backend, owner, agreementId, advanceTo } = await setUpCeremony('done');
   await sendNextVersion(backend, owner, agreementId, 'The ladder comes back by Monday.');
-  await flow.begin(await owner.api.getVersion({ agreementId, number: 2 }));
+  await flow.beginSigning(await owner.api.getVersion({ agreementId, number: 2 }));
   expect(getStage(flow)).toBe('otp');
   await advanceTo('done');
   expect(flow.getState().receipt?.versionNumber).toBe(2);

@@ -1,4 +1,4 @@
-import { versionJson } from '@handfast/core/evidence/hashes';
+import { serializeVersion } from '@handfast/core/evidence/hashes';
 import { addParticipant, sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest } from '@handfast/dev/scenarios/signing';
 import { createPerson } from '@handfast/dev/scenarios/users';
@@ -24,7 +24,7 @@ async function rewriteChain() {
     ...(await owner.api.getVersion({ agreementId, number: 1 })),
     body: 'The ladder is a gift.',
   };
-  const versionHash = sha256(versionJson(version));
+  const versionHash = sha256(serializeVersion(version));
   const { items } = await owner.api.getHistory({ agreementId });
   const events = JSON.parse(JSON.stringify(items).replaceAll(version.sha256, versionHash));
   const head = rehashEvents(events);

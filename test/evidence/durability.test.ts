@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { signAsGuest, startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { createPerson } from '@handfast/dev/scenarios/users';
 import { findFreePort } from '@handfast/dev/stack/ports';
@@ -100,7 +100,7 @@ test('A sealed PDF that was replaced in the database is not served', async () =>
 
 test('A QR code printed under an earlier public URL matches without a sign-in', async () => {
   const { code } = await createCompletedAgreement(server);
-  const scannedCode = readVerificationCode(`https://old.example.org/v/${code}`)!;
+  const scannedCode = parseVerificationCode(`https://old.example.org/v/${code}`)!;
   expect((await server.api.verify({ code: scannedCode })).result).toBe('match');
 });
 

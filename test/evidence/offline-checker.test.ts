@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { MAX_PACKAGE_BYTES, NotCheckable } from '@handfast/core/checker/package-files';
+import { MAX_PACKAGE_BYTES, UncheckablePackageError } from '@handfast/core/checker/package-files';
 import { canonicalJson } from '@handfast/core/evidence/hashes';
 import { packageTools } from '@handfast/server/evidence/package-tools';
 import fc from 'fast-check';
@@ -61,16 +61,16 @@ describe('A stored passkey assertion', () => {
   const statementHash = sha256(canonicalJson(first.statement));
 
   test('verifies against its statement', async () => {
-    expect(await packageTools.assertionHolds(first.assertion, statementHash)).toBe(true);
+    expect(await packageTools.verifyAssertion(first.assertion, statementHash)).toBe(true);
   });
 
   test('fails against another statement', async () => {
-    expect(await packageTools.assertionHolds(second.assertion, statementHash)).toBe(false);
+    expect(await packageTools.verifyAssertion(second.assertion, statementHash)).toBe(false);
   });
 
   test('fails with the signature of another assertion', async () => {
     const assertion = { ...first.assertion, signature: second.assertion.signature };
-    expect(await packageTools.assertionHolds(assertion, statementHash)).toBe(false);
+    expect(await packageTools.verifyAssertion(assertion, statementHash)).toBe(false);
   });
 });
 
@@ -124,7 +124,7 @@ describe('Generated packages', () => {
         const zip = fixtureZip.slice();
         zip[zip.length - offset] ^= mask;
         const outcome = await getFaultCodes(zip).catch((error) => error);
-        expect(outcome).toBeOneOf([expect.any(Array), expect.any(NotCheckable)]);
+        expect(outcome).toBeOneOf([expect.any(Array), expect.any(UncheckablePackageError)]);
       },
     );
     await fc.assert(property, { seed: 4, numRuns: 100 });

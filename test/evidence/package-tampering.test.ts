@@ -1,7 +1,7 @@
 import { sign } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { headJson } from '@handfast/core/evidence/hashes';
+import { serializeChainHead } from '@handfast/core/evidence/hashes';
 import { ensureSealKey } from '@handfast/dev/stack/seal-key';
 import { strToU8, unzipSync, type Unzipped } from 'fflate';
 import { describe, expect, test } from 'vitest';
@@ -107,9 +107,9 @@ test('A package rewritten and sealed with another key fails the expected fingerp
   const signWithOtherKey = (data: string) => sign('sha256', Buffer.from(data), otherKey);
   const files = { ...unzipSync(originalZip), 'seal.pem': await readFile(SEAL_CERT_FILE) };
   rewriteChain(files);
-  editAgreement(({ id, head }) => (head.seal = signWithOtherKey(headJson(id, head)).toString('base64')))(
-    files,
-  );
+  editAgreement(
+    ({ id, head }) => (head.seal = signWithOtherKey(serializeChainHead(id, head)).toString('base64')),
+  )(files);
   rewriteChecksums(files, signWithOtherKey);
   expect(await getFaultCodes(packFiles(files), sealFingerprint)).toEqual(['other_certificate']);
 });

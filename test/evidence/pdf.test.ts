@@ -1,6 +1,6 @@
-import { hashGroups } from '@handfast/core/evidence/show-hash';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { terms } from '@handfast/core/lang/terms';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { glossary } from '@handfast/core/lang/glossary';
 import { createFrozenDraft, createSentAgreement } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest, startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { createPerson, signUp } from '@handfast/dev/scenarios/users';
@@ -34,14 +34,14 @@ describe('A completed PDF', async () => {
     expect(pageTexts.length).toBeGreaterThan(1);
     for (const [index, text] of pageTexts.entries()) {
       expect(text).toContain('Hash of version 3');
-      expect(text).toContain(hashGroups(versionHash).join(' '));
-      expect(text).toContain(showVerificationCode(code));
+      expect(text).toContain(splitHashIntoGroups(versionHash).join(' '));
+      expect(text).toContain(formatVerificationCode(code));
       expect(text).toContain(`Page ${index + 1} of ${pageTexts.length}`);
     }
   });
 
   test.each([
-    terms.en.disclaimer,
+    glossary.en.disclaimer,
     'Checked by the server',
     'Reported by the device',
     'Declared by the person',

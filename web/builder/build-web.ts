@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { bundle } from './bundle';
-import { markSvg } from './drawings';
+import { logoSvg } from './drawings';
 import { pageHtml } from './page';
 
 const PAGES = ['index', 'sign', 'verify', 'notices'];
@@ -21,8 +21,8 @@ async function writeServed(path: string, contents: Uint8Array | string): Promise
 /** Writes each page, and under `assets/` the files that they load, named by their content. */
 export async function buildWeb(outDir: string): Promise<void> {
   const styles = await bundle('styles/index.css');
-  const icon = `assets/icon-${createHash('sha256').update(markSvg).digest('hex').slice(0, 8)}.svg`;
-  const files = new Map<string, Uint8Array | string>([[icon, markSvg], ...styles.others]);
+  const icon = `assets/icon-${createHash('sha256').update(logoSvg).digest('hex').slice(0, 8)}.svg`;
+  const files = new Map<string, Uint8Array | string>([[icon, logoSvg], ...styles.others]);
   for (const page of PAGES) {
     const { path, text, others } = await bundle(`pages/${page}.tsx`);
     others.forEach(([name, contents]) => files.set(name, contents));

@@ -2,7 +2,7 @@ import { LOGO, renderLogoSvg } from '@handfast/core/logo';
 import * as ionicons from 'ionicons/icons';
 import { ICON_NAMES } from '../src/ui/icon-names';
 
-export const markSvg = renderLogoSvg(LOGO.size);
+export const logoSvg = renderLogoSvg(LOGO.size);
 
 function symbol(name: string, side: number, svg: string): string {
   return `<symbol id="icon-${name}" viewBox="0 0 ${side} ${side}">${svg.replace(/^.*?<svg[^>]*>|<\/svg>$/g, '')}</symbol>`;
@@ -13,4 +13,4 @@ const icons = ICON_NAMES.map((name) => {
   return symbol(name, 512, ionicons[exported as keyof typeof ionicons]);
 });
 
-export const sprite = `<svg hidden>${symbol('mark', LOGO.size, markSvg)}${icons.join('')}</svg>`;
+export const sprite = `<svg hidden>${symbol('mark', LOGO.size, logoSvg)}${icons.join('')}</svg>`;

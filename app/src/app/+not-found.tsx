@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/dead-ends';
+export { NotFoundScreen as default } from '@/screens/error-screens';

@@ -1,2 +1,2 @@
 export { Shell as default } from '@/navigation/shell';
-export { CrashScreen as ErrorBoundary } from '@/screens/dead-ends';
+export { CrashScreen as ErrorBoundary } from '@/screens/error-screens';

@@ -1,16 +1,16 @@
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { LOCALES } from '@handfast/core/lang/language';
-import { EARLIEST_BIRTH_DATE, localDay } from '@handfast/core/people/age';
+import { EARLIEST_BIRTH_DATE, formatLocalIsoDate } from '@handfast/core/people/age';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { useLanguage } from '@/contexts/preferences';
 import { layout } from '@/theme';
-import { FieldFrame, useFieldBox, type FieldWords } from './field';
+import { FieldFrame, useFieldBox, type FieldTextProps } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export interface BirthDateFieldProps extends FieldWords {
+export interface BirthDateFieldProps extends FieldTextProps {
   /** YYYY-MM-DD, or empty. */
   value: string;
   onChange(day: string): void;
@@ -24,8 +24,8 @@ const toUtcNoon = (day: string): string => `${day}T12:00:00.000Z`;
 export function BirthDateField({ value, onChange, ...fieldProps }: BirthDateFieldProps): ReactNode {
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
-  const today = localDay(new Date());
-  const formattedDate = value && showDate(toUtcNoon(value), 'day', language, 'UTC');
+  const today = formatLocalIsoDate(new Date());
+  const formattedDate = value && formatDate(toUtcNoon(value), 'day', language, 'UTC');
   const pickerProps = {
     value: new Date(toUtcNoon(value || INITIAL_PICKER_DATE)),
     // In UTC, the device's time zone cannot shift the picked date.

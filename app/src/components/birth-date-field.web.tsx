@@ -1,4 +1,4 @@
-import { EARLIEST_BIRTH_DATE, localDay } from '@handfast/core/people/age';
+import { EARLIEST_BIRTH_DATE, formatLocalIsoDate } from '@handfast/core/people/age';
 import { useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
@@ -22,7 +22,7 @@ export function BirthDateField({ value, onChange, ...words }: BirthDateFieldProp
           aria-describedby={invalid ? noteId : undefined}
           autoComplete="bday"
           min={EARLIEST_BIRTH_DATE}
-          max={localDay(new Date())}
+          max={formatLocalIsoDate(new Date())}
           value={value}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}

@@ -3,7 +3,7 @@ import { useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
 import { Button } from './button';
 import type { IconName } from './icon';
-import { Problem } from './notice';
+import { ErrorNotice } from './notice';
 import { SheetPage, useDismissSheet } from './sheet';
 import { Text } from './text';
 
@@ -34,7 +34,7 @@ export function ConfirmPage({
   const { notNow } = useWords(common);
   const footer = (
     <>
-      <Problem error={action.error} onRetry={action.mutate} />
+      <ErrorNotice error={action.error} onRetry={action.mutate} />
       <Button label={confirm} icon={icon} danger={danger} busy={action.isPending} onPress={action.mutate} />
       <Button kind="plain" label={decline ?? notNow} onPress={useDismissSheet()} />
     </>

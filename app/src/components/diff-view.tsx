@@ -1,6 +1,6 @@
 import type { DiffSpan, VersionDiff } from '@handfast/core/api/views';
-import { splitDiffLines, visibleSpan, type DiffLine } from '@handfast/core/ceremony/diff-lines';
-import { partyChanges } from '@handfast/core/ceremony/standing';
+import { splitDiffLines, revealInvisibleCharacters, type DiffLine } from '@handfast/core/review/diff-lines';
+import { partyChanges } from '@handfast/core/review/describe-agreement';
 import { review } from '@handfast/core/lang/review';
 import { Fragment, memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, Text as NativeText, useWindowDimensions, View, type Role } from 'react-native';
@@ -41,7 +41,7 @@ function Spans({ spans }: { spans: DiffSpan[] }): ReactNode {
 }
 
 /** A phone reads nested text as one run and ignores its styles, so a changed line gets a label that names them. */
-function Spoken({ spans, children }: { spans: DiffSpan[]; children: ReactNode }): ReactNode {
+function AccessibleDiffLine({ spans, children }: { spans: DiffSpan[]; children: ReactNode }): ReactNode {
   const words = useWords(review).change;
   if (Platform.OS === 'web') return children;
   const label = spans.map(({ change, text }) => (change === 'same' ? text : ` (${words[change]}: ${text}) `));
@@ -57,16 +57,16 @@ const Batch = memo(function Batch({ lines, start }: { lines: DiffLine[]; start: 
     const block = { ...line, text: spans.map(({ text }) => text).join('') };
     if (spans.every(({ change }) => change === 'same')) return <AgreementLine key={index} block={block} />;
     return (
-      <Spoken key={index} spans={spans}>
+      <AccessibleDiffLine key={index} spans={spans}>
         <AgreementLine block={block}>
           <Spans spans={spans} />
         </AgreementLine>
-      </Spoken>
+      </AccessibleDiffLine>
     );
   });
 });
 
-interface MarkedTextProps {
+interface AgreementBodyProps {
   body: string | DiffSpan[];
   /** Rendered below the text, together with its last batch. */
   children?: ReactNode;
@@ -74,7 +74,7 @@ interface MarkedTextProps {
 }
 
 /** A text, plain or with its changes. A long one shows its start at once, and the rest follows in batches. */
-export function MarkedText({ body, children, onRenderProgress }: MarkedTextProps): ReactNode {
+export function AgreementBody({ body, children, onRenderProgress }: AgreementBodyProps): ReactNode {
   const lines = useMemo(() => splitDiffLines(body), [body]);
   const { height: windowHeight } = useWindowDimensions();
   const [batchCount, setBatchCount] = useState(1);
@@ -105,15 +105,17 @@ export function OtherChanges({ diff }: { diff: VersionDiff }): ReactNode {
   const retitled = diff.title.some(({ change }) => change !== 'same');
   if (!retitled && diff.parties.length === 0) return null;
   const line = (spans: DiffSpan[], index = 0): ReactNode => (
-    <Spoken key={index} spans={spans}>
+    <AccessibleDiffLine key={index} spans={spans}>
       <Text variant="strong">
         <Spans spans={spans} />
       </Text>
-    </Spoken>
+    </AccessibleDiffLine>
   );
   return (
     <Card>
-      {retitled && <Labelled label={words.titleChanged}>{line(diff.title.map(visibleSpan))}</Labelled>}
+      {retitled && (
+        <Labelled label={words.titleChanged}>{line(diff.title.map(revealInvisibleCharacters))}</Labelled>
+      )}
       {diff.parties.length > 0 && (
         <Labelled label={words.parties}>{partyChanges(diff, language).map(line)}</Labelled>
       )}

@@ -12,7 +12,7 @@ import { MAX_FONT_SCALE, NO_OUTLINE, layout, radius, size, space, typography } f
 import { Text } from './text';
 import { useAnnounce } from './use-announce';
 
-export interface FieldWords {
+export interface FieldTextProps {
   label: string;
   hint?: string;
   error?: string | null;
@@ -55,7 +55,7 @@ export function FieldFrame({
   error,
   noteId,
   children,
-}: FieldWords & { noteId?: string; children: ReactNode }): ReactNode {
+}: FieldTextProps & { noteId?: string; children: ReactNode }): ReactNode {
   return (
     <View style={layout.tight}>
       <Text aria-hidden variant="label" color="muted">
@@ -79,7 +79,7 @@ export function Field({
   onBlur,
   style,
   ...input
-}: FieldWords & TextInputProps): ReactNode {
+}: FieldTextProps & TextInputProps): ReactNode {
   const colors = useColors();
   const noteId = useId();
   const ref = useRef<TextInput>(null);

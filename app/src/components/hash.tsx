@@ -1,4 +1,4 @@
-import { hashGroups } from '@handfast/core/evidence/show-hash';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Text } from './text';
@@ -10,7 +10,7 @@ export function Hash({ value }: { value: string }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Text variant="mono" selectable style={{ maxWidth: LINE_WIDTH * fontScale }}>
-      {hashGroups(value).join(' ')}
+      {splitHashIntoGroups(value).join(' ')}
     </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { isTransient } from '@handfast/core/api/transient';
 import { isRefusal } from '@handfast/core/errors';
-import { explain } from '@handfast/core/lang/errors';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import type { Tone } from '@handfast/core/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,7 @@ export function Notice({
 }
 
 /** Why something failed, with Retry where trying again can help. Nothing while `error` is null. */
-export function Problem({ error, onRetry }: { error: unknown; onRetry?(): void }): ReactNode {
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?(): void }): ReactNode {
   const language = useLanguage();
   const { retry, backOnline } = useWords(common);
   const isOnline = useOnline();
@@ -52,7 +52,13 @@ export function Problem({ error, onRetry }: { error: unknown; onRetry?(): void }
   if (isOnline && isRefusal(error, 'offline'))
     return <Notice alert tone="warning" icon="cloud-done" message={backOnline} action={action} />;
   return (
-    <Notice alert tone="danger" icon="alert-circle" message={explain(error, language)} action={action} />
+    <Notice
+      alert
+      tone="danger"
+      icon="alert-circle"
+      message={getErrorMessage(error, language)}
+      action={action}
+    />
   );
 }
 

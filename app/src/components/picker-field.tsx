@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
 import { layout, space, typography } from '@/theme';
-import { FieldFrame, useFieldBox, type FieldWords } from './field';
+import { FieldFrame, useFieldBox, type FieldTextProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-interface PickerFieldProps<T> extends FieldWords {
+interface PickerFieldProps<T> extends FieldTextProps {
   options: readonly { value: T; label: string; icon?: IconName }[];
   value: T;
   onChange(value: T): void;

@@ -1,6 +1,6 @@
 import type { Phase } from '@handfast/core/agreement/model';
 import type { ParticipantLabel } from '@handfast/core/api/views';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import type { Tone } from '@handfast/core/palette';
 import { LABEL_TONES } from '@handfast/core/views/label-tones';
 import type { ReactNode } from 'react';
@@ -10,12 +10,17 @@ import { TONES, layout, radius, space } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-interface Look {
+interface PillStyle {
   tone: Tone;
   icon: IconName;
 }
 
-export function Pill({ label, tone, icon, large }: Look & { label: string; large?: boolean }): ReactNode {
+export function Pill({
+  label,
+  tone,
+  icon,
+  large,
+}: PillStyle & { label: string; large?: boolean }): ReactNode {
   const { ink, tint } = TONES[tone];
   return (
     <View style={[styles.pill, large && styles.large, { backgroundColor: useColors()[tint] }]}>
@@ -27,7 +32,7 @@ export function Pill({ label, tone, icon, large }: Look & { label: string; large
   );
 }
 
-const PHASE_LOOKS: Record<Phase, Look> = {
+const PHASE_STYLES: Record<Phase, PillStyle> = {
   draft: { tone: 'neutral', icon: 'document-text' },
   revising: { tone: 'warning', icon: 'pause-circle' },
   pending: { tone: 'primary', icon: 'time' },
@@ -37,7 +42,7 @@ const PHASE_LOOKS: Record<Phase, Look> = {
 };
 
 export function PhasePill({ phase }: { phase: Phase }): ReactNode {
-  return <Pill label={useWords(terms).phase[phase]} {...PHASE_LOOKS[phase]} />;
+  return <Pill label={useWords(glossary).phase[phase]} {...PHASE_STYLES[phase]} />;
 }
 
 const LABEL_ICONS: Record<ParticipantLabel, IconName> = {
@@ -56,12 +61,12 @@ const LABEL_ICONS: Record<ParticipantLabel, IconName> = {
   erased: 'person-remove',
 };
 
-export function getLabelStyle(label: ParticipantLabel): Look {
+export function getLabelStyle(label: ParticipantLabel): PillStyle {
   return { tone: LABEL_TONES[label], icon: LABEL_ICONS[label] };
 }
 
 export function ParticipantPill({ label }: { label: ParticipantLabel }): ReactNode {
-  return <Pill label={useWords(terms).label[label]} {...getLabelStyle(label)} />;
+  return <Pill label={useWords(glossary).label[label]} {...getLabelStyle(label)} />;
 }
 
 const styles = StyleSheet.create({

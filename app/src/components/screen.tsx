@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
-import { titleFrame } from '@/navigation/frame';
+import { setWindowTitle } from '@/navigation/frame';
 import { useScreenInsets } from '@/navigation/insets';
 import { layout, size, space } from '@/theme';
 import { BackButton } from './round-button';
@@ -34,7 +34,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const { top, bottom, left, right } = useScreenInsets();
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) titleFrame(title);
+    if (isFocused) setWindowTitle(title);
   }, [isFocused, title]);
 
   const safeArea = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };

@@ -1,5 +1,5 @@
 import { isRefusal } from '@handfast/core/errors';
-import { explain } from '@handfast/core/lang/errors';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import type { Tone } from '@handfast/core/palette';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { space } from '@/theme';
 import { Button } from './button';
 import { Disc } from './disc';
 import type { IconName } from './icon';
-import { Notice, Problem } from './notice';
+import { Notice, ErrorNotice } from './notice';
 import { Heading, Text } from './text';
 import { useAnnounce } from './use-announce';
 
@@ -62,7 +62,7 @@ export function Loading(): ReactNode {
 }
 
 function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
-  const message = explain(error, useLanguage());
+  const message = getErrorMessage(error, useLanguage());
   const messages = useWords(common);
   useAnnounce(message);
   return (
@@ -80,20 +80,20 @@ function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): Re
   );
 }
 
-interface Reading {
+interface QueryState {
   error: unknown;
   refetch(): unknown;
 }
 
 /** Stands in for data that a query does not have: a spinner, or the failure with Retry. */
-export function Pending({ query }: { query: Reading }): ReactNode {
+export function Pending({ query }: { query: QueryState }): ReactNode {
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
 }
 
 /** Goes above cached data: says that the device is offline, or why the data could not be refreshed. */
-export function StaleBanner({ query }: { query: Reading }): ReactNode {
+export function StaleBanner({ query }: { query: QueryState }): ReactNode {
   const words = useWords(common);
-  if (useOnline()) return <Problem error={query.error} onRetry={query.refetch} />;
+  if (useOnline()) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   const action = { label: words.retry, onPress: query.refetch };
   return <Notice alert tone="warning" icon="cloud-offline" message={words.offline} action={action} />;
 }

@@ -1,11 +1,11 @@
 import { isRefusal } from '@handfast/core/errors';
-import { explain } from '@handfast/core/lang/errors';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import { useLanguage } from '@/contexts/preferences';
 
 interface FieldErrors<Name extends string> {
-  at: Partial<Record<Name, string>>;
+  byField: Partial<Record<Name, string>>;
   /** The error, if it is about none of the fields. */
-  elsewhere: unknown;
+  formError: unknown;
 }
 
 /** Puts a refusal beside the field that it names, whether core's readers raised it here or the server did. */
@@ -15,7 +15,7 @@ export function useFieldErrors<const Name extends string>(
 ): FieldErrors<Name> {
   const language = useLanguage();
   const field = fields.find((name) => isRefusal(error) && error.details.field === name);
-  const at: FieldErrors<Name>['at'] = {};
-  if (field) at[field] = explain(error, language);
-  return { at, elsewhere: field ? null : error };
+  const byField: FieldErrors<Name>['byField'] = {};
+  if (field) byField[field] = getErrorMessage(error, language);
+  return { byField, formError: field ? null : error };
 }

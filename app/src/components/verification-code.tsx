@@ -1,4 +1,4 @@
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
 import type { ReactNode } from 'react';
 import { font } from '@/theme';
 import { Text } from './text';
@@ -6,7 +6,7 @@ import { Text } from './text';
 export function VerificationCode({ code, center }: { code: string; center?: boolean }): ReactNode {
   return (
     <Text variant="heading" selectable center={center} style={{ fontFamily: font.mono }}>
-      {showVerificationCode(code)}
+      {formatVerificationCode(code)}
     </Text>
   );
 }

@@ -4,11 +4,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { Device } from '@/device/device';
-import { observe } from '@/queries/observe';
+import { observeClient } from '@/queries/observe-client';
 
 /** A phone can have a network and still not reach us, so each call's outcome counts too. */
-export function reportingConnection(api: ApiClient): ApiClient {
-  return observe(api, ({ error }) => {
+export function withOnlineTracking(api: ApiClient): ApiClient {
+  return observeClient(api, ({ error }) => {
     if (!isRefusal(error, 'timeout')) onlineManager.setOnline(!isRefusal(error, 'offline'));
   });
 }

@@ -8,14 +8,14 @@ import { useServices } from './services';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-interface Choices {
+interface StoredPreferences {
   appearance: (typeof APPEARANCES)[number];
   language: Language;
 }
 
-export interface Preferences extends Choices {
+export interface Preferences extends StoredPreferences {
   scheme: 'light' | 'dark';
-  choose(change: Partial<Choices>): void;
+  updatePreferences(change: Partial<StoredPreferences>): void;
 }
 
 const KEY = 'preferences';
@@ -24,10 +24,10 @@ const PreferencesContext = createContext<Preferences | null>(null);
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const { storage, locale } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [chosen, setChosen] = useState<Partial<Choices> | null>(null);
+  const [chosen, setChosen] = useState<Partial<StoredPreferences> | null>(null);
 
   useEffect(() => {
-    readJson<Partial<Choices>>(storage, KEY).then(
+    readJson<Partial<StoredPreferences>>(storage, KEY).then(
       (stored) => setChosen(stored ?? {}),
       () => setChosen({}),
     );
@@ -39,7 +39,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
       appearance,
       language,
       scheme: appearance === 'system' ? systemScheme : appearance,
-      choose(change) {
+      updatePreferences(change) {
         const next = { ...chosen, ...change };
         setChosen(next);
         void storage.setItem(KEY, JSON.stringify(next));

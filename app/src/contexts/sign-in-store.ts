@@ -2,17 +2,17 @@ import type { ApiClient, Outputs } from '@handfast/core/api/client';
 import type { UserView } from '@handfast/core/api/views';
 import { isRefusal } from '@handfast/core/errors';
 import type { QueryClient } from '@tanstack/react-query';
-import { compartment, readJson, type Compartment } from '@/device/store';
+import { createPrefixedStore, readJson, type PrefixedStore } from '@/device/store';
 import { createCache, restoreCache } from '@/queries/cache';
 import { CEREMONY_SECRET } from '@/queries/ceremony-storage';
-import { observe } from '@/queries/observe';
+import { observeClient } from '@/queries/observe-client';
 import type { Services } from './services';
 
 type SignIn = Outputs['signIn'];
 
 export interface Account extends SignIn {
   /** This account's own part of the device's storage. It outlives a 401, and sign-out wipes it. */
-  storage: Compartment;
+  storage: PrefixedStore;
 }
 
 export interface SignInState {
@@ -21,13 +21,13 @@ export interface SignInState {
   api: ApiClient;
   cache: QueryClient;
   /** Why the last sign-in ended, if it did while the app was open. */
-  ended: 'expired' | 'signed_out' | 'deleted' | null;
+  endReason: 'expired' | 'signed_out' | 'deleted' | null;
 }
 
 export interface SignInActions {
-  start(signIn: SignIn): Promise<void>;
+  startSession(signIn: SignIn): Promise<void>;
   updateUser(user: UserView): Promise<void>;
-  end(reason: NonNullable<SignInState['ended']>): Promise<void>;
+  endSession(reason: NonNullable<SignInState['endReason']>): Promise<void>;
 }
 
 const KEY = 'sign-in';
@@ -39,15 +39,15 @@ export function createSignInStore(
   { api, secrets, storage, files }: Services,
   onChange: (state: SignInState) => void,
 ): SignInActions & { restore(): Promise<void> } {
-  let state: SignInState = { account: null, api, cache: createCache(), ended: null };
-  let cacheStorage: Compartment | undefined;
+  let state: SignInState = { account: null, api, cache: createCache(), endReason: null };
+  let cacheStorage: PrefixedStore | undefined;
   const publish = (change: Partial<SignInState>): void => onChange((state = { ...state, ...change }));
   const keep = ({ token, user }: SignIn): Promise<void> =>
     secrets.setItem(KEY, JSON.stringify({ token, user }));
 
-  const end: SignInActions['end'] = async (reason) => {
+  const endSession: SignInActions['endSession'] = async (reason) => {
     const { account } = state;
-    publish({ account: null, api, cache: createCache(), ended: reason });
+    publish({ account: null, api, cache: createCache(), endReason: reason });
     await Promise.all([
       secrets.removeItem(KEY),
       secrets.removeItem(CEREMONY_SECRET),
@@ -58,27 +58,27 @@ export function createSignInStore(
   };
 
   async function open({ token, user }: SignIn): Promise<void> {
-    const watched = observe(api, (call) => {
+    const watched = observeClient(api, (call) => {
       if (!isRefusal(call.error, 'unauthorized') || call.token !== state.account?.token) return;
-      void end(call.error.details.accountDeleted ? 'deleted' : 'expired');
+      void endSession(call.error.details.accountDeleted ? 'deleted' : 'expired');
     });
-    cacheStorage = compartment(storage, `cache/${user.id}/`);
+    cacheStorage = createPrefixedStore(storage, `cache/${user.id}/`);
     publish({
-      account: { token, user, storage: compartment(storage, `account/${user.id}/`) },
+      account: { token, user, storage: createPrefixedStore(storage, `account/${user.id}/`) },
       api: watched.as(token),
       cache: await restoreCache(cacheStorage),
-      ended: null,
+      endReason: null,
     });
   }
 
   return {
-    end,
+    endSession,
     async restore() {
       // The keystore can lose its key, as when the screen lock is reset. The user then signs in again.
       const storedSignIn = await readJson<SignIn>(secrets, KEY).catch(() => null);
       return storedSignIn && (await storage.getItem(INSTALLED)) ? open(storedSignIn) : publish({});
     },
-    async start(signIn) {
+    async startSession(signIn) {
       await Promise.all([keep(signIn), storage.setItem(INSTALLED, 'yes')]);
       await open(signIn);
     },

@@ -12,7 +12,7 @@ interface Passkeys {
   get(options: PasskeyRequestOptions): Promise<Input<'assertPasskey'>['credential']>;
 }
 
-function given<T>(credential: T | null): T & { type: 'public-key' } {
+function requireCredential<T>(credential: T | null): T & { type: 'public-key' } {
   if (!credential) throw new Error('The device gave no passkey.');
   return { ...credential, type: 'public-key' };
 }
@@ -20,6 +20,6 @@ function given<T>(credential: T | null): T & { type: 'public-key' } {
 export const passkeys: Passkeys = {
   isSupported,
   deviceName: () => modelName ?? osName ?? '',
-  create: async (options) => given(await create(options)),
-  get: async (options) => given(await get(options)),
+  create: async (options) => requireCredential(await create(options)),
+  get: async (options) => requireCredential(await get(options)),
 };

@@ -1,3 +1,3 @@
-export function serverAddress(): string {
+export function getServerUrl(): string {
   return window.location.origin;
 }

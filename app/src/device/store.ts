@@ -8,13 +8,13 @@ export interface ListableStore extends Store {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-export interface Compartment extends ListableStore {
+export interface PrefixedStore extends ListableStore {
   /** Empties it for good: a write that was still on its way is dropped. */
   wipe(): Promise<void>;
 }
 
 /** The part of a store whose keys start with `prefix`. */
-export function compartment(store: ListableStore, prefix: string): Compartment {
+export function createPrefixedStore(store: ListableStore, prefix: string): PrefixedStore {
   let wiped = false;
   const removeItem = (key: string): Promise<void> => store.removeItem(prefix + key);
   const getAllKeys = async (): Promise<string[]> =>

@@ -1,14 +1,14 @@
 import { palette } from '@handfast/core/palette';
 import type { Preferences } from '@/contexts/preferences';
 
-export function dressFrame({ language, scheme }: Preferences): void {
+export function applySystemAppearance({ language, scheme }: Preferences): void {
   const page = document.documentElement;
   page.lang = language;
   page.style.colorScheme = scheme;
   page.style.backgroundColor = palette[scheme].background;
 }
 
-export function titleFrame(title: string | undefined): void {
+export function setWindowTitle(title: string | undefined): void {
   document.title = title ? `${title} · Handfast` : 'Handfast';
 }
 

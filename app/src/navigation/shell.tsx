@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from '@/components/toast';
 import { useColors, usePreferences } from '@/contexts/preferences';
 import { useLanguageSync } from '@/queries/language-sync';
-import { dressFrame } from './frame';
+import { applySystemAppearance } from './frame';
 import { Stack } from './stack';
 
 export function Shell(): ReactNode {
@@ -14,7 +14,7 @@ export function Shell(): ReactNode {
   const { background } = useColors();
   const base = preferences.scheme === 'dark' ? DarkTheme : DefaultTheme;
   useLanguageSync();
-  useEffect(() => dressFrame(preferences), [preferences]);
+  useEffect(() => applySystemAppearance(preferences), [preferences]);
   useEffect(() => void hide(), []);
   return (
     <GestureHandlerRootView>

@@ -14,7 +14,7 @@ export function useSignInFirst(): (route: string) => void {
   );
 }
 
-function ToSignIn(): ReactNode {
+function RedirectToSignIn(): ReactNode {
   const signInFirst = useSignInFirst();
   const path = usePathname();
   useFocusEffect(
@@ -26,11 +26,11 @@ function ToSignIn(): ReactNode {
 }
 
 export function SignedInOnly({ children }: { children: ReactNode }): ReactNode {
-  return useSession().account?.user.eligibilityConfirmedAt ? children : <ToSignIn />;
+  return useSession().account?.user.eligibilityConfirmedAt ? children : <RedirectToSignIn />;
 }
 
 /** Goes on to where the person was heading when they were asked to sign in. */
-export function Onward(): ReactNode {
+export function RedirectAfterSignIn(): ReactNode {
   const { returnTo } = useSession();
   useFocusEffect(useCallback(() => router.dismissTo(returnTo.current), [returnTo]));
   return null;

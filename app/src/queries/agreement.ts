@@ -8,10 +8,10 @@ import { useCallback } from 'react';
 import { useSession } from '@/contexts/session';
 import { AGREEMENT_LISTS_KEY } from './agreement-list';
 
-const REFRESH_EVERY = 5_000;
+const POLL_INTERVAL_MS = 5_000;
 
 /** Whatever else is read about an agreement extends this key, and is then kept and refreshed with it. */
-export function agreementKey(agreementId: string, ...rest: unknown[]): unknown[] {
+export function getAgreementQueryKey(agreementId: string, ...rest: unknown[]): unknown[] {
   return ['agreement', agreementId, ...rest];
 }
 
@@ -25,10 +25,10 @@ export function useAgreement(agreementId: string, { live = false } = {}): Agreem
   const { api } = useSession();
   const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
-    queryKey: agreementKey(agreementId),
+    queryKey: getAgreementQueryKey(agreementId),
     queryFn: () => api.getAgreement({ agreementId }),
     refetchInterval: ({ state }) =>
-      live && isFocused && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && REFRESH_EVERY,
+      live && isFocused && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && POLL_INTERVAL_MS,
   });
   return { data: isRefusal(error, 'not_found') ? undefined : data, error, refetch };
 }
@@ -39,7 +39,7 @@ export function useRefreshAgreement(): (agreementId: string) => Promise<void> {
   return useCallback(
     (agreementId) => {
       void cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
-      return cache.invalidateQueries({ queryKey: agreementKey(agreementId) });
+      return cache.invalidateQueries({ queryKey: getAgreementQueryKey(agreementId) });
     },
     [cache],
   );

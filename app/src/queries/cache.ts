@@ -13,7 +13,7 @@ import type { Store } from '@/device/store';
 const PERSISTED_KEY_PREFIXES = ['agreements', 'agreement', 'account', 'service'];
 
 /** Android cannot read back a stored value over 2 MB, and a browser must keep room for drafts. */
-const MOST_CHARACTERS = 600_000;
+const MAX_PERSISTED_LENGTH = 600_000;
 
 /** Increment it when a persisted response changes shape. The stored responses are then fetched again. */
 const CACHE_VERSION = '2';
@@ -37,7 +37,7 @@ export function createCache(): QueryClient {
 }
 
 function serializeNewest(client: PersistedClient): string {
-  let room = MOST_CHARACTERS;
+  let room = MAX_PERSISTED_LENGTH;
   const queries = client.clientState.queries
     .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)

@@ -4,12 +4,12 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { useEffect, useRef } from 'react';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import { agreementKey, useRefreshAgreement } from './agreement';
+import { getAgreementQueryKey, useRefreshAgreement } from './agreement';
 
 export function useVersions(agreementId: string): UseQueryResult<VersionListing[]> {
   const { api } = useSession();
   return useQuery({
-    queryKey: agreementKey(agreementId, 'versions'),
+    queryKey: getAgreementQueryKey(agreementId, 'versions'),
     queryFn: async () => (await api.listVersions({ agreementId })).items,
   });
 }

@@ -1,19 +1,18 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import { createCeremony } from '@handfast/core/ceremony/flow';
 import type { CeremonyFlow, CeremonyServices } from '@handfast/core/ceremony/flow-types';
-import { isStep, stageOf, type CeremonyState } from '@handfast/core/ceremony/state';
-import { router, useNavigation } from 'expo-router';
+import type { CeremonyState } from '@handfast/core/ceremony/state';
 import { zlibSync } from 'fflate';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useAccount, useSession } from '@/contexts/session';
 import { ceremonyWords } from '@/lang/ceremony';
-import { CEREMONY_SECRET, ceremonyStorage } from './ceremony-storage';
+import { ceremonyStorage } from './ceremony-storage';
 
 type Entry = CeremonyServices['entry'];
 
-export interface Ceremony {
+export interface CeremonyProps {
   flow: CeremonyFlow;
   state: CeremonyState;
 }
@@ -21,7 +20,11 @@ export interface Ceremony {
 /** The most recent flow of each session. Review starts a flow and the ceremony screen continues it. */
 const latestFlows = new WeakMap<ApiClient, { key: string; flow: CeremonyFlow }>();
 
-function getAccountPrefix(userId: string): string {
+export function hasOpenedFlow(api: ApiClient): boolean {
+  return latestFlows.has(api);
+}
+
+export function getAccountPrefix(userId: string): string {
   return `ceremony/${userId}/`;
 }
 
@@ -53,37 +56,17 @@ export function useFlowOpener(): (entry: Entry) => CeremonyFlow {
   };
 }
 
-/** Reopens a ceremony that was in progress when the system ended the app, e.g. while the user read the code. */
-export function useResumeCeremonyOnLaunch(): void {
-  const { secrets } = useServices();
-  const { api } = useSession();
-  const { user } = useAccount();
-  const openFlow = useFlowOpener();
-  const navigation = useNavigation();
-
-  const resumeCeremony = useEffectEvent(async () => {
-    const storedValue = await secrets.getItem(CEREMONY_SECRET);
-    const agreementId = storedValue?.match(`^${getAccountPrefix(user.id)}([\\da-f-]{36})/`)?.[1];
-    if (!agreementId || latestFlows.has(api) || !navigation.isFocused()) return;
-    const flow = openFlow({ agreementId });
-    await flow.resume();
-    if (isStep(stageOf(flow.getState())) && navigation.isFocused())
-      router.push(`/agreements/${agreementId}/sign`);
-  });
-  useEffect(() => void resumeCeremony(), []);
-}
-
-export function useCeremony(entry: Entry): Ceremony {
+export function useCeremony(entry: Entry): CeremonyProps {
   const openFlow = useFlowOpener();
   const [flow] = useState(() => openFlow(entry));
   useEffect(() => {
-    if (!flow.getState().ready) void flow.resume();
+    if (!flow.getState().isRestored) void flow.resume();
   }, [flow]);
   return { flow, state: useSyncExternalStore(flow.subscribe, flow.getState) };
 }
 
 /** Turns a step's problem back into a rejection, which is what a mutation waits for. */
-export async function orReject(flow: CeremonyFlow, step: Promise<boolean>): Promise<void> {
+export async function throwOnStepError(flow: CeremonyFlow, step: Promise<boolean>): Promise<void> {
   await step;
   const { problem } = flow.getState();
   if (problem) throw problem;

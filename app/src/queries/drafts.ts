@@ -6,7 +6,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useAccount, useSession } from '@/contexts/session';
-import { compartment, readJson } from '@/device/store';
+import { createPrefixedStore, readJson } from '@/device/store';
 
 /** Text that exists only on this device: a new agreement, or edits to a frozen version. */
 export interface Draft extends DraftText {
@@ -35,7 +35,7 @@ export function useDraftStore(): DraftStore {
   const { storage } = useAccount();
   const { cache } = useSession();
   return useMemo(() => {
-    const store = compartment(storage, 'draft/');
+    const store = createPrefixedStore(storage, 'draft/');
     const replace = (id: string, ...next: SavedDraft[]): void =>
       void cache.setQueryData<SavedDraft[]>(
         KEY,

@@ -1,11 +1,11 @@
 import type { VersionDiff, VersionView } from '@handfast/core/api/views';
-import { loadComparisons, type ComparisonRequest } from '@handfast/core/ceremony/comparisons';
-import { versionJson } from '@handfast/core/evidence/hashes';
+import { loadComparisons, type ComparisonRequest } from '@handfast/core/review/comparisons';
+import { serializeVersion } from '@handfast/core/evidence/hashes';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import { agreementKey } from './agreement';
+import { getAgreementQueryKey } from './agreement';
 
 export function useEarlierVersion(
   agreementId: string,
@@ -13,7 +13,7 @@ export function useEarlierVersion(
 ): UseQueryResult<VersionView> {
   const { api } = useSession();
   return useQuery({
-    queryKey: agreementKey(agreementId, 'version', number),
+    queryKey: getAgreementQueryKey(agreementId, 'version', number),
     queryFn: number ? () => api.getVersion({ agreementId, number }) : skipToken,
   });
 }
@@ -22,7 +22,7 @@ export function useComparisons(request: ComparisonRequest): UseQueryResult<Versi
   const { version, signedVersion } = request;
   const { api } = useSession();
   return useQuery({
-    queryKey: agreementKey(version.agreementId, 'comparisons', version.number, signedVersion),
+    queryKey: getAgreementQueryKey(version.agreementId, 'comparisons', version.number, signedVersion),
     queryFn: () => loadComparisons(api, request),
   });
 }
@@ -32,7 +32,7 @@ export function useComputedHash(version: VersionView): string | undefined {
   const { crypto } = useServices();
   const [computed, setComputed] = useState<{ of: VersionView; hash: string }>();
   useEffect(() => {
-    void crypto.sha256(versionJson(version)).then((hash) => setComputed({ of: version, hash }));
+    void crypto.sha256(serializeVersion(version)).then((hash) => setComputed({ of: version, hash }));
   }, [crypto, version]);
   return computed?.of === version ? computed.hash : undefined;
 }

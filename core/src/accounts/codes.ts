@@ -1,7 +1,7 @@
 import { Refusal, refuse } from '../errors';
 import { LIFETIME, LIMITS } from '../limits';
 import { CODE_LENGTH, codeDigits } from '../people/one-time-code';
-import { later, type Instant } from '../time';
+import { addMilliseconds, type Instant } from '../time';
 
 export type CodePurpose = 'sign_in' | 'signing';
 
@@ -14,18 +14,23 @@ export interface StoredCode {
 }
 
 export function newCode(digest: string, ceremonyId: string | null, now: Instant): StoredCode {
-  return { digest, ceremonyId, attemptsLeft: LIMITS.codeAttempts, expiresAt: later(now, LIFETIME.code) };
+  return {
+    digest,
+    ceremonyId,
+    attemptsLeft: LIMITS.codeAttempts,
+    expiresAt: addMilliseconds(now, LIFETIME.code),
+  };
 }
 
 /** Anything but six digits is a slip of the hand, and costs no attempt. */
-export function readCode(input: string): string {
+export function parseOneTimeCode(input: string): string {
   const digits = codeDigits(input);
   if (digits.length !== CODE_LENGTH) refuse('invalid_code', { field: 'code' });
   return digits;
 }
 
 /** A miss is returned, not thrown, because the lost attempt must be stored before it is reported. */
-export function tryCode(
+export function checkCodeAttempt(
   code: StoredCode | undefined,
   guess: Pick<StoredCode, 'digest' | 'ceremonyId'>,
   now: Instant,
@@ -38,5 +43,5 @@ export function tryCode(
 }
 
 export function requireFreshSignIn(confirmedAt: Instant, now: Instant): void {
-  if (later(confirmedAt, LIFETIME.freshSignIn) <= now) refuse('fresh_code_needed');
+  if (addMilliseconds(confirmedAt, LIFETIME.freshSignIn) <= now) refuse('fresh_code_needed');
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readEligibility } from './eligibility';
+import { parseEligibility } from './eligibility';
 
 const ANSWERS = { legalName: 'Sam', adult: true, naturalPerson: true, ownBehalf: true };
 
@@ -11,13 +11,13 @@ test.each([
   ['2008-02-29', '2026-02-28T12:00:00.000Z', 'UTC', false],
   ['2008-02-29', '2026-03-01T12:00:00.000Z', 'UTC', true],
 ])('birth date %s at %s in %s is eligible: %s', (birthDate, now, timeZone, expected) => {
-  expect(readEligibility({ ...ANSWERS, birthDate, timeZone }, now) !== null).toBe(expected);
+  expect(parseEligibility({ ...ANSWERS, birthDate, timeZone }, now) !== null).toBe(expected);
 });
 
 test.each(['1990-02-30', '1899-12-31', '2030-01-01', '03/04/1990', ''])(
   'birth date %j is invalid',
   (birthDate) => {
-    expect(() => readEligibility({ ...ANSWERS, birthDate }, '2027-06-15T00:00:00.000Z')).toThrow(
+    expect(() => parseEligibility({ ...ANSWERS, birthDate }, '2027-06-15T00:00:00.000Z')).toThrow(
       'invalid_birth_date',
     );
   },

@@ -1,6 +1,6 @@
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { refuse } from '../errors';
-import { later, type Instant } from '../time';
+import { addMilliseconds, type Instant } from '../time';
 import { validateEligibility, type EligibilityAnswers } from './validate-eligibility';
 
 interface Eligibility {
@@ -9,11 +9,11 @@ interface Eligibility {
 }
 
 /** Throws the first invalid field's refusal. Returns null if the person is under 18 on their own date. */
-export function readEligibility(answers: EligibilityAnswers, now: Instant): Eligibility | null {
+export function parseEligibility(answers: EligibilityAnswers, now: Instant): Eligibility | null {
   const offsetMs = getTimezoneOffset(answers.timeZone ?? 'UTC', new Date(now));
   if (Number.isNaN(offsetMs)) refuse('invalid_input', { field: 'timeZone' });
   const birthDate = answers.birthDate.trim();
-  const today = later(now, offsetMs).slice(0, 10);
+  const today = addMilliseconds(now, offsetMs).slice(0, 10);
   const { errors, isMinor, legalName = '' } = validateEligibility({ ...answers, birthDate }, today);
   const [firstError] = errors.values();
   if (firstError) throw firstError;

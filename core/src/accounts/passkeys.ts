@@ -2,7 +2,7 @@ import type { PasskeyCreationOptions, PasskeyRequestOptions } from '../api/cerem
 import type { UserView } from '../api/views';
 import { refuse } from '../errors';
 import { LIMITS } from '../limits';
-import { readLine } from '../text/clean';
+import { parseSingleLine } from '../text/normalize';
 import { MINUTE } from '../time';
 
 /** ES256, EdDSA and RS256 by their COSE numbers: the ones that the evidence checker can verify. */
@@ -10,7 +10,7 @@ export const PASSKEY_ALGORITHMS = [-7, -8, -257];
 
 const timeout = 2 * MINUTE;
 
-interface Prompt {
+interface PasskeyOptionsInput {
   rpId: string;
   /** Base64url. */
   challenge: string;
@@ -18,14 +18,17 @@ interface Prompt {
 }
 
 export function parsePasskeyLabel(label: string): string {
-  return readLine(label, 'label', LIMITS.passkeyLabel);
+  return parseSingleLine(label, 'label', LIMITS.passkeyLabel);
 }
 
-function descriptors({ registered }: Prompt): PasskeyRequestOptions['allowCredentials'] {
+function descriptors({ registered }: PasskeyOptionsInput): PasskeyRequestOptions['allowCredentials'] {
   return registered.map(({ credentialId }) => ({ id: credentialId, type: 'public-key' }));
 }
 
-export function creationOptions(prompt: Prompt, user: UserView): PasskeyCreationOptions {
+export function buildPasskeyCreationOptions(
+  prompt: PasskeyOptionsInput,
+  user: UserView,
+): PasskeyCreationOptions {
   if (prompt.registered.length >= LIMITS.passkeys) refuse('too_many_passkeys', { limit: LIMITS.passkeys });
   return {
     challenge: prompt.challenge,
@@ -40,7 +43,7 @@ export function creationOptions(prompt: Prompt, user: UserView): PasskeyCreation
   };
 }
 
-export function requestOptions(prompt: Prompt): PasskeyRequestOptions {
+export function buildPasskeyRequestOptions(prompt: PasskeyOptionsInput): PasskeyRequestOptions {
   return {
     challenge: prompt.challenge,
     rpId: prompt.rpId,

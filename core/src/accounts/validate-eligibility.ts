@@ -3,7 +3,7 @@ import { refuse } from '../errors';
 import { CONFIRMATIONS } from '../lang/eligibility';
 import { LIMITS } from '../limits';
 import { isAdult } from '../people/age';
-import { readLine } from '../text/clean';
+import { parseSingleLine } from '../text/normalize';
 
 export type EligibilityAnswers = Input<'confirmEligibility'>;
 
@@ -26,7 +26,9 @@ export function validateEligibility(answers: EligibilityAnswers, today: string):
       return undefined;
     }
   }
-  const legalName = validateField('legalName', () => readLine(answers.legalName, 'legalName', LIMITS.name));
+  const legalName = validateField('legalName', () =>
+    parseSingleLine(answers.legalName, 'legalName', LIMITS.name),
+  );
   const isMinor = validateField('birthDate', () => isAdult(answers.birthDate, today)) === false;
   for (const field of CONFIRMATIONS)
     validateField(field, () => isMinor || answers[field] || refuse('confirmation_needed', { field }));

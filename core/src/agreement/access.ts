@@ -3,7 +3,7 @@ import type { AccountCaller, AgreementState, Caller, Participant, Role } from '.
 import { sealedRoster } from './progress';
 
 /** What a caller is to an agreement. Owner is a permission, so the owner may have a row and a role as well. */
-export interface Standing {
+export interface CallerAccess {
   isOwner: boolean;
   row: Participant | null;
   role: Role | null;
@@ -14,7 +14,7 @@ export function belongsTo(row: Participant, account: { userId: string; email: st
   return row.channel === 'email' ? row.contact === account.email : row.userId === account.userId;
 }
 
-export function isOwnersRow({ agreement, owner }: AgreementState, row: Participant): boolean {
+export function isOwnerParticipant({ agreement, owner }: AgreementState, row: Participant): boolean {
   return belongsTo(row, { userId: agreement.ownerId, email: owner.email });
 }
 
@@ -28,7 +28,7 @@ export function hasAccess(row: Participant): boolean {
   );
 }
 
-export function isLive(row: Participant): boolean {
+export function hasActiveInvitation(row: Participant): boolean {
   return hasAccess(row) && (row.inviteState === 'sent' || row.inviteState === 'opened');
 }
 
@@ -43,19 +43,19 @@ export function getSentName(state: AgreementState, row: Participant): string | n
 }
 
 /** Why a link, code or ceremony from that epoch no longer lets anyone in. */
-export function lostAccess(row: Participant, accessEpoch: number): ErrorCode | null {
+export function findAccessError(row: Participant, accessEpoch: number): ErrorCode | null {
   if (hasAccess(row) && row.accessEpoch === accessEpoch) return null;
   if (row.bar) return row.bar === 'wrong_contact' ? 'link_disowned' : 'link_under_age';
   return row.removedAt || row.erasedAt || row.inviteState === 'revoked' ? 'link_revoked' : 'link_corrected';
 }
 
 /** The fields that kill a row's links, codes and ceremonies. */
-export function withoutAccess(row: Participant): Partial<Participant> {
+export function getNextEpochs(row: Participant): Partial<Participant> {
   return { linkEpoch: row.linkEpoch + 1, accessEpoch: row.accessEpoch + 1 };
 }
 
 /** An account can have two rows, one by e-mail and one by phone. A row on the sealed roster takes precedence. */
-export function findAccountRow(state: AgreementState, account: AccountCaller): Participant | null {
+export function findAccountParticipant(state: AgreementState, account: AccountCaller): Participant | null {
   const rows = state.participants
     .filter((row) => belongsTo(row, account) && hasAccess(row))
     .sort((first, second) => first.addedSeq - second.addedSeq);
@@ -63,15 +63,15 @@ export function findAccountRow(state: AgreementState, account: AccountCaller): P
 }
 
 /** Someone without access learns no more than a stranger does. */
-export function standingOf(state: AgreementState, caller: Caller): Standing {
+export function requireCallerAccess(state: AgreementState, caller: Caller): CallerAccess {
   if (caller.kind === 'guest') {
     const row = state.participants.find(({ id }) => id === caller.participantId);
-    if (!row || lostAccess(row, caller.accessEpoch)) refuse('not_found');
+    if (!row || findAccessError(row, caller.accessEpoch)) refuse('not_found');
     if (!row.declaredName) refuse('eligibility_needed');
     return { isOwner: false, row, role: sentRole(state, row) };
   }
   const isOwner = state.agreement.ownerId === caller.userId;
-  const row = findAccountRow(state, caller);
+  const row = findAccountParticipant(state, caller);
   if (!isOwner && !row) refuse('not_found');
   return { isOwner, row, role: row && sentRole(state, row) };
 }

@@ -12,12 +12,12 @@ import { cancel, resume, revise, send } from './lifecycle';
 import type { Caller } from './model';
 import { addParticipant, removeParticipant, setOrder, updateParticipant } from './participants';
 import { resend, revoke } from './invitations';
-import { decline, disown, invitationOpenedBy, markOpened } from './responses';
+import { decline, reportWrongContact, findUnopenedInvitationId, markOpened } from './invitee-actions';
 
 type Rule<I, O> = (change: Change, caller: Caller, input: I) => O;
 type Actions<Names extends Operation> = { [N in Names]: Rule<Input<N>, Outputs[N]> };
 
-function thenView<I>(rule: Rule<I, void>): Rule<I, AgreementView> {
+function withAgreementView<I>(rule: Rule<I, void>): Rule<I, AgreementView> {
   return (change, caller, input) => {
     rule(change, caller, input);
     return agreementView(change, caller);
@@ -25,22 +25,22 @@ function thenView<I>(rule: Rule<I, void>): Rule<I, AgreementView> {
 }
 
 const actions = {
-  getAgreement: thenView((change, caller) => {
-    const opened = invitationOpenedBy(change.state, caller);
+  getAgreement: withAgreementView((change, caller) => {
+    const opened = findUnopenedInvitationId(change.state, caller);
     if (opened) markOpened(change, opened);
   }),
-  send: thenView(send),
-  revise: thenView(revise),
-  resume: thenView(resume),
-  cancel: thenView(cancel),
-  decline: thenView(decline),
-  setOrder: thenView(setOrder),
+  send: withAgreementView(send),
+  revise: withAgreementView(revise),
+  resume: withAgreementView(resume),
+  cancel: withAgreementView(cancel),
+  decline: withAgreementView(decline),
+  setOrder: withAgreementView(setOrder),
   freeze(change, caller, input) {
     freeze(change, caller, input);
     return versionView(change.state.version ?? refuse('no_version'));
   },
   disown(change, caller) {
-    disown(change, caller);
+    reportWrongContact(change, caller);
     return {};
   },
   addParticipant: (change, caller, input) =>

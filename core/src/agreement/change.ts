@@ -1,5 +1,5 @@
 import { refuse, type ErrorCode } from '../errors';
-import { commitTo, hashEvent, type Sha256 } from '../evidence/hashes';
+import { computeCommitment, hashEvent, type Sha256 } from '../evidence/hashes';
 import type { QuotaUse } from '../quotas';
 import type { Instant } from '../time';
 import type { AgreementEvent, EventPayloads, EventType } from './events';
@@ -14,7 +14,7 @@ export interface RuleContext {
   randomHex(bytes: number): string;
   sha256: Sha256;
   /** Why this server will not text that number, if it will not. */
-  phoneRefusal(phone: string): ErrorCode | null;
+  findPhoneError(phone: string): ErrorCode | null;
 }
 
 const SALT_BYTES = 16;
@@ -37,25 +37,25 @@ export class Change {
     this.now = context.now;
   }
 
-  set(parts: Partial<AgreementState>): void {
+  updateState(parts: Partial<AgreementState>): void {
     this.state = { ...this.state, ...parts };
   }
 
   setAgreement(fields: Partial<Agreement>): void {
-    this.set({ agreement: { ...this.state.agreement, ...fields } });
+    this.updateState({ agreement: { ...this.state.agreement, ...fields } });
   }
 
-  participant(id: string): Participant {
+  getParticipant(id: string): Participant {
     return this.state.participants.find((participant) => participant.id === id) ?? refuse('not_found');
   }
 
   setParticipant(id: string, fields: Partial<Participant>): Participant {
-    const next = { ...this.participant(id), ...fields };
-    this.set({ participants: this.state.participants.map((row) => (row.id === id ? next : row)) });
+    const next = { ...this.getParticipant(id), ...fields };
+    this.updateState({ participants: this.state.participants.map((row) => (row.id === id ? next : row)) });
     return next;
   }
 
-  log<T extends EventType>(
+  appendEvent<T extends EventType>(
     type: T,
     payload: EventPayloads[T],
     actorParticipantId: string | null = null,
@@ -75,14 +75,14 @@ export class Change {
     this.setAgreement({ headSeq: event.seq, headHash: eventHash, updatedAt: this.now });
   }
 
-  tell(participantId: string, kind: MessageKind, aboutId: string | null = null): void {
+  notifyParticipant(participantId: string, kind: MessageKind, aboutId: string | null = null): void {
     if (carriesLink(kind))
       this.setParticipant(participantId, { linkSentAt: this.now, deliveryFailure: null });
-    const to = { participantId, linkEpoch: this.participant(participantId).linkEpoch };
+    const to = { participantId, linkEpoch: this.getParticipant(participantId).linkEpoch };
     this.queueMessage({ kind, to, aboutId });
   }
 
-  tellOwner(kind: MessageKind, aboutId: string | null = null): void {
+  notifyOwner(kind: MessageKind, aboutId: string | null = null): void {
     this.queueMessage({ kind, to: null, aboutId });
   }
 
@@ -96,7 +96,7 @@ export class Change {
   }
 
   /** An erased value has no salt, and gets a commitment that nobody can open. */
-  commit(value: string | null, salt: string | null): string {
-    return commitTo(this.context.sha256, value ?? '', salt ?? this.newSalt());
+  computeCommitment(value: string | null, salt: string | null): string {
+    return computeCommitment(this.context.sha256, value ?? '', salt ?? this.newSalt());
   }
 }

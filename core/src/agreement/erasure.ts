@@ -1,4 +1,4 @@
-import { belongsTo, hasAccess, withoutAccess } from './access';
+import { belongsTo, hasAccess, getNextEpochs } from './access';
 import type { Change } from './change';
 import type { ErasedPart, EventPayloads } from './events';
 import { voidSignatures } from './freeze';
@@ -6,7 +6,7 @@ import { cancel } from './lifecycle';
 import type { AccountCaller, AgreementState, Participant, RosterEntry, Signature } from './model';
 import { phaseOf, sealedRoster, statusOf } from './progress';
 
-const DETAILS: ErasedPart[] = ['name', 'contact', 'declared_name', 'user_agent', 'notes'];
+const PERSONAL_DATA_PARTS: ErasedPart[] = ['name', 'contact', 'declared_name', 'user_agent', 'notes'];
 
 /** A row that was answered with "This isn't me" names another person, unless it had already signed. */
 function isMisaddressed({ signatures }: AgreementState, row: Participant): boolean {
@@ -22,16 +22,16 @@ function eraseContactOnly(change: Change, participantId: string): void {
     language: null,
     declineNotes: [],
   });
-  change.log('person_erased', { participantId, parts: ['contact', 'notes'] });
+  change.appendEvent('person_erased', { participantId, parts: ['contact', 'notes'] });
 }
 
-/** Takes a deleted account out of an agreement. `eraseDeparted` then removes what is known of the person. */
-export function depart(change: Change, account: AccountCaller): void {
+/** Takes a deleted account out of an agreement. `eraseDeletedParticipants` then removes what is known of the person. */
+export function detachDeletedAccount(change: Change, account: AccountCaller): void {
   if (change.state.agreement.ownerId === account.userId) {
     if (['pending', 'revising'].includes(phaseOf(change.state.agreement, change.now)))
       cancel(change, account);
-    change.set({ owner: { ...change.state.owner, legalName: null, email: null } });
-    change.log('owner_erased', {});
+    change.updateState({ owner: { ...change.state.owner, legalName: null, email: null } });
+    change.appendEvent('owner_erased', {});
   }
   const open = ['draft', 'pending'].includes(statusOf(change.state.agreement, change.now));
   for (const row of change.state.participants.filter((participant) => belongsTo(participant, account))) {
@@ -39,20 +39,20 @@ export function depart(change: Change, account: AccountCaller): void {
       eraseContactOnly(change, row.id);
       continue;
     }
-    change.setParticipant(row.id, { erasedAt: change.now, userId: null, ...withoutAccess(row) });
+    change.setParticipant(row.id, { erasedAt: change.now, userId: null, ...getNextEpochs(row) });
     if (!open) continue;
     change.setParticipant(row.id, { inviteState: 'declined' });
     voidSignatures(change, ({ participantId }) => participantId === row.id);
-    if (hasAccess(row) && row.role !== 'viewer') change.tellOwner('someone_left', row.id);
+    if (hasAccess(row) && row.role !== 'viewer') change.notifyOwner('someone_left', row.id);
   }
 }
 
-export function awaitsErasure(row: Participant): boolean {
+export function isErasurePending(row: Participant): boolean {
   return row.erasedAt !== null && row.contact !== null;
 }
 
 /** Applies a `person_erased` event to `roster`. */
-export function rosterWithout(
+export function redactRosterEntry(
   roster: RosterEntry[],
   { participantId, parts }: EventPayloads['person_erased'],
 ): RosterEntry[] {
@@ -79,12 +79,14 @@ export function erasedSignatureFields(parts: ErasedPart[]): Partial<Signature> &
  * In a completed agreement, call this only once the sealed files exist: they are made from these names.
  * The store applies each `person_erased` event to signatures and earlier rosters.
  */
-export function eraseDeparted(change: Change): void {
+export function eraseDeletedParticipants(change: Change): void {
   const finalParties = change.state.agreement.status === 'completed' ? sealedRoster(change.state) : [];
-  for (const { id } of change.state.participants.filter(awaitsErasure)) {
+  for (const { id } of change.state.participants.filter(isErasurePending)) {
     const { version } = change.state;
     const isFinalParty = finalParties.some((party) => party.id === id);
-    const parts: ErasedPart[] = isFinalParty ? DETAILS : [...DETAILS, 'image', 'assertion'];
+    const parts: ErasedPart[] = isFinalParty
+      ? PERSONAL_DATA_PARTS
+      : [...PERSONAL_DATA_PARTS, 'image', 'assertion'];
     change.setParticipant(id, {
       name: null,
       nameSalt: null,
@@ -96,8 +98,8 @@ export function eraseDeparted(change: Change): void {
     });
     const erasure = { participantId: id, parts };
     if (version?.roster)
-      change.set({ version: { ...version, roster: rosterWithout(version.roster, erasure) } });
-    change.log('person_erased', erasure);
+      change.updateState({ version: { ...version, roster: redactRosterEntry(version.roster, erasure) } });
+    change.appendEvent('person_erased', erasure);
   }
 }
 
@@ -105,7 +107,7 @@ export function eraseDeparted(change: Change): void {
  * An agreement stays while its owner or any signer or witness remains, guests included.
  * A cancelled one also stays for its viewers, whose cancellation notice is composed from it.
  */
-export function nobodyRemains(state: AgreementState): boolean {
+export function areAllPartiesErased(state: AgreementState): boolean {
   if (state.agreement.status === 'cancelled' && state.participants.some(hasAccess)) return false;
   const erased = (id: string): boolean => state.participants.some((row) => row.id === id && row.erasedAt);
   return state.owner.email === null && sealedRoster(state).every(({ id }) => erased(id));

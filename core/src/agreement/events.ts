@@ -7,11 +7,11 @@ export type CeremonyStep = (typeof CEREMONY_STEPS)[number];
 export type ErasedPart =
   'name' | 'contact' | 'declared_name' | 'user_agent' | 'notes' | 'image' | 'assertion';
 
-type Nothing = Record<string, never>;
-type About = { participantId: string };
-type During = { ceremonyId: string };
+type EmptyPayload = Record<string, never>;
+type ParticipantReference = { participantId: string };
+type CeremonyReference = { ceremonyId: string };
 
-export type ParticipantFacts = About & {
+export type ParticipantSnapshot = ParticipantReference & {
   role: Role;
   order: number | null;
   channel: Channel;
@@ -24,38 +24,38 @@ export interface EventPayloads {
   agreement_created: { verificationCode: string };
   version_frozen: { number: number; sha256: string };
   version_sent: { number: number; rosterSha256: string; expiresAt: Instant };
-  revision_started: Nothing;
+  revision_started: EmptyPayload;
   signing_resumed: { expiresAt: Instant };
   agreement_completed: { number: number; sha256: string };
-  agreement_cancelled: Nothing;
-  agreement_expired: Nothing;
+  agreement_cancelled: EmptyPayload;
+  agreement_expired: EmptyPayload;
 
-  participant_added: ParticipantFacts;
-  participant_updated: ParticipantFacts;
-  contact_corrected: ParticipantFacts;
-  participant_removed: About;
-  order_changed: { orders: (About & { order: number | null })[] };
+  participant_added: ParticipantSnapshot;
+  participant_updated: ParticipantSnapshot;
+  contact_corrected: ParticipantSnapshot;
+  participant_removed: ParticipantReference;
+  order_changed: { orders: (ParticipantReference & { order: number | null })[] };
 
   invitations_sent: { participantIds: string[] };
   reminders_sent: { participantIds: string[] };
-  invitation_resent: About;
-  invitation_revoked: About;
-  invitation_opened: About;
-  link_requested: About;
-  account_joined: About;
-  delivery_failed: About & { cause: DeliveryFailure };
-  eligibility_declared: About;
-  declined: About & { noteCommitment: string };
-  wrong_contact: About;
-  cannot_sign: About;
+  invitation_resent: ParticipantReference;
+  invitation_revoked: ParticipantReference;
+  invitation_opened: ParticipantReference;
+  link_requested: ParticipantReference;
+  account_joined: ParticipantReference;
+  delivery_failed: ParticipantReference & { cause: DeliveryFailure };
+  eligibility_declared: ParticipantReference;
+  declined: ParticipantReference & { noteCommitment: string };
+  wrong_contact: ParticipantReference;
+  cannot_sign: ParticipantReference;
 
-  code_passed: During & { channel: Channel };
-  passkey_passed: During;
-  browser_auth_passed: During;
-  device_auth_reported: During;
-  step_skipped: During & Skip;
-  ceremony_abandoned: During & { step: CeremonyStep };
-  signed: During & {
+  code_passed: CeremonyReference & { channel: Channel };
+  passkey_passed: CeremonyReference;
+  browser_auth_passed: CeremonyReference;
+  device_auth_reported: CeremonyReference;
+  step_skipped: CeremonyReference & Skip;
+  ceremony_abandoned: CeremonyReference & { step: CeremonyStep };
+  signed: CeremonyReference & {
     signatureId: string;
     versionNumber: number;
     versionSha256: string;
@@ -73,10 +73,10 @@ export interface EventPayloads {
     userAgentCommitment: string;
     ipHash: string;
   };
-  signature_voided: About & { signatureId: string; versionNumber: number };
+  signature_voided: ParticipantReference & { signatureId: string; versionNumber: number };
 
-  person_erased: About & { parts: ErasedPart[] };
-  owner_erased: Nothing;
+  person_erased: ParticipantReference & { parts: ErasedPart[] };
+  owner_erased: EmptyPayload;
 }
 
 export type EventType = keyof EventPayloads;

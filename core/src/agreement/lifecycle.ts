@@ -1,23 +1,23 @@
 import type { Input } from '../api/requests';
 import { refuse } from '../errors';
 import { GENESIS_HASH } from '../evidence/hashes';
-import { VERIFICATION_CODE_LENGTH, verificationCodeFrom } from '../evidence/verification-code';
+import { VERIFICATION_CODE_LENGTH, encodeVerificationCode } from '../evidence/verification-code';
 import { LIFETIME, LIMITS } from '../limits';
-import { readLine } from '../text/clean';
-import { later, type Instant } from '../time';
+import { parseSingleLine } from '../text/normalize';
+import { addMilliseconds, type Instant } from '../time';
 import { hasAccess } from './access';
 import { Change, type RuleContext } from './change';
-import { allow } from './guards';
+import { authorizeAction } from './guards';
 import {
   canBeInvited,
   invite,
-  liveInTurn,
+  listActiveIdsInTurn,
   notifyParticipantsAndOwner,
   spendInvitationQuota,
 } from './invitations';
 import type { Agreement, Caller, Owner } from './model';
 import { closedAt, statusOf } from './progress';
-import { currentRows, sealRoster } from './roster';
+import { listCurrentParticipants, sealRoster } from './roster';
 
 export function createAgreement(
   context: RuleContext,
@@ -25,11 +25,11 @@ export function createAgreement(
   owner: Owner,
   input: { id: string; title: string },
 ): Change {
-  const verificationCode = verificationCodeFrom(context.randomHex(VERIFICATION_CODE_LENGTH));
+  const verificationCode = encodeVerificationCode(context.randomHex(VERIFICATION_CODE_LENGTH));
   const agreement: Agreement = {
     id: input.id,
     ownerId,
-    title: readLine(input.title, 'title', LIMITS.title),
+    title: parseSingleLine(input.title, 'title', LIMITS.title),
     status: 'draft',
     currentVersionId: null,
     verificationCode,
@@ -44,7 +44,7 @@ export function createAgreement(
     headHash: GENESIS_HASH,
   };
   const change = new Change({ agreement, owner, version: null, participants: [], signatures: [] }, context);
-  change.log('agreement_created', { verificationCode });
+  change.appendEvent('agreement_created', { verificationCode });
   return change;
 }
 
@@ -52,14 +52,14 @@ function openSigning(change: Change, deadline?: string | null): Instant {
   const { now, state } = change;
   const ahead = deadline ? Date.parse(deadline) - Date.parse(now) : LIFETIME.defaultDeadline;
   if (!(ahead > 0 && ahead <= LIFETIME.longestDeadline)) refuse('invalid_deadline', { field: 'expiresAt' });
-  const expiresAt = later(now, ahead);
+  const expiresAt = addMilliseconds(now, ahead);
   change.setAgreement({
     status: 'pending',
     round: state.agreement.round + 1,
     firstSentAt: state.agreement.firstSentAt ?? now,
     expiresAt,
     // With a shorter deadline, the invitation is the reminder.
-    remindAt: ahead > LIFETIME.reminderLead ? later(expiresAt, -LIFETIME.reminderLead) : null,
+    remindAt: ahead > LIFETIME.reminderLead ? addMilliseconds(expiresAt, -LIFETIME.reminderLead) : null,
   });
   return expiresAt;
 }
@@ -69,35 +69,41 @@ export function sendVersion(change: Change, deadline?: string | null): void {
   const version = change.state.version ?? refuse('no_version');
   const expiresAt = openSigning(change, deadline);
   const sealed = sealRoster(change);
-  change.set({ version: { ...version, ...sealed, sentAt: change.now } });
-  change.log('version_sent', { number: version.number, rosterSha256: sealed.rosterSha256, expiresAt });
-  invite(change, currentRows(change.state).filter(canBeInvited));
+  change.updateState({ version: { ...version, ...sealed, sentAt: change.now } });
+  change.appendEvent('version_sent', {
+    number: version.number,
+    rosterSha256: sealed.rosterSha256,
+    expiresAt,
+  });
+  invite(change, listCurrentParticipants(change.state).filter(canBeInvited));
 }
 
 export function send(change: Change, caller: Caller, input: Input<'send'>): void {
-  allow(change, caller, 'send');
+  authorizeAction(change, caller, 'send');
   sendVersion(change, input.expiresAt);
 }
 
 export function revise(change: Change, caller: Caller): void {
-  allow(change, caller, 'revise');
+  authorizeAction(change, caller, 'revise');
   change.setAgreement({
     status: 'draft',
     round: change.state.agreement.round + 1,
     expiresAt: null,
     remindAt: null,
   });
-  change.log('revision_started', {});
+  change.appendEvent('revision_started', {});
 }
 
 export function resume(change: Change, caller: Caller, input: Input<'resume'>): void {
-  allow(change, caller, 'resume');
-  change.log('signing_resumed', { expiresAt: openSigning(change, input.expiresAt) });
-  for (const id of liveInTurn(change)) change.tell(id, 'your_turn');
+  authorizeAction(change, caller, 'resume');
+  change.appendEvent('signing_resumed', { expiresAt: openSigning(change, input.expiresAt) });
+  for (const id of listActiveIdsInTurn(change)) change.notifyParticipant(id, 'your_turn');
   spendInvitationQuota(change, change.messages.length);
   invite(
     change,
-    currentRows(change.state).filter((row) => canBeInvited(row) && row.inviteState === 'not_sent'),
+    listCurrentParticipants(change.state).filter(
+      (row) => canBeInvited(row) && row.inviteState === 'not_sent',
+    ),
   );
 }
 
@@ -107,17 +113,17 @@ function closeUnsigned(change: Change, status: 'cancelled' | 'expired'): void {
     closedAt: closedAt(change.state.agreement, change.now) ?? change.now,
     remindAt: null,
   });
-  change.log(`agreement_${status}`, {});
+  change.appendEvent(`agreement_${status}`, {});
 }
 
 export function cancel(change: Change, caller: Caller): void {
-  allow(change, caller, 'cancel');
+  authorizeAction(change, caller, 'cancel');
   closeUnsigned(change, 'cancelled');
-  for (const { id } of change.state.participants.filter(hasAccess)) change.tell(id, 'cancelled');
+  for (const { id } of change.state.participants.filter(hasAccess)) change.notifyParticipant(id, 'cancelled');
 }
 
 /** Does what the clock has made due: the expiry, or the one reminder. */
-export function passTime(change: Change): void {
+export function applyDueDeadlines(change: Change): void {
   const { agreement } = change.state;
   if (agreement.status !== 'pending') return;
   if (statusOf(agreement, change.now) === 'expired') {
@@ -127,7 +133,7 @@ export function passTime(change: Change): void {
   }
   if (!agreement.remindAt || agreement.remindAt > change.now) return;
   change.setAgreement({ remindAt: null });
-  const participantIds = liveInTurn(change);
-  for (const id of participantIds) change.tell(id, 'reminder');
-  if (participantIds.length > 0) change.log('reminders_sent', { participantIds });
+  const participantIds = listActiveIdsInTurn(change);
+  for (const id of participantIds) change.notifyParticipant(id, 'reminder');
+  if (participantIds.length > 0) change.appendEvent('reminders_sent', { participantIds });
 }

@@ -2,15 +2,15 @@ import type { Landing } from '../api/views';
 import { refuse, refuseIf, type ErrorCode } from '../errors';
 import { LIFETIME } from '../limits';
 import { maskContact } from '../people/contact';
-import { later, type Instant } from '../time';
-import { belongsTo, getSentName, lostAccess, sentRole } from './access';
+import { addMilliseconds, type Instant } from '../time';
+import { belongsTo, getSentName, findAccessError, sentRole } from './access';
 import type { Change } from './change';
-import { AGREEMENT_GUARDS, situate, type Moment, type Situation } from './guards';
-import { newLinkUse } from './invitations';
+import { AGREEMENT_GUARDS, createGuardContext, type AgreementSnapshot, type GuardContext } from './guards';
+import { createResendQuotaUse } from './invitations';
 import type { AccountCaller, Link, Participant } from './model';
-import { bar } from './responses';
+import { blockParticipant } from './invitee-actions';
 
-export type Invitee = Situation & { row: Participant; contact: string };
+export type InviteeContext = GuardContext & { row: Participant; contact: string };
 
 export function newLink(id: string, row: Participant, now: Instant): Link {
   const { agreementId, linkEpoch, accessEpoch } = row;
@@ -20,32 +20,39 @@ export function newLink(id: string, row: Participant, now: Instant): Link {
     participantId: row.id,
     linkEpoch,
     accessEpoch,
-    expiresAt: later(now, LIFETIME.link),
+    expiresAt: addMilliseconds(now, LIFETIME.link),
   };
 }
 
 /** The holder of a link or a ceremony. If they have lost access, the refusal says why. */
-export function inviteeOf(moment: Moment, held: Pick<Link, 'participantId' | 'accessEpoch'>): Invitee {
+export function requireInvitee(
+  moment: AgreementSnapshot,
+  held: Pick<Link, 'participantId' | 'accessEpoch'>,
+): InviteeContext {
   const row = moment.state.participants.find(({ id }) => id === held.participantId) ?? refuse('not_found');
-  refuseIf(lostAccess(row, held.accessEpoch));
-  const situation = situate(moment, { isOwner: false, row, role: sentRole(moment.state, row) });
+  refuseIf(findAccessError(row, held.accessEpoch));
+  const situation = createGuardContext(moment, { isOwner: false, row, role: sentRole(moment.state, row) });
   return { ...situation, row, contact: row.contact ?? refuse('not_found') };
 }
 
-function staleness({ row, now }: Invitee, link: Link): ErrorCode | null {
+function findLinkError({ row, now }: InviteeContext, link: Link): ErrorCode | null {
   if (link.linkEpoch !== row.linkEpoch) return 'link_replaced';
   return link.expiresAt <= now ? 'link_expired' : null;
 }
 
-export function followLink(moment: Moment, link: Link): Invitee {
-  const invitee = inviteeOf(moment, link);
-  refuseIf(staleness(invitee, link));
+export function requireValidLink(moment: AgreementSnapshot, link: Link): InviteeContext {
+  const invitee = requireInvitee(moment, link);
+  refuseIf(findLinkError(invitee, link));
   return invitee;
 }
 
 /** Changes nothing and logs nothing: mail scanners load links. */
-export function landingOf(moment: Moment, link: Link, account: AccountCaller | null): Landing {
-  const { state, row, contact, phase } = followLink(moment, link);
+export function buildLandingView(
+  moment: AgreementSnapshot,
+  link: Link,
+  account: AccountCaller | null,
+): Landing {
+  const { state, row, contact, phase } = requireValidLink(moment, link);
   return {
     title: state.agreement.title,
     phase,
@@ -62,17 +69,17 @@ export function landingOf(moment: Moment, link: Link, account: AccountCaller | n
 }
 
 export function renewLink(change: Change, link: Link): { maskedContact: string } {
-  const invitee = inviteeOf(change, link);
+  const invitee = requireInvitee(change, link);
   const { row, contact } = invitee;
-  if (!staleness(invitee, link)) refuse('link_still_valid');
-  change.quotaUses.push(newLinkUse(row));
-  change.log('link_requested', { participantId: row.id }, row.id);
-  change.tell(row.id, 'new_link');
+  if (!findLinkError(invitee, link)) refuse('link_still_valid');
+  change.quotaUses.push(createResendQuotaUse(row));
+  change.appendEvent('link_requested', { participantId: row.id }, row.id);
+  change.notifyParticipant(row.id, 'new_link');
   return { maskedContact: maskContact(row.channel, contact) };
 }
 
 export function disownLink(change: Change, link: Link): void {
-  const invitee = followLink(change, link);
+  const invitee = requireValidLink(change, link);
   refuseIf(AGREEMENT_GUARDS.disown(invitee));
-  bar(change, invitee.row, 'wrong_contact');
+  blockParticipant(change, invitee.row, 'wrong_contact');
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '../time';
-import { isLive } from './access';
+import { hasActiveInvitation } from './access';
 import type { AgreementState, Participant } from './model';
 import { statusOf } from './progress';
 
@@ -56,6 +56,7 @@ export function isOutdated(state: AgreementState, { kind, to }: Message, now: In
   if (kind === 'invitation' || kind === 'new_version') return status === 'cancelled' || status === 'expired';
   if (kind !== 'your_turn' && kind !== 'reminder') return false;
   return (
-    status !== 'pending' || !state.participants.some((row) => row.id === to?.participantId && isLive(row))
+    status !== 'pending' ||
+    !state.participants.some((row) => row.id === to?.participantId && hasActiveInvitation(row))
   );
 }

@@ -135,7 +135,7 @@ export interface Assertion {
 }
 
 /** What the rules and a receipt need to know of a signature. */
-export interface SignatureMark {
+export interface SignatureSummary {
   id: string;
   participantId: string;
   versionNumber: number;
@@ -152,7 +152,7 @@ export interface SignatureMark {
 }
 
 /** Values with a salt are null, as is the salt, once erased. The image is stored beside it. */
-export interface Signature extends SignatureMark {
+export interface Signature extends SignatureSummary {
   agreementId: string;
   versionId: string;
   rosterSha256: string;
@@ -177,7 +177,7 @@ export interface AgreementState {
   owner: Owner;
   version: Version | null;
   participants: Participant[];
-  signatures: SignatureMark[];
+  signatures: SignatureSummary[];
 }
 
 export interface AccountCaller {

@@ -1,19 +1,19 @@
 import type { Input } from '../api/requests';
 import { refuse } from '../errors';
 import { LIMITS } from '../limits';
-import { readContact } from '../people/contact';
-import { readLine } from '../text/clean';
-import { hasAccess, withoutAccess } from './access';
+import { parseContact } from '../people/contact';
+import { parseSingleLine } from '../text/normalize';
+import { hasAccess, getNextEpochs } from './access';
 import type { Change } from './change';
-import type { ParticipantFacts } from './events';
-import { allow, allowOn, ownersRow } from './guards';
-import { invite, spendInvitationQuota, tellThoseWhoSigned } from './invitations';
+import type { ParticipantSnapshot } from './events';
+import { authorizeAction, authorizeParticipantAction, getParticipantAsOwner } from './guards';
+import { invite, spendInvitationQuota, notifySignedParticipants } from './invitations';
 import type { AgreementState, Caller, Channel, Participant, Role } from './model';
 import { sealedRoster } from './progress';
-import { currentRows, draftRoster } from './roster';
+import { listCurrentParticipants, draftRoster } from './roster';
 
 /** What a row knows of whoever is behind a contact that has not been written to yet: nothing. */
-const UNREACHED = {
+const UNINVITED_FIELDS = {
   userId: null,
   inviteState: 'not_sent',
   bar: null,
@@ -23,35 +23,39 @@ const UNREACHED = {
   codePassedAt: null,
 } as const;
 
-function factsOf(change: Change, row: Participant): ParticipantFacts {
+function buildParticipantSnapshot(change: Change, row: Participant): ParticipantSnapshot {
   const { id: participantId, role, order, channel } = row;
   return {
     participantId,
     role,
     order,
     channel,
-    nameCommitment: change.commit(row.name, row.nameSalt),
-    contactCommitment: change.commit(row.contact, row.contactSalt),
+    nameCommitment: change.computeCommitment(row.name, row.nameSalt),
+    contactCommitment: change.computeCommitment(row.contact, row.contactSalt),
   };
 }
 
 function requireFreeContact(change: Change, channel: Channel, contact: string): void {
-  const phoneRefusal = channel === 'phone' && change.context.phoneRefusal(contact);
+  const phoneRefusal = channel === 'phone' && change.context.findPhoneError(contact);
   if (phoneRefusal) refuse(phoneRefusal, { field: 'contact' });
-  const holder = currentRows(change.state).find((row) => row.contact === contact);
+  const holder = listCurrentParticipants(change.state).find((row) => row.contact === contact);
   if (holder) refuse('duplicate_contact', { field: 'contact', name: holder.name ?? undefined });
 }
 
 /** A viewer holds nobody up, and so has no place in the order. */
-function orderFor(role: Role, order: number | null): number | null {
+function normalizeOrder(role: Role, order: number | null): number | null {
   return role === 'viewer' ? null : order;
 }
 
 export function addParticipant(change: Change, caller: Caller, input: Input<'addParticipant'>): string {
   const { role, channel, id = change.context.newId() } = input;
-  const { phase, state } = allow(change, caller, role === 'viewer' ? 'add_viewer' : 'add_participant');
-  const name = readLine(input.name, 'name', LIMITS.name);
-  const contact = readContact(channel, input.contact, input.region);
+  const { phase, state } = authorizeAction(
+    change,
+    caller,
+    role === 'viewer' ? 'add_viewer' : 'add_participant',
+  );
+  const name = parseSingleLine(input.name, 'name', LIMITS.name);
+  const contact = parseContact(channel, input.contact, input.region);
   const earlier = state.participants.find((row) => row.id === id);
   // The same request again, as after a time-out.
   if (
@@ -64,11 +68,11 @@ export function addParticipant(change: Change, caller: Caller, input: Input<'add
     return id;
   requireFreeContact(change, channel, contact);
   if (earlier) refuse('invalid_input', { field: 'id' });
-  if (currentRows(state).length >= LIMITS.participants)
+  if (listCurrentParticipants(state).length >= LIMITS.participants)
     refuse('too_many_participants', { limit: LIMITS.participants });
 
   const row: Participant = {
-    ...UNREACHED,
+    ...UNINVITED_FIELDS,
     id,
     agreementId: state.agreement.id,
     addedSeq: state.agreement.headSeq + 1,
@@ -78,7 +82,7 @@ export function addParticipant(change: Change, caller: Caller, input: Input<'add
     channel,
     contact,
     contactSalt: change.newSalt(),
-    order: orderFor(role, input.order ?? null),
+    order: normalizeOrder(role, input.order ?? null),
     declineNotes: [],
     linkEpoch: 0,
     accessEpoch: 0,
@@ -86,47 +90,50 @@ export function addParticipant(change: Change, caller: Caller, input: Input<'add
     removedAt: null,
     erasedAt: null,
   };
-  change.set({ participants: [...state.participants, row] });
-  change.log('participant_added', factsOf(change, row));
+  change.updateState({ participants: [...state.participants, row] });
+  change.appendEvent('participant_added', buildParticipantSnapshot(change, row));
   if (phase === 'pending') invite(change, [row]);
   return id;
 }
 
 function editDetails(change: Change, caller: Caller, input: Input<'updateParticipant'>): void {
-  const row = ownersRow(change, caller, input.participantId);
-  const name = input.name === undefined ? row.name : readLine(input.name, 'name', LIMITS.name);
+  const row = getParticipantAsOwner(change, caller, input.participantId);
+  const name = input.name === undefined ? row.name : parseSingleLine(input.name, 'name', LIMITS.name);
   const role = input.role ?? row.role;
-  const order = orderFor(role, input.order === undefined ? row.order : input.order);
+  const order = normalizeOrder(role, input.order === undefined ? row.order : input.order);
   if (name === row.name && role === row.role && order === row.order) return;
-  allowOn(change, caller, 'edit', row.id);
+  authorizeParticipantAction(change, caller, 'edit', row.id);
   // Disclosing one salt must not open the commitments to earlier names.
   const nameSalt = name === row.name ? row.nameSalt : change.newSalt();
-  change.log(
+  change.appendEvent(
     'participant_updated',
-    factsOf(change, change.setParticipant(row.id, { name, nameSalt, role, order })),
+    buildParticipantSnapshot(change, change.setParticipant(row.id, { name, nameSalt, role, order })),
   );
 }
 
 function correctContact(change: Change, caller: Caller, input: Input<'updateParticipant'>): void {
-  const row = ownersRow(change, caller, input.participantId);
+  const row = getParticipantAsOwner(change, caller, input.participantId);
   const channel = input.channel ?? row.channel;
   if (channel === row.channel && input.contact === undefined) return;
-  const contact = readContact(channel, input.contact ?? '', input.region);
+  const contact = parseContact(channel, input.contact ?? '', input.region);
   if (contact === row.contact) return;
-  allowOn(change, caller, 'correct_contact', row.id);
+  authorizeParticipantAction(change, caller, 'correct_contact', row.id);
   requireFreeContact(change, channel, contact);
 
   const corrected = change.setParticipant(row.id, {
-    ...UNREACHED,
-    ...withoutAccess(row),
+    ...UNINVITED_FIELDS,
+    ...getNextEpochs(row),
     channel,
     contact,
     contactSalt: change.newSalt(),
     // The notes belong to the previous contact, whose account deletion would no longer reach this row.
     declineNotes: [],
   });
-  change.log(row.linkSentAt ? 'contact_corrected' : 'participant_updated', factsOf(change, corrected));
-  if (row.linkSentAt) tellThoseWhoSigned(change, 'contact_corrected', row.id);
+  change.appendEvent(
+    row.linkSentAt ? 'contact_corrected' : 'participant_updated',
+    buildParticipantSnapshot(change, corrected),
+  );
+  if (row.linkSentAt) notifySignedParticipants(change, 'contact_corrected', row.id);
   spendInvitationQuota(change, change.messages.length);
   if (change.state.agreement.status === 'pending') invite(change, [corrected]);
 }
@@ -139,12 +146,12 @@ export function updateParticipant(change: Change, caller: Caller, input: Input<'
 
 /** Someone who was ever invited leaves the roster but stays in the record. */
 export function removeParticipant(change: Change, caller: Caller, participantId: string): void {
-  const row = allowOn(change, caller, 'remove', participantId);
+  const row = authorizeParticipantAction(change, caller, 'remove', participantId);
   if (row.linkSentAt || row.erasedAt)
-    change.setParticipant(row.id, { removedAt: change.now, ...(hasAccess(row) && withoutAccess(row)) });
-  else change.set({ participants: change.state.participants.filter(({ id }) => id !== row.id) });
-  change.log('participant_removed', { participantId });
-  if (hasAccess(row)) change.tell(row.id, 'removed');
+    change.setParticipant(row.id, { removedAt: change.now, ...(hasAccess(row) && getNextEpochs(row)) });
+  else change.updateState({ participants: change.state.participants.filter(({ id }) => id !== row.id) });
+  change.appendEvent('participant_removed', { participantId });
+  if (hasAccess(row)) change.notifyParticipant(row.id, 'removed');
 }
 
 /**
@@ -158,7 +165,7 @@ function getStepOrders(state: AgreementState, stepCount: number): number[] {
 }
 
 export function setOrder(change: Change, caller: Caller, { steps }: Input<'setOrder'>): void {
-  allow(change, caller, 'add_participant');
+  authorizeAction(change, caller, 'add_participant');
   const roster = draftRoster(change.state);
   if (steps && steps.flat().length !== roster.length) refuse('order_incomplete', { field: 'steps' });
   const stepOrders = getStepOrders(change.state, steps?.length ?? 0);
@@ -170,5 +177,5 @@ export function setOrder(change: Change, caller: Caller, { steps }: Input<'setOr
   const orders = roster.map(({ id }) => ({ participantId: id, order: getOrder(id) }));
   if (orders.every(({ order }, index) => order === roster[index]?.order)) return;
   for (const { participantId, order } of orders) change.setParticipant(participantId, { order });
-  change.log('order_changed', { orders });
+  change.appendEvent('order_changed', { orders });
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '../time';
-import type { Agreement, AgreementState, Phase, RosterEntry, SignatureMark, Status } from './model';
+import type { Agreement, AgreementState, Phase, RosterEntry, SignatureSummary, Status } from './model';
 
 /** A deadline takes effect at its instant, whether or not that has been logged yet. */
 export function statusOf(
@@ -25,7 +25,7 @@ export function sealedRoster({ version }: AgreementState): RosterEntry[] {
 }
 
 /** A signature counts only while it stands, and only for the hash that it signed. */
-export function countingSignature<T extends SignatureMark>(
+export function findCurrentSignature<T extends SignatureSummary>(
   { signatures, version }: Pick<AgreementState, 'version'> & { signatures: T[] },
   participantId: string,
 ): T | undefined {
@@ -37,13 +37,13 @@ export function countingSignature<T extends SignatureMark>(
   );
 }
 
-export function yetToSign(state: AgreementState): RosterEntry[] {
-  return sealedRoster(state).filter(({ id }) => !countingSignature(state, id));
+export function listUnsignedParties(state: AgreementState): RosterEntry[] {
+  return sealedRoster(state).filter(({ id }) => !findCurrentSignature(state, id));
 }
 
 /** Those of the earliest step that is not finished. With order off, that is everyone left. */
-export function inTurn(state: AgreementState): RosterEntry[] {
-  const left = yetToSign(state);
+export function listPartiesInTurn(state: AgreementState): RosterEntry[] {
+  const left = listUnsignedParties(state);
   const step = Math.min(...left.map(({ order }) => order ?? 0));
   return left.filter(({ order }) => (order ?? 0) === step);
 }

@@ -4,13 +4,13 @@ import type { Change } from './change';
 import type { AgreementState, Participant, RosterEntry, SigningRole } from './model';
 import { sealedRoster } from './progress';
 
-export function currentRows({ participants }: AgreementState): Participant[] {
+export function listCurrentParticipants({ participants }: AgreementState): Participant[] {
   return participants.filter((row) => !row.removedAt).sort((a, b) => a.addedSeq - b.addedSeq);
 }
 
 /** The signers and witnesses as the owner has them now, by signing order and then as added. */
 export function draftRoster(state: AgreementState): (Participant & { role: SigningRole })[] {
-  return currentRows(state)
+  return listCurrentParticipants(state)
     .filter((row): row is Participant & { role: SigningRole } => row.role !== 'viewer')
     .sort((a, b) => (a.order ?? 0) - (b.order ?? 0));
 }
@@ -38,7 +38,7 @@ export function sealRoster(change: Change): { roster: RosterEntry[]; rosterSha25
     order,
     name,
     nameSalt,
-    nameCommitment: change.commit(name, nameSalt),
+    nameCommitment: change.computeCommitment(name, nameSalt),
   }));
   return { roster, rosterSha256: hashRoster(change.context.sha256, roster) };
 }

@@ -20,29 +20,29 @@ import type {
   VersionView,
 } from './views';
 
-type Done = Record<string, never>;
+type EmptyObject = Record<string, never>;
 
 export interface Outputs {
   getService: ServiceView;
 
   requestSignInCode: { expiresAt: Instant };
   signIn: { token: string; user: UserView };
-  confirmSignIn: Done;
-  signOut: Done;
+  confirmSignIn: EmptyObject;
+  signOut: EmptyObject;
   getMe: UserView;
   updateMe: UserView;
-  deleteMe: Done;
+  deleteMe: EmptyObject;
   confirmEligibility: UserView;
   listPasskeys: { items: PasskeyView[] };
   beginPasskey: PasskeyCreationOptions;
   addPasskey: PasskeyView;
-  removePasskey: Done;
+  removePasskey: EmptyObject;
   listSuggestions: { items: Suggestion[] };
 
   createAgreement: AgreementView;
   listAgreements: { items: AgreementSummary[]; nextCursor: string | null };
   getAgreement: AgreementView;
-  deleteAgreement: Done;
+  deleteAgreement: EmptyObject;
   freeze: VersionView;
   listVersions: { items: VersionListing[] };
   getVersion: VersionView;
@@ -53,25 +53,25 @@ export interface Outputs {
   resume: AgreementView;
   cancel: AgreementView;
   decline: AgreementView;
-  disown: Done;
+  disown: EmptyObject;
   getHistory: History;
   listSignatures: { items: SignatureView[] };
   exportFile: ExportedFile;
 
   addParticipant: ParticipantView;
   updateParticipant: ParticipantView;
-  removeParticipant: Done;
+  removeParticipant: EmptyObject;
   resend: ParticipantView;
   revoke: ParticipantView;
   setOrder: AgreementView;
 
   readLink: Landing;
   renewLink: { maskedContact: string };
-  disownLink: Done;
+  disownLink: EmptyObject;
 
   startCeremony: CodeSent;
   passCode: { token: string; agreementId: string; ceremony: CeremonyView };
-  abandon: Done;
+  abandon: EmptyObject;
   claimInvitation: { agreementId: string };
   getCeremony: CeremonyView;
   declareEligibility: CeremonyView;
@@ -86,7 +86,7 @@ export interface Outputs {
 }
 
 type Calls = {
-  [N in Operation]: Done extends Input<N>
+  [N in Operation]: EmptyObject extends Input<N>
     ? (input?: Input<N>) => Promise<Outputs[N]>
     : (input: Input<N>) => Promise<Outputs[N]>;
 };

@@ -2,7 +2,7 @@
  * The bearer that a route needs. `account` is any sign-in, `eligible` one that has passed Eligibility,
  * `ceremony` the token from a passed signing code, and `party` either of the last two.
  */
-export type Bearer = 'none' | 'account' | 'eligible' | 'ceremony' | 'party';
+export type AuthRequirement = 'none' | 'account' | 'eligible' | 'ceremony' | 'party';
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export const ROUTES = {
@@ -65,7 +65,7 @@ export const ROUTES = {
 
   verify: ['GET', '/verify/:code', 'none'],
   checkCopy: ['GET', '/verify/:code/files/:sha256', 'none'],
-} as const satisfies Record<string, readonly [Method, string, Bearer]>;
+} as const satisfies Record<string, readonly [Method, string, AuthRequirement]>;
 
 export type Operation = keyof typeof ROUTES;
 

@@ -13,14 +13,14 @@ export interface Curve {
   to: Point;
 }
 
-function within(value: number, side: number): number {
+function clampCoordinate(value: number, side: number): number {
   return Math.round(Math.min(Math.max(value, PAD.penWidth), side - PAD.penWidth) * 10) / 10;
 }
 
 /** From a place on a pad that is `shownWidth` wide. A finger that leaves the pad draws along its edge. */
 export function padPoint(x: number, y: number, shownWidth: number = PAD.width): Point {
   const scale = PAD.width / shownWidth;
-  return [within(x * scale, PAD.width), within(y * scale, PAD.height)];
+  return [clampCoordinate(x * scale, PAD.width), clampCoordinate(y * scale, PAD.height)];
 }
 
 /** A resting finger adds no points. */
@@ -38,7 +38,7 @@ function midpoint(a: Point, b: Point = a): Point {
 }
 
 /** Bends around each point from one midpoint to the next, which leaves no corners. */
-export function curvesOf(stroke: Stroke): Curve[] {
+export function buildCurves(stroke: Stroke): Curve[] {
   return stroke.map((control, index) => ({
     from: midpoint(control, stroke[index - 1]),
     control,
@@ -48,6 +48,6 @@ export function curvesOf(stroke: Stroke): Curve[] {
 
 /** SVG path data. The first tiny line makes a single tap show as a dot on every renderer. */
 export function strokePath(stroke: Stroke): string {
-  const curves = curvesOf(stroke).map(({ control, to }) => `Q${control} ${to.map((n) => n.toFixed(2))}`);
+  const curves = buildCurves(stroke).map(({ control, to }) => `Q${control} ${to.map((n) => n.toFixed(2))}`);
   return stroke.length ? `M${stroke[0]}h0.01${curves.join('')}` : '';
 }

@@ -5,10 +5,10 @@ import type { Input } from '../api/requests';
 import type { VersionView } from '../api/views';
 import type { Language } from '../lang/language';
 import type { Stroke } from './drawing';
-import type { Deflate } from './ink-png';
+import type { Deflate } from './png-encoder';
 import type { CeremonyStorage, CeremonyStore } from './store';
 
-export type PasskeyAnswer = Input<'assertPasskey'>['credential'];
+export type PasskeyCredential = Input<'assertPasskey'>['credential'];
 
 export interface CeremonyServices {
   /** With an `agreementId`, the account's own client. */
@@ -20,7 +20,7 @@ export interface CeremonyServices {
   sha256(text: string): Promise<string>;
   deflate: Deflate;
   /** Gives null, or fails, when no passkey was used. */
-  getPasskey(options: PasskeyRequestOptions): Promise<PasskeyAnswer | null>;
+  getPasskey(options: PasskeyRequestOptions): Promise<PasskeyCredential | null>;
   /** Null where the device cannot be asked, as in a browser. */
   unlock: (() => Promise<'passed' | 'refused' | 'no_lock'>) | null;
 }
@@ -32,9 +32,9 @@ export interface CeremonyFlow extends Pick<CeremonyStore, 'getState' | 'subscrib
   resume(): Promise<boolean>;
   sendCode(): Promise<boolean>;
   enterCode(typed: string): Promise<boolean>;
-  declare(answers: Input<'declareEligibility'>): Promise<boolean>;
+  declareEligibility(answers: Input<'declareEligibility'>): Promise<boolean>;
   /** The person has read this text and pressed Sign. Sends a code unless one still serves. */
-  begin(version: VersionView): Promise<boolean>;
+  beginSigning(version: VersionView): Promise<boolean>;
   presentPasskey(): Promise<boolean>;
   skipPasskey(): Promise<boolean>;
   unlock(): Promise<boolean>;
@@ -49,5 +49,5 @@ export interface CeremonyFlow extends Pick<CeremonyStore, 'getState' | 'subscrib
   /** Leaves a ceremony that can go no further, and keeps the drawing. */
   backToReview(): Promise<void>;
   /** For a failure of another call that was made with this ceremony's token. */
-  report(error: unknown): Promise<void>;
+  reportError(error: unknown): Promise<void>;
 }

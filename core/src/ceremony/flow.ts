@@ -1,12 +1,12 @@
 import { refuse, refuseIf } from '../errors';
-import { versionJson } from '../evidence/hashes';
+import { serializeVersion } from '../evidence/hashes';
 import { LIFETIME, LIMITS } from '../limits';
 import { codeDigits } from '../people/one-time-code';
 import { countPoints } from './drawing';
 import type { CeremonyFlow, CeremonyServices } from './flow-types';
 import { createSession } from './session';
 import { signaturePng } from './signature-image';
-import { BLANK, isStep, stageOf } from './state';
+import { INITIAL_CEREMONY_STATE, isStep, stageOf } from './state';
 import { createStore } from './store';
 
 /** The confirm button replaces Continue in the same position, so a double tap would otherwise sign. */
@@ -17,7 +17,10 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
   const { api, entry, now } = services;
   const store = createStore(services.storage);
   const { getState, subscribe, update } = store;
-  const { signer, show, showReceipt, refresh, handleError, attempt } = createSession(api, store);
+  const { getCeremonyClient, setView, setReceipt, refresh, handleError, runAction } = createSession(
+    api,
+    store,
+  );
   const surface = services.unlock ? 'app' : 'web';
 
   async function sendCode(): Promise<void> {
@@ -35,32 +38,33 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
     surface,
     getState,
     subscribe,
-    report: handleError,
+    reportError: handleError,
 
     resume: () =>
-      attempt(async () => {
+      runAction(async () => {
         await store.restore();
         const { code } = getState();
         if (code && code.deadline <= now()) await update({ code: null });
         await refresh();
-        await update({ ready: true });
+        await update({ isRestored: true });
       }),
 
-    sendCode: () => attempt(sendCode),
+    sendCode: () => runAction(sendCode),
 
     enterCode: (typed) =>
-      attempt(async () => {
+      runAction(async () => {
         const { ceremonyId } = getState().code ?? refuse('code_expired');
         const { token, ceremony } = await api.passCode({ ceremonyId, code: codeDigits(typed) });
-        await Promise.all([show(ceremony), update({ token, code: null })]);
+        await Promise.all([setView(ceremony), update({ token, code: null })]);
       }),
 
-    declare: (answers) => attempt(async () => show(await signer().declareEligibility(answers))),
+    declareEligibility: (answers) =>
+      runAction(async () => setView(await getCeremonyClient().declareEligibility(answers))),
 
-    begin: (version) =>
-      attempt(async () => {
+    beginSigning: (version) =>
+      runAction(async () => {
         const { id, number, title } = version;
-        const sha256 = await services.sha256(versionJson(version));
+        const sha256 = await services.sha256(serializeVersion(version));
         if (sha256 !== version.sha256) refuse('hash_mismatch');
         await refresh();
         const { code, view, reviewed, receipt } = getState();
@@ -73,28 +77,30 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
       }),
 
     presentPasskey: () =>
-      attempt(async () => {
-        const options = await signer().challengePasskey();
+      runAction(async () => {
+        const options = await getCeremonyClient().challengePasskey();
         // By design, WebAuthn does not tell a refusal from a passkey that is missing.
         const credential = await services.getPasskey(options).catch(() => null);
-        return credential ? show(await signer().assertPasskey({ credential })) : 'passkey_unused';
+        return credential
+          ? setView(await getCeremonyClient().assertPasskey({ credential }))
+          : 'passkey_unused';
       }),
 
-    skipPasskey: () => attempt(async () => show(await signer().skipPasskey())),
+    skipPasskey: () => runAction(async () => setView(await getCeremonyClient().skipPasskey())),
 
     unlock: () =>
-      attempt(async () => {
+      runAction(async () => {
         const outcome = await services.unlock?.();
-        if (outcome === 'passed') return show(await signer().reportDeviceAuth());
+        if (outcome === 'passed') return setView(await getCeremonyClient().reportDeviceAuth());
         return outcome === 'refused' ? 'unlock_cancelled' : 'no_lock';
       }),
 
     addStroke: (stroke) => void update({ drawing: [...getState().drawing, stroke], problem: null }),
     undo: () => void update({ drawing: getState().drawing.slice(0, -1) }),
-    clear: () => void update({ drawing: BLANK.drawing, problem: null }),
+    clear: () => void update({ drawing: INITIAL_CEREMONY_STATE.drawing, problem: null }),
 
     finishDrawing: () =>
-      attempt(async () => {
+      runAction(async () => {
         if (countPoints(getState().drawing) < LIMITS.minStrokePoints) refuse('signature_too_short');
         setTimeout(() => void update({ isConfirmDisabled: false }), CONFIRM_DELAY_MS);
         await update({ confirming: true, isConfirmDisabled: true });
@@ -103,31 +109,37 @@ export function createCeremony(services: CeremonyServices): CeremonyFlow {
     backToDrawing: () => void update({ confirming: false, problem: null }),
 
     sign: () =>
-      attempt(async () => {
+      runAction(async () => {
         const { view, reviewed, drawing, confirming } = getState();
         if (!view || !reviewed || !confirming) refuse('step_out_of_order');
-        const receipt = await signer().sign({
+        const receipt = await getCeremonyClient().sign({
           versionId: reviewed.id,
           versionSha256: reviewed.sha256,
           factors: [...view.factors, 'drawn'],
           drawnImagePng: await signaturePng(drawing, services.deflate),
           strokePoints: countPoints(drawing),
         });
-        await showReceipt(receipt);
+        await setReceipt(receipt);
       }),
 
     cancel: () =>
-      attempt(async () => {
+      runAction(async () => {
         const { code, token } = getState();
         const step = stageOf(getState());
         if (isStep(step)) {
           await Promise.allSettled([
-            (token ? signer() : api).abandon({ ceremonyId: code?.ceremonyId, step }),
+            (token ? getCeremonyClient() : api).abandon({ ceremonyId: code?.ceremonyId, step }),
           ]);
         }
         // A guest reads with the token, and an account has no more use for it.
         const access = 'linkToken' in entry ? {} : { token: null, view: null };
-        await update({ ...access, code: null, reviewed: null, confirming: false, drawing: BLANK.drawing });
+        await update({
+          ...access,
+          code: null,
+          reviewed: null,
+          confirming: false,
+          drawing: INITIAL_CEREMONY_STATE.drawing,
+        });
       }),
 
     backToReview: () => update({ reviewed: null, confirming: false, problem: null }),

@@ -6,12 +6,12 @@ import type { Receipt, VersionView } from '../api/views';
 import type { Drawing } from './drawing';
 
 /** What the device, and not the server, said no to. */
-export type DeviceProblem = 'passkey_unused' | 'unlock_cancelled' | 'no_lock';
-export type Problem = DeviceProblem | Error;
+export type DeviceErrorCode = 'passkey_unused' | 'unlock_cancelled' | 'no_lock';
+export type CeremonyError = DeviceErrorCode | Error;
 
 export interface CeremonyState {
   /** False until what was kept on the device has been read and held against the server. */
-  ready: boolean;
+  isRestored: boolean;
   /** The code that is awaited. `deadline` is on the device's clock, which may differ from the server's. */
   code: (CodeSent & { deadline: number }) | null;
   token: string | null;
@@ -25,11 +25,11 @@ export interface CeremonyState {
   /** True if `receipt` came with an `already_signed` response. */
   wasAlreadySigned: boolean;
   busy: boolean;
-  problem: Problem | null;
+  problem: CeremonyError | null;
 }
 
-export const BLANK: CeremonyState = {
-  ready: false,
+export const INITIAL_CEREMONY_STATE: CeremonyState = {
+  isRestored: false,
   code: null,
   token: null,
   view: null,
@@ -45,8 +45,8 @@ export const BLANK: CeremonyState = {
 
 type Stage = CeremonyStep | 'loading' | 'start' | 'eligibility' | 'review' | 'blocked' | 'done';
 
-export function stageOf({ ready, code, view, reviewed, confirming, receipt }: CeremonyState): Stage {
-  if (!ready) return 'loading';
+export function stageOf({ isRestored, code, view, reviewed, confirming, receipt }: CeremonyState): Stage {
+  if (!isRestored) return 'loading';
   if (receipt) return 'done';
   if (code) return 'otp';
   if (!view) return 'start';

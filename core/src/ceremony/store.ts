@@ -1,15 +1,15 @@
 import { createObservable, type Observable } from '../observable';
-import { BLANK, type CeremonyState } from './state';
+import { INITIAL_CEREMONY_STATE, type CeremonyState } from './state';
 
 /** What outlives a reload. Each slot is apart because only `access` is secret, and only `drawing` is large. */
-const KEPT = {
+const PERSISTED_FIELDS = {
   code: ['code'],
   access: ['token', 'reviewed', 'confirming'],
   drawing: ['drawing'],
 } as const satisfies Record<string, readonly (keyof CeremonyState)[]>;
 
-export type Slot = keyof typeof KEPT;
-const SLOTS = Object.keys(KEPT) as Slot[];
+export type Slot = keyof typeof PERSISTED_FIELDS;
+const SLOTS = Object.keys(PERSISTED_FIELDS) as Slot[];
 
 /** Holds one person's ceremony for one agreement. Writing null empties the slot. */
 export interface CeremonyStorage {
@@ -25,11 +25,11 @@ export interface CeremonyStore extends Observable<CeremonyState> {
 
 /** Storage that is full or forbidden costs only the ability to resume, so its failures never stop a signature. */
 export function createStore(storage: CeremonyStorage): CeremonyStore {
-  const { getState, subscribe, updateState } = createObservable(BLANK);
+  const { getState, subscribe, updateState } = createObservable(INITIAL_CEREMONY_STATE);
 
   function contentOf(slot: Slot): string | null {
     const state = getState();
-    const filled = KEPT[slot].filter((key) => state[key] !== BLANK[key]);
+    const filled = PERSISTED_FIELDS[slot].filter((key) => state[key] !== INITIAL_CEREMONY_STATE[key]);
     return filled.length ? JSON.stringify(Object.fromEntries(filled.map((key) => [key, state[key]]))) : null;
   }
 
@@ -38,7 +38,7 @@ export function createStore(storage: CeremonyStorage): CeremonyStore {
     subscribe,
     async update(change) {
       updateState(change);
-      const touched = SLOTS.filter((slot) => KEPT[slot].some((key) => key in change));
+      const touched = SLOTS.filter((slot) => PERSISTED_FIELDS[slot].some((key) => key in change));
       await Promise.allSettled(touched.map((slot) => storage.write(slot, contentOf(slot))));
     },
     async restore() {

@@ -2,18 +2,18 @@ import { strFromU8 } from 'fflate';
 import type { CheckName } from '../api/verify-views';
 import { checkEvidence } from './check-evidence';
 import { EVIDENCE_FORMAT, type CheckTools, type Evidence } from './evidence';
-import { runCheck, unless, type Check, type Fault } from './faults';
-import { drawingFile, FILES, NotCheckable, type PackageFiles } from './package-files';
+import { runCheck, createFaultUnless, type Check, type Fault } from './faults';
+import { getDrawingPath, FILES, UncheckablePackageError, type PackageFiles } from './package-files';
 import { extractFiles } from './unpack';
 
 export interface Certificate {
   /** The lower-case hex SHA-256 of its DER. */
   fingerprint: string;
   /** Takes a DER signature, as bytes or in base64. */
-  signed(data: string | Uint8Array, signature: string | Uint8Array): boolean;
+  verifySignature(data: string | Uint8Array, signature: string | Uint8Array): boolean;
 }
 
-export interface PackageTools extends Omit<CheckTools, 'sealHolds'> {
+export interface PackageTools extends Omit<CheckTools, 'verifySeal'> {
   readCertificate(pem: string): Certificate;
 }
 
@@ -27,14 +27,14 @@ export interface PackageReport {
 }
 
 const UNLISTED: string[] = [FILES.sums, FILES.sumsSeal, FILES.certificate];
-const NOTHING = new Uint8Array();
+const EMPTY_BYTES = new Uint8Array();
 
 function readText(files: PackageFiles, name: string): string {
-  return strFromU8(files.get(name) ?? NOTHING);
+  return strFromU8(files.get(name) ?? EMPTY_BYTES);
 }
 
 /** A file that is missing or broken reads as null, which fails each check that needs it. */
-function read<T>(files: PackageFiles, name: string, parse: (text: string) => T): T | null {
+function parseFile<T>(files: PackageFiles, name: string, parse: (text: string) => T): T | null {
   try {
     return parse(readText(files, name));
   } catch {
@@ -46,19 +46,19 @@ function checkFiles(hashes: Map<string, string>, sums: string): Fault[] {
   const lines = [...sums.matchAll(/^([\da-f]{64}) {2}(.+)$/gm)];
   const listed = new Map(lines.map(([, hash, name = '']) => [name, hash]));
   return [...new Set([...Object.values(FILES), ...listed.keys(), ...hashes.keys()])].flatMap((name) => {
-    if (!hashes.has(name)) return unless(false, 'file_missing', name);
-    if (!listed.has(name)) return unless(UNLISTED.includes(name), 'file_unlisted', name);
-    return unless(hashes.get(name) === listed.get(name), 'file_altered', name);
+    if (!hashes.has(name)) return createFaultUnless(false, 'file_missing', name);
+    if (!listed.has(name)) return createFaultUnless(UNLISTED.includes(name), 'file_unlisted', name);
+    return createFaultUnless(hashes.get(name) === listed.get(name), 'file_altered', name);
   });
 }
 
 function readEvidence(files: PackageFiles, hashes: Map<string, string>): Evidence {
   return {
-    agreement: read(files, FILES.agreement, JSON.parse),
-    events: read(files, FILES.events, JSON.parse),
-    versions: read(files, FILES.versions, JSON.parse),
-    signatures: read(files, FILES.signatures, JSON.parse),
-    drawingSha256: (signatureId) => hashes.get(drawingFile(signatureId)) ?? null,
+    agreement: parseFile(files, FILES.agreement, JSON.parse),
+    events: parseFile(files, FILES.events, JSON.parse),
+    versions: parseFile(files, FILES.versions, JSON.parse),
+    signatures: parseFile(files, FILES.signatures, JSON.parse),
+    drawingSha256: (signatureId) => hashes.get(getDrawingPath(signatureId)) ?? null,
   };
 }
 
@@ -69,24 +69,25 @@ export async function checkPackage(
   expectedFingerprint?: string,
 ): Promise<PackageReport> {
   const files = extractFiles(zip);
-  if (!files.has(FILES.agreement) && !files.has(FILES.sumsSeal)) throw new NotCheckable('not_a_package');
+  if (!files.has(FILES.agreement) && !files.has(FILES.sumsSeal))
+    throw new UncheckablePackageError('not_a_package');
   const hashes = new Map([...files].map(([name, bytes]) => [name, tools.sha256(bytes)]));
   const evidence = readEvidence(files, hashes);
   if (evidence.agreement && evidence.agreement.format !== EVIDENCE_FORMAT)
-    throw new NotCheckable('unknown_format');
+    throw new UncheckablePackageError('unknown_format');
 
-  const certificate = read(files, FILES.certificate, tools.readCertificate);
-  const { fingerprint = null, signed = (): boolean => false } = certificate ?? {};
+  const certificate = parseFile(files, FILES.certificate, tools.readCertificate);
+  const { fingerprint = null, verifySignature = (): boolean => false } = certificate ?? {};
   const checks = [
     await runCheck('files', () => checkFiles(hashes, readText(files, FILES.sums))),
     await runCheck('certificate', () => [
-      ...unless(
-        signed(files.get(FILES.sums) ?? NOTHING, files.get(FILES.sumsSeal) ?? NOTHING),
+      ...createFaultUnless(
+        verifySignature(files.get(FILES.sums) ?? EMPTY_BYTES, files.get(FILES.sumsSeal) ?? EMPTY_BYTES),
         'list_unsealed',
       ),
-      ...unless(fingerprint === (expectedFingerprint ?? fingerprint), 'other_certificate'),
+      ...createFaultUnless(fingerprint === (expectedFingerprint ?? fingerprint), 'other_certificate'),
     ]),
-    ...(await checkEvidence(evidence, { ...tools, sealHolds: signed })),
+    ...(await checkEvidence(evidence, { ...tools, verifySeal: verifySignature })),
   ];
   return { checks, fingerprint, evidence };
 }

@@ -2,8 +2,8 @@ import type { AgreementEvent, EventOf, EventType } from '../agreement/events';
 import type { Phase, RosterCommitment } from '../agreement/model';
 import { phaseOf } from '../agreement/progress';
 import type { Evidence } from './evidence';
-import { agrees, unless, type Fault } from './faults';
-import { applyEvent, createLedger, wasErased, type Ledger } from './ledger';
+import { hasExpectedFields, createFaultUnless, type Fault } from './faults';
+import { applyEvent, createReplayedState, wasErased, type ReplayedState } from './replay';
 
 // The server decides from its rows. A row that is altered, used by an ordinary action and then restored leaves a
 // validly sealed event that the earlier events do not permit. This check finds such events.
@@ -23,23 +23,25 @@ const ALLOWED_PHASES: Partial<Record<EventType, Phase[]>> = {
   agreement_expired: ['expired'],
 };
 
-function listUnsignedEntries(roster: RosterCommitment[], ledger: Ledger): RosterCommitment[] {
-  const signerIds = [...ledger.signatures.values()]
-    .filter(({ event, voidedAt }) => !voidedAt && event.payload.versionNumber === ledger.currentNumber)
+function listUnsignedEntries(roster: RosterCommitment[], replayed: ReplayedState): RosterCommitment[] {
+  const signerIds = [...replayed.signatures.values()]
+    .filter(
+      ({ event, voidedAt }) => !voidedAt && event.payload.versionNumber === replayed.currentVersionNumber,
+    )
     .map(({ event }) => event.actorParticipantId);
   return roster.filter(({ id }) => !signerIds.includes(id));
 }
 
-function matchesParticipants(roster: RosterCommitment[], ledger: Ledger): boolean {
-  const parties = [...ledger.participants.values()].filter(
+function matchesParticipants(roster: RosterCommitment[], replayed: ReplayedState): boolean {
+  const parties = [...replayed.participants.values()].filter(
     ({ role, removedAt }) => role !== 'viewer' && !removedAt,
   );
   return (
     roster.length === parties.length &&
     parties.every((party) => {
       const entry = roster.find(({ id }) => id === party.participantId);
-      if (!entry || !agrees(party, { role: entry.role, order: entry.order })) return false;
-      return party.nameCommitment === entry.nameCommitment || wasErased(ledger, entry.id, 'name');
+      if (!entry || !hasExpectedFields(party, { role: entry.role, order: entry.order })) return false;
+      return party.nameCommitment === entry.nameCommitment || wasErased(replayed, entry.id, 'name');
     })
   );
 }
@@ -48,11 +50,11 @@ function matchesParticipants(roster: RosterCommitment[], ledger: Ledger): boolea
 function isSignaturePermitted(
   { actorParticipantId, payload }: EventOf<'signed'>,
   roster: RosterCommitment[],
-  ledger: Ledger,
+  replayed: ReplayedState,
 ): boolean {
-  const unsignedEntries = listUnsignedEntries(roster, ledger);
+  const unsignedEntries = listUnsignedEntries(roster, replayed);
   const entry = unsignedEntries.find(({ id }) => id === actorParticipantId);
-  const participant = entry && ledger.participants.get(entry.id);
+  const participant = entry && replayed.participants.get(entry.id);
   if (!entry || !participant) return false;
   return (
     ['sent', 'opened'].includes(participant.inviteState) &&
@@ -62,19 +64,23 @@ function isSignaturePermitted(
   );
 }
 
-/** `ledger` and `roster` are the state immediately before `event`. */
-function isEventPermitted(event: AgreementEvent, roster: RosterCommitment[], ledger: Ledger): boolean {
+/** `replayed` and `roster` are the state immediately before `event`. */
+function isEventPermitted(
+  event: AgreementEvent,
+  roster: RosterCommitment[],
+  replayed: ReplayedState,
+): boolean {
   const allowedPhases = ALLOWED_PHASES[event.type];
-  if (allowedPhases && !allowedPhases.includes(phaseOf(ledger.agreement, event.at))) return false;
+  if (allowedPhases && !allowedPhases.includes(phaseOf(replayed.agreement, event.at))) return false;
   switch (event.type) {
     case 'version_sent':
-      return matchesParticipants(roster, ledger);
+      return matchesParticipants(roster, replayed);
     case 'signed':
-      return isSignaturePermitted(event, roster, ledger);
+      return isSignaturePermitted(event, roster, replayed);
     case 'agreement_completed':
-      return listUnsignedEntries(roster, ledger).length === 0;
+      return listUnsignedEntries(roster, replayed).length === 0;
     case 'invitation_opened':
-      return ledger.participants.get(event.payload.participantId)?.inviteState === 'sent';
+      return replayed.participants.get(event.payload.participantId)?.inviteState === 'sent';
     default:
       return true;
   }
@@ -82,12 +88,14 @@ function isEventPermitted(event: AgreementEvent, roster: RosterCommitment[], led
 
 export function checkTransitions({ agreement, events }: Evidence): Fault[] {
   const rosters = new Map(agreement.rosters.map(({ versionNumber, entries }) => [versionNumber, entries]));
-  const ledger = createLedger();
+  const replayed = createReplayedState();
   const faults: Fault[] = [];
   for (const event of events) {
-    const roster = rosters.get(ledger.currentNumber) ?? [];
-    faults.push(...unless(isEventPermitted(event, roster, ledger), 'event_not_permitted', event.seq));
-    applyEvent(ledger, event);
+    const roster = rosters.get(replayed.currentVersionNumber) ?? [];
+    faults.push(
+      ...createFaultUnless(isEventPermitted(event, roster, replayed), 'event_not_permitted', event.seq),
+    );
+    applyEvent(replayed, event);
   }
   return faults;
 }

@@ -1,7 +1,7 @@
 import type { CopyCheck, Verification } from '../api/verify-views';
-import { showDate } from '../lang/dates';
+import { formatDate } from '../lang/dates';
 import type { Language } from '../lang/language';
-import { terms } from '../lang/terms';
+import { glossary } from '../lang/glossary';
 import { verifyWords } from '../lang/verify';
 
 interface CopyCheckDescription {
@@ -17,8 +17,8 @@ export function formatStatusLine(
   language: Language,
 ): string {
   const words = verifyWords[language];
-  const phaseName = terms[language].phase[phase];
-  const status = closedAt ? words.closedOn(phaseName, showDate(closedAt, 'day', language)) : phaseName;
+  const phaseName = glossary[language].phase[phase];
+  const status = closedAt ? words.closedOn(phaseName, formatDate(closedAt, 'day', language)) : phaseName;
   return `${status} · ${words.version(versionNumber)}`;
 }
 
@@ -37,8 +37,8 @@ export function describeCopyCheck(
       text: words.altered.explanation,
     };
   const title = words.genuine[file.kind];
-  const creationDate = showDate(file.createdAt, 'day', language);
-  const text = words.made(file.versionNumber, creationDate, terms[language].phase[file.status]);
+  const creationDate = formatDate(file.createdAt, 'day', language);
+  const text = words.made(file.versionNumber, creationDate, glossary[language].phase[file.status]);
   const isCurrent = file.versionNumber === verification.versionNumber && file.status === verification.status;
   return isCurrent
     ? { tone: 'success', icon: 'checkmark-circle', title, text }

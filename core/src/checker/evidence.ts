@@ -54,6 +54,6 @@ export interface Evidence {
 
 export interface CheckTools {
   sha256(data: string | Uint8Array): string;
-  sealHolds(text: string, seal: string): boolean;
-  assertionHolds(assertion: Assertion, statementSha256: string): Promise<boolean>;
+  verifySeal(text: string, seal: string): boolean;
+  verifyAssertion(assertion: Assertion, statementSha256: string): Promise<boolean>;
 }

@@ -36,12 +36,12 @@ export interface Check<Name extends string> {
   faults: Fault[];
 }
 
-export function unless(holds: boolean, code: FaultCode, subject: string | number = ''): Fault[] {
+export function createFaultUnless(holds: boolean, code: FaultCode, subject: string | number = ''): Fault[] {
   return holds ? [] : [{ code, subject: String(subject) }];
 }
 
 /** Whether each field of `expected` has the same value in `found`. */
-export function agrees<T extends object>(found: T, expected: Partial<T>): boolean {
+export function hasExpectedFields<T extends object>(found: T, expected: Partial<T>): boolean {
   const fields = Object.keys(expected) as (keyof T)[];
   return fields.every(
     (field) =>
@@ -51,14 +51,14 @@ export function agrees<T extends object>(found: T, expected: Partial<T>): boolea
 }
 
 /** Faults for the keys that are not in both lists exactly once. */
-export function unmatched<K extends string | number>(
+export function findUnmatchedKeyFaults<K extends string | number>(
   found: K[],
   recorded: Iterable<K>,
   code: FaultCode,
 ): Fault[] {
   const left = new Set(recorded);
   const extra = found.filter((key) => !left.delete(key));
-  return [...extra, ...left].flatMap((key) => unless(false, code, key));
+  return [...extra, ...left].flatMap((key) => createFaultUnless(false, code, key));
 }
 
 /** Altered records may have any shape. One that a step cannot even read fails that step. */
@@ -69,7 +69,7 @@ export async function runCheck<Name extends string>(
   try {
     return { name, faults: await step() };
   } catch {
-    return { name, faults: unless(false, 'unreadable') };
+    return { name, faults: createFaultUnless(false, 'unreadable') };
   }
 }
 

@@ -10,7 +10,7 @@ export const FILES = {
   certificate: 'seal.pem',
 } as const;
 
-export function drawingFile(signatureId: string): string {
+export function getDrawingPath(signatureId: string): string {
   return `signatures/${signatureId}.png`;
 }
 
@@ -19,7 +19,7 @@ export const MAX_PACKAGE_BYTES = 256_000_000;
 export type PackageFiles = Map<string, Uint8Array>;
 
 /** A file that cannot be checked at all, as against a package that fails a check. */
-export class NotCheckable extends Error {
+export class UncheckablePackageError extends Error {
   constructor(readonly reason: 'not_a_package' | 'too_large' | 'unknown_format') {
     super(reason);
   }

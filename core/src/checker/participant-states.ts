@@ -1,10 +1,10 @@
-import type { AgreementEvent, EventType, ParticipantFacts } from '../agreement/events';
+import type { AgreementEvent, EventType, ParticipantSnapshot } from '../agreement/events';
 import type { InviteState } from '../agreement/model';
-import { peopleConcerned } from '../history/describe-event';
+import { getEventParticipantIds } from '../history/describe-event';
 import type { Instant } from '../time';
 
 /** A participant as derived from the events alone. */
-interface ParticipantState extends ParticipantFacts {
+interface ParticipantState extends ParticipantSnapshot {
   inviteState: InviteState;
   removedAt: Instant | null;
   noteCommitments: string[];
@@ -35,7 +35,7 @@ export function applyParticipantEvent(participants: ParticipantStates, event: Ag
       noteCommitments: [],
     });
   }
-  for (const [index, id] of peopleConcerned(event).entries()) {
+  for (const [index, id] of getEventParticipantIds(event).entries()) {
     const participant = participants.get(id);
     if (!participant) continue;
     participant.inviteState = NEXT_INVITE_STATE[type] ?? participant.inviteState;

@@ -1,7 +1,7 @@
 import type { AgreementEvent } from '../agreement/events';
 import type { Agreement, Participant, Signature, Version } from '../agreement/model';
 import { statusOf } from '../agreement/progress';
-import { rosterCommitments, statementOf, type Sha256 } from '../evidence/hashes';
+import { rosterCommitments, buildSigningStatement, type Sha256 } from '../evidence/hashes';
 import type { Instant } from '../time';
 import {
   EVIDENCE_FORMAT,
@@ -23,13 +23,15 @@ export interface StoredRecord {
   drawingSha256: Evidence['drawingSha256'];
 }
 
-export function openingOf(value: string | null, salt: string | null): Opening {
+export function toCommitmentOpening(value: string | null, salt: string | null): Opening {
   return value === null && salt === null ? null : { value: value ?? '', salt: salt ?? '' };
 }
 
 function rosterEvidence({ number, roster, rosterSha256 }: Version): RosterEvidence[] {
   if (!roster) return [];
-  const names = Object.fromEntries(roster.map(({ id, name, nameSalt }) => [id, openingOf(name, nameSalt)]));
+  const names = Object.fromEntries(
+    roster.map(({ id, name, nameSalt }) => [id, toCommitmentOpening(name, nameSalt)]),
+  );
   return [{ versionNumber: number, sha256: rosterSha256, entries: rosterCommitments(roster), names }];
 }
 
@@ -37,16 +39,23 @@ function signatureEvidence(sha256: Sha256, signature: Signature): SignatureEvide
   const { id, versionNumber, signedAt, voidedAt, consent, factors, skips } = signature;
   const { surface, channel, ipHash, imageSha256, assertion } = signature;
   return {
-    ...{ id, versionNumber, signedAt, voidedAt, statement: statementOf(sha256, signature), consent },
+    ...{
+      id,
+      versionNumber,
+      signedAt,
+      voidedAt,
+      statement: buildSigningStatement(sha256, signature),
+      consent,
+    },
     ...{ factors, skips, surface, channel, ipHash, imageSha256, assertion },
-    declaredName: openingOf(signature.declaredName, signature.declaredNameSalt),
-    contact: openingOf(signature.contact, signature.contactSalt),
-    userAgent: openingOf(signature.userAgent, signature.userAgentSalt),
+    declaredName: toCommitmentOpening(signature.declaredName, signature.declaredNameSalt),
+    contact: toCommitmentOpening(signature.contact, signature.contactSalt),
+    userAgent: toCommitmentOpening(signature.userAgent, signature.userAgentSalt),
   };
 }
 
 /** The record in the evidence format, with nothing withheld. */
-export function evidenceOf(sha256: Sha256, record: StoredRecord, asOf: Instant): Evidence {
+export function buildEvidence(sha256: Sha256, record: StoredRecord, asOf: Instant): Evidence {
   const { id, verificationCode, expiresAt, headSeq, headHash } = record.agreement;
   return {
     agreement: {

@@ -1,5 +1,5 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { MAX_PACKAGE_BYTES, NotCheckable, type PackageFiles } from './package-files';
+import { MAX_PACKAGE_BYTES, UncheckablePackageError, type PackageFiles } from './package-files';
 
 const MAX_FILE_COUNT = 10_000;
 const CHUNK_BYTES = 16_384;
@@ -12,10 +12,11 @@ function getDeclaredSize(zip: Uint8Array): number {
   let total = 0;
   unzipSync(zip, {
     filter({ name, size, originalSize, compression }) {
-      if (names.has(name)) throw new NotCheckable('not_a_package');
+      if (names.has(name)) throw new UncheckablePackageError('not_a_package');
       names.add(name);
       total += compression ? originalSize : size;
-      if (total > MAX_PACKAGE_BYTES || names.size > MAX_FILE_COUNT) throw new NotCheckable('too_large');
+      if (total > MAX_PACKAGE_BYTES || names.size > MAX_FILE_COUNT)
+        throw new UncheckablePackageError('too_large');
       return false;
     },
   });
@@ -27,7 +28,7 @@ function requireSize(zip: Uint8Array, stated: number): void {
   let total = 0;
   const stream = new Unzip((file) => {
     file.ondata = (error, chunk) => {
-      if (error || (total += chunk.length) > stated) throw new NotCheckable('not_a_package');
+      if (error || (total += chunk.length) > stated) throw new UncheckablePackageError('not_a_package');
     };
     file.start();
   });
@@ -44,13 +45,13 @@ function stripRootDirectory(entries: [string, Uint8Array][]): PackageFiles {
   return new Map(entries.map(([name, bytes]) => [name.slice(rootPrefix.length), bytes]));
 }
 
-/** Throws `NotCheckable` if `zip` is malformed or its content exceeds `MAX_PACKAGE_BYTES`. */
+/** Throws `UncheckablePackageError` if `zip` is malformed or its content exceeds `MAX_PACKAGE_BYTES`. */
 export function extractFiles(zip: Uint8Array): PackageFiles {
   try {
     requireSize(zip, getDeclaredSize(zip));
     const files = unzipSync(zip, { filter: ({ name }) => !IGNORED_ENTRY.test(name) });
     return stripRootDirectory(Object.entries(files));
   } catch (error) {
-    throw error instanceof NotCheckable ? error : new NotCheckable('not_a_package');
+    throw error instanceof UncheckablePackageError ? error : new UncheckablePackageError('not_a_package');
   }
 }

@@ -1,7 +1,7 @@
-import { closedAt, countingSignature, phaseOf, statusOf } from '../agreement/progress';
+import { closedAt, findCurrentSignature, phaseOf, statusOf } from '../agreement/progress';
 import type { CheckName, Verification } from '../api/verify-views';
 import { refuse } from '../errors';
-import { initials } from '../people/names';
+import { formatInitials } from '../people/names';
 import type { Instant } from '../time';
 import { checkRecord } from './check-record';
 import type { CheckTools } from './evidence';
@@ -34,9 +34,9 @@ export async function verifyRecord(
     phase: phaseOf(agreement, now),
     closedAt: closedAt(agreement, now),
     signers: (version.roster ?? []).map(({ id, name, role }) => ({
-      initials: name ? initials(name) : null,
+      initials: name ? formatInitials(name) : null,
       role,
-      signedAt: countingSignature({ signatures, version }, id)?.signedAt ?? null,
+      signedAt: findCurrentSignature({ signatures, version }, id)?.signedAt ?? null,
     })),
     result: resultOf(checks.filter(({ passed }) => !passed).map(({ name }) => name)),
     checks,

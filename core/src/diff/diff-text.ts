@@ -9,16 +9,16 @@ interface Hunk {
 }
 
 /** A search for n edits costs about n². Past these bounds a passage is shown as replaced whole. */
-const MOST_EDITS = 1_000;
-const MOST_WORK = 4 * MOST_EDITS ** 2;
+const MAX_EDIT_COUNT = 1_000;
+const MAX_DIFF_COST = 4 * MAX_EDIT_COUNT ** 2;
 
 const isChanged = ({ before, after }: Hunk): boolean => before !== after;
 const splitLines = (text: string): string[] => text.match(/[^\n]*\n|[^\n]+/g) ?? [];
 
 function createComparer(): (before: string[], after: string[]) => Hunk[] | null {
-  let workLeft = MOST_WORK;
+  let workLeft = MAX_DIFF_COST;
   return (before, after) => {
-    const maxEditLength = Math.min(MOST_EDITS, Math.floor(Math.sqrt(workLeft)));
+    const maxEditLength = Math.min(MAX_EDIT_COUNT, Math.floor(Math.sqrt(workLeft)));
     const changes = diffArrays(before, after, { maxEditLength });
     const edits = changes?.reduce(
       (sum, { added, removed, count }) => sum + (added || removed ? count : 0),
@@ -48,7 +48,7 @@ function joinHunks(hunks: Hunk[]): Hunk[] {
 }
 
 /** A name replaced all through a long text changes every line, but keeps the lines in step. */
-function lineByLine(passage: Hunk): Hunk[] | null {
+function splitHunkByLine(passage: Hunk): Hunk[] | null {
   const [before, after] = [splitLines(passage.before), splitLines(passage.after)];
   if (before.length !== after.length || before.length === 1) return null;
   return before.map((line, index) => ({ before: line, after: after[index] ?? '' }));
@@ -69,7 +69,7 @@ export function diffText(before: string, after: string): { spans: DiffSpan[]; ch
   const byWords = (passage: Hunk): Hunk[] => {
     if (!isChanged(passage) || !passage.before || !passage.after) return [passage];
     const words = compare(splitWords(passage.before, segmenter), splitWords(passage.after, segmenter));
-    return words ?? lineByLine(passage)?.flatMap(byWords) ?? [passage];
+    return words ?? splitHunkByLine(passage)?.flatMap(byWords) ?? [passage];
   };
   const passages = joinHunks(compare(splitLines(before), splitLines(after)) ?? [{ before, after }]);
   const hunks = joinHunks(passages.flatMap(byWords));

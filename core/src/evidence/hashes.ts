@@ -15,7 +15,7 @@ export function canonicalJson(value: object): string {
 export type VersionContent = Pick<Version, 'agreementId' | 'number' | 'title' | 'body'>;
 
 /** The text whose SHA-256 is the version's hash. Devices hash it with their own, asynchronous, digest. */
-export function versionJson({ agreementId, number, title, body }: VersionContent): string {
+export function serializeVersion({ agreementId, number, title, body }: VersionContent): string {
   return canonicalJson({ agreementId, number, title, body });
 }
 
@@ -25,7 +25,7 @@ export function hashEvent(sha256: Sha256, event: Omit<EventOf<EventType>, 'event
 }
 
 /** Stands for a personal value in the chain. Without its salt it tells nothing. */
-export function commitTo(sha256: Sha256, value: string, salt: string): string {
+export function computeCommitment(sha256: Sha256, value: string, salt: string): string {
   return sha256(canonicalJson({ salt, value }));
 }
 
@@ -49,16 +49,16 @@ export interface Statement {
 
 export type StatementSource = Omit<Statement, 'consentSha256'> & { consent: string };
 
-export function statementOf(sha256: Sha256, source: StatementSource): Statement {
+export function buildSigningStatement(sha256: Sha256, source: StatementSource): Statement {
   const { versionSha256, rosterSha256, participantId, role, consent, nonce } = source;
   return { versionSha256, rosterSha256, participantId, role, consentSha256: sha256(consent), nonce };
 }
 
 export function hashStatement(sha256: Sha256, source: StatementSource): string {
-  return sha256(canonicalJson(statementOf(sha256, source)));
+  return sha256(canonicalJson(buildSigningStatement(sha256, source)));
 }
 
 /** The text that the seal signs. */
-export function headJson(agreementId: string, { seq, hash }: ChainHead): string {
+export function serializeChainHead(agreementId: string, { seq, hash }: ChainHead): string {
   return canonicalJson({ agreementId, seq, hash });
 }

@@ -2,12 +2,12 @@ const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const VERIFICATION_CODE_LENGTH = 12;
 
 /** Takes one random byte, in hex, for each character; 32 divides 256, so none is favoured. */
-export function verificationCodeFrom(randomHex: string): string {
+export function encodeVerificationCode(randomHex: string): string {
   return randomHex.replace(/../g, (byte) => CROCKFORD.charAt(parseInt(byte, 16) % 32));
 }
 
 /** Reads a code as typed, or takes it out of a verify address. Null if there is none. */
-export function readVerificationCode(input: string): string | null {
+export function parseVerificationCode(input: string): string | null {
   const code = (/\/v\/([^/?#]+)/i.exec(input)?.[1] ?? input)
     .normalize('NFKC')
     .toUpperCase()
@@ -18,10 +18,10 @@ export function readVerificationCode(input: string): string | null {
   return valid ? code : null;
 }
 
-export function showVerificationCode(code: string): string {
+export function formatVerificationCode(code: string): string {
   return code.replace(/.{4}(?=.)/g, '$&-');
 }
 
-export function verifyUrl(publicUrl: string, code: string): string {
+export function buildVerificationUrl(publicUrl: string, code: string): string {
   return `${publicUrl}/v/${code}`;
 }

@@ -1,20 +1,24 @@
 import type { AgreementEvent } from '../agreement/events';
 import type { History } from '../api/views';
-import { shortHash } from '../evidence/show-hash';
-import { showDate } from '../lang/dates';
+import { shortHash } from '../evidence/format-hash';
+import { formatDate } from '../lang/dates';
 import type { Language } from '../lang/language';
-import { getDisplayName, terms } from '../lang/terms';
+import { getDisplayName, glossary } from '../lang/glossary';
 import { timelineWords } from '../lang/timeline';
 
-export function peopleConcerned({ payload, actorParticipantId }: AgreementEvent): string[] {
+export function getEventParticipantIds({ payload, actorParticipantId }: AgreementEvent): string[] {
   if ('participantId' in payload) return [payload.participantId];
   if ('participantIds' in payload) return payload.participantIds;
   if ('orders' in payload) return payload.orders.map(({ participantId }) => participantId);
   return actorParticipantId ? [actorParticipantId] : [];
 }
 
-export function namesIn(event: AgreementEvent, { people }: History, language: Language): string {
-  return peopleConcerned(event)
+export function formatParticipantNames(
+  event: AgreementEvent,
+  { people }: History,
+  language: Language,
+): string {
+  return getEventParticipantIds(event)
     .map((id) => (id in people ? getDisplayName(people[id], language) : timelineWords[language].someone))
     .join(', ');
 }
@@ -25,7 +29,7 @@ export function describeEvent(
   language: Language,
 ): [sentence: string, detail?: string] {
   const say = timelineWords[language];
-  const name = namesIn(event, history, language);
+  const name = formatParticipantNames(event, history, language);
   const { type, payload } = event;
   switch (type) {
     case 'agreement_created':
@@ -33,11 +37,11 @@ export function describeEvent(
     case 'version_frozen':
       return [say.frozen(payload.number), say.hash(shortHash(payload.sha256))];
     case 'version_sent':
-      return [say.sent(payload.number), say.deadline(showDate(payload.expiresAt, 'day', language))];
+      return [say.sent(payload.number), say.deadline(formatDate(payload.expiresAt, 'day', language))];
     case 'revision_started':
       return [say.revising];
     case 'signing_resumed':
-      return [say.resumed, say.deadline(showDate(payload.expiresAt, 'day', language))];
+      return [say.resumed, say.deadline(formatDate(payload.expiresAt, 'day', language))];
     case 'agreement_completed':
       return [say.completed, say.allSigned(payload.number)];
     case 'agreement_cancelled':
@@ -47,9 +51,9 @@ export function describeEvent(
     case 'participant_added':
       return [say.added(name, payload.role)];
     case 'participant_updated':
-      return [say.updated(name), terms[language].role[payload.role]];
+      return [say.updated(name), glossary[language].role[payload.role]];
     case 'contact_corrected':
-      return [say.corrected(name), terms[language].channel[payload.channel]];
+      return [say.corrected(name), glossary[language].channel[payload.channel]];
     case 'participant_removed':
       return [say.removed(name)];
     case 'order_changed':
@@ -89,7 +93,9 @@ export function describeEvent(
     case 'device_auth_reported':
       return [say.deviceAuth];
     case 'step_skipped':
-      return [say.skipped(terms[language].factor[payload.step], terms[language].skipReason[payload.reason])];
+      return [
+        say.skipped(glossary[language].factor[payload.step], glossary[language].skipReason[payload.reason]),
+      ];
     case 'ceremony_abandoned':
       return [say.abandoned(name), say.leftAt[payload.step]];
     case 'signed':

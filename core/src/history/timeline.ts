@@ -4,10 +4,10 @@ import type { Language } from '../lang/language';
 import { timelineWords } from '../lang/timeline';
 import type { Tone } from '../palette';
 import type { Instant } from '../time';
-import { describeEvent, namesIn, peopleConcerned } from './describe-event';
+import { describeEvent, formatParticipantNames, getEventParticipantIds } from './describe-event';
 
 /** Each event's Ionicons name and tone. */
-const LOOKS = {
+const EVENT_STYLES = {
   agreement_created: ['document-text', 'neutral'],
   version_frozen: ['lock-closed', 'primary'],
   version_sent: ['paper-plane', 'primary'],
@@ -48,7 +48,7 @@ const LOOKS = {
 export interface TimelineStep {
   seq: number;
   at: Instant;
-  icon: (typeof LOOKS)[EventType][0];
+  icon: (typeof EVENT_STYLES)[EventType][0];
   sentence: string;
 }
 
@@ -78,10 +78,19 @@ export function buildTimeline(history: History, language: Language): TimelineEnt
   const say = timelineWords[language];
 
   function toEntry(event: AgreementEvent): TimelineEntry {
-    const [icon, tone] = LOOKS[event.type];
+    const [icon, tone] = EVENT_STYLES[event.type];
     const [sentence, detail = null] = describeEvent(event, history, language);
     const { seq, at } = event;
-    return { seq, at, icon, tone, sentence, detail, participantIds: peopleConcerned(event), steps: [] };
+    return {
+      seq,
+      at,
+      icon,
+      tone,
+      sentence,
+      detail,
+      participantIds: getEventParticipantIds(event),
+      steps: [],
+    };
   }
 
   function fold(group: Group): TimelineEntry {
@@ -90,7 +99,11 @@ export function buildTimeline(history: History, language: Language): TimelineEnt
     const result = group.find(({ type }) => type === 'signed' || type === 'ceremony_abandoned');
     const steps = group.filter((event) => event !== result).map(toEntry);
     if (!result)
-      return { ...toEntry(first), sentence: say.passedCode(namesIn(first, history, language)), steps };
+      return {
+        ...toEntry(first),
+        sentence: say.passedCode(formatParticipantNames(first, history, language)),
+        steps,
+      };
     if (result.type === 'signed') steps.push({ ...toEntry(result), sentence: say.confirmed });
     return { ...toEntry(result), steps };
   }

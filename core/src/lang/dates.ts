@@ -18,7 +18,12 @@ type DateStyle = keyof typeof STYLES;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** In the reader's own zone unless another is named. */
-export function showDate(instant: Instant, style: DateStyle, language: Language, timeZone?: string): string {
+export function formatDate(
+  instant: Instant,
+  style: DateStyle,
+  language: Language,
+  timeZone?: string,
+): string {
   const key = [style, language, timeZone].join();
   const formatter =
     formatters.get(key) ?? new Intl.DateTimeFormat(LOCALES[language], { ...STYLES[style], timeZone });

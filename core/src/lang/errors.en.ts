@@ -18,11 +18,11 @@ const FIELDS: Record<string, string> = {
   code: 'The code',
 };
 
-const subject = ({ field }: ErrorDetails): string =>
+const formatFieldName = ({ field }: ErrorDetails): string =>
   field ? (FIELDS[field] ?? `The field “${field}”`) : 'The request';
-const most = ({ limit = 0 }: ErrorDetails): string => limit.toLocaleString('en-GB');
+const formatLimit = ({ limit = 0 }: ErrorDetails): string => limit.toLocaleString('en-GB');
 
-function again({ retryAfterSeconds = 60 }: ErrorDetails): string {
+function formatRetryAdvice({ retryAfterSeconds = 60 }: ErrorDetails): string {
   const minutes = Math.ceil(retryAfterSeconds / 60);
   if (minutes > 90) return `Try again in ${Math.ceil(minutes / 60)} hours.`;
   return `Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`;
@@ -54,11 +54,11 @@ export const errorsEn: ErrorWording = {
   ceremony_ended: 'This signing attempt has ended. Read the current version, then ask for a new code.',
   request_too_large: 'The request is larger than the limit of 1 MB.',
   image_too_large: 'The signature image is over the limit of 256 kB and 2,048 pixels a side.',
-  invalid_input: (d) => `${subject(d)} is not valid.`,
-  required: (d) => `${subject(d)} is missing.`,
-  too_long: (d) => `${subject(d)} is over the limit of ${most(d)} characters.`,
+  invalid_input: (d) => `${formatFieldName(d)} is not valid.`,
+  required: (d) => `${formatFieldName(d)} is missing.`,
+  too_long: (d) => `${formatFieldName(d)} is over the limit of ${formatLimit(d)} characters.`,
   forbidden_character: (d) =>
-    `${subject(d)} has a hidden or broken character on line ${d.line}. Type that line again.`,
+    `${formatFieldName(d)} has a hidden or broken character on line ${d.line}. Type that line again.`,
   invalid_code: 'The code has six digits.',
   invalid_birth_date: 'Enter a birth date that exists and is in the past.',
   confirmation_needed: 'All three statements must be confirmed.',
@@ -83,10 +83,13 @@ export const errorsEn: ErrorWording = {
   image_blank: 'The signature image is blank. Draw it again.',
   integrity_error:
     'Integrity error: the record of this agreement does not match its seal. Contact the operator.',
-  too_many_codes: (d) => `Only ${most(d)} codes can be sent in 15 minutes. ${again(d)}`,
-  too_many_misses: (d) => `The limit of ${most(d)} wrong codes a day is reached. ${again(d)}`,
-  too_many_resends: (d) => `One person can be sent ${most(d)} new links a day. ${again(d)}`,
-  too_many_requests: (d) => `Your network has reached its limit of ${most(d)} tries. ${again(d)}`,
+  too_many_codes: (d) => `Only ${formatLimit(d)} codes can be sent in 15 minutes. ${formatRetryAdvice(d)}`,
+  too_many_misses: (d) =>
+    `The limit of ${formatLimit(d)} wrong codes a day is reached. ${formatRetryAdvice(d)}`,
+  too_many_resends: (d) =>
+    `One person can be sent ${formatLimit(d)} new links a day. ${formatRetryAdvice(d)}`,
+  too_many_requests: (d) =>
+    `Your network has reached its limit of ${formatLimit(d)} tries. ${formatRetryAdvice(d)}`,
   server_error: 'Something went wrong on our side. Nothing is lost: try again.',
   unavailable: 'The server is not available just now. Nothing is lost: try again in a moment.',
 };
@@ -100,9 +103,10 @@ export const accountErrorsEn = {
   phone_needs_country: 'Start the number with its country code, such as +44.',
   invalid_deadline: 'Choose a deadline in the future, at most a year away.',
   duplicate_contact: ({ name }) => `${name} already has this contact. Each person needs their own.`,
-  too_many_participants: (d) => `An agreement can have at most ${most(d)} participants.`,
-  too_many_versions: (d) => `An agreement can have at most ${most(d)} versions. Copy it to a new draft.`,
-  too_many_passkeys: (d) => `An account can have at most ${most(d)} passkeys. Remove one first.`,
+  too_many_participants: (d) => `An agreement can have at most ${formatLimit(d)} participants.`,
+  too_many_versions: (d) =>
+    `An agreement can have at most ${formatLimit(d)} versions. Copy it to a new draft.`,
+  too_many_passkeys: (d) => `An account can have at most ${formatLimit(d)} passkeys. Remove one first.`,
   version_conflict: 'Another version was frozen in the meantime. Check it, then freeze again.',
   nothing_changed: 'Nothing has changed since the last version.',
   no_version: 'Freeze a version first.',
@@ -121,5 +125,5 @@ export const accountErrorsEn = {
     'This contact is already part of the evidence. Remove the person and add them again in a new version.',
   not_claimable: 'This invitation cannot be added to your account.',
   device_auth_required: 'Unlock your device first.',
-  too_many_invitations: (d) => `You can send ${most(d)} invitations a day. ${again(d)}`,
+  too_many_invitations: (d) => `You can send ${formatLimit(d)} invitations a day. ${formatRetryAdvice(d)}`,
 } satisfies Partial<Record<ErrorCode, ErrorMessage>>;

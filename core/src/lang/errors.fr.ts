@@ -15,11 +15,11 @@ const FIELDS: Record<string, string> = {
   code: 'Le code',
 };
 
-const subject = ({ field }: ErrorDetails): string =>
+const formatFieldName = ({ field }: ErrorDetails): string =>
   field ? (FIELDS[field] ?? `Le champ «\u00a0${field}\u00a0»`) : 'La requête';
-const most = ({ limit = 0 }: ErrorDetails): string => limit.toLocaleString('fr-FR');
+const formatLimit = ({ limit = 0 }: ErrorDetails): string => limit.toLocaleString('fr-FR');
 
-function again({ retryAfterSeconds = 60 }: ErrorDetails): string {
+function formatRetryAdvice({ retryAfterSeconds = 60 }: ErrorDetails): string {
   const minutes = Math.ceil(retryAfterSeconds / 60);
   if (minutes > 90) return `Réessayez dans ${Math.ceil(minutes / 60)} heures.`;
   return `Réessayez dans ${minutes === 1 ? 'une minute' : `${minutes} minutes`}.`;
@@ -53,11 +53,11 @@ export const errorsFr: ErrorWording = {
     'Cette tentative de signature est terminée. Lisez la version actuelle, puis demandez un nouveau code.',
   request_too_large: 'La requête dépasse la limite de 1 Mo.',
   image_too_large: 'L’image de la signature dépasse la limite de 256 ko et de 2 048 pixels de côté.',
-  invalid_input: (d) => `${subject(d)} n’est pas valide.`,
-  required: (d) => `${subject(d)} manque.`,
-  too_long: (d) => `${subject(d)} dépasse la limite de ${most(d)} caractères.`,
+  invalid_input: (d) => `${formatFieldName(d)} n’est pas valide.`,
+  required: (d) => `${formatFieldName(d)} manque.`,
+  too_long: (d) => `${formatFieldName(d)} dépasse la limite de ${formatLimit(d)} caractères.`,
   forbidden_character: (d) =>
-    `${subject(d)} contient un caractère caché ou abîmé à la ligne ${d.line}. Saisissez de nouveau cette ligne.`,
+    `${formatFieldName(d)} contient un caractère caché ou abîmé à la ligne ${d.line}. Saisissez de nouveau cette ligne.`,
   invalid_code: 'Le code comporte six chiffres.',
   invalid_birth_date: 'Saisissez une date de naissance réelle et passée.',
   confirmation_needed: 'Les trois déclarations doivent être confirmées.',
@@ -84,10 +84,14 @@ export const errorsFr: ErrorWording = {
   image_blank: 'L’image de la signature est vide. Tracez-la de nouveau.',
   integrity_error:
     'Erreur d’intégrité\u00a0: le dossier de cet accord ne correspond pas à son sceau. Contactez l’exploitant.',
-  too_many_codes: (d) => `Seuls ${most(d)} codes peuvent être envoyés en 15 minutes. ${again(d)}`,
-  too_many_misses: (d) => `La limite de ${most(d)} codes incorrects par jour est atteinte. ${again(d)}`,
-  too_many_resends: (d) => `Une personne peut recevoir ${most(d)} nouveaux liens par jour. ${again(d)}`,
-  too_many_requests: (d) => `Votre réseau a atteint sa limite de ${most(d)} essais. ${again(d)}`,
+  too_many_codes: (d) =>
+    `Seuls ${formatLimit(d)} codes peuvent être envoyés en 15 minutes. ${formatRetryAdvice(d)}`,
+  too_many_misses: (d) =>
+    `La limite de ${formatLimit(d)} codes incorrects par jour est atteinte. ${formatRetryAdvice(d)}`,
+  too_many_resends: (d) =>
+    `Une personne peut recevoir ${formatLimit(d)} nouveaux liens par jour. ${formatRetryAdvice(d)}`,
+  too_many_requests: (d) =>
+    `Votre réseau a atteint sa limite de ${formatLimit(d)} essais. ${formatRetryAdvice(d)}`,
   server_error: 'Un problème est survenu de notre côté. Rien n’est perdu\u00a0: réessayez.',
   unavailable:
     'Le serveur est indisponible pour le moment. Rien n’est perdu\u00a0: réessayez dans un instant.',
@@ -101,10 +105,10 @@ export const accountErrorsFr: AccountErrorWording = {
   phone_needs_country: 'Commencez le numéro par l’indicatif du pays, par exemple +33.',
   invalid_deadline: 'Choisissez une échéance à venir, dans un an au plus.',
   duplicate_contact: ({ name }) => `${name} a déjà ce contact. Chaque personne doit avoir le sien.`,
-  too_many_participants: (d) => `Un accord compte au plus ${most(d)} participants.`,
+  too_many_participants: (d) => `Un accord compte au plus ${formatLimit(d)} participants.`,
   too_many_versions: (d) =>
-    `Un accord compte au plus ${most(d)} versions. Copiez-le dans un nouveau brouillon.`,
-  too_many_passkeys: (d) => `Un compte a au plus ${most(d)} clés d’accès. Supprimez-en une d’abord.`,
+    `Un accord compte au plus ${formatLimit(d)} versions. Copiez-le dans un nouveau brouillon.`,
+  too_many_passkeys: (d) => `Un compte a au plus ${formatLimit(d)} clés d’accès. Supprimez-en une d’abord.`,
   version_conflict: 'Une autre version a été figée entre-temps. Consultez-la, puis figez de nouveau.',
   nothing_changed: 'Rien n’a changé depuis la dernière version.',
   no_version: 'Figez d’abord une version.',
@@ -124,5 +128,6 @@ export const accountErrorsFr: AccountErrorWording = {
     'Ce contact fait déjà partie des preuves. Retirez la personne et ajoutez-la de nouveau dans une nouvelle version.',
   not_claimable: 'Cette invitation ne peut pas être ajoutée à votre compte.',
   device_auth_required: 'Déverrouillez d’abord votre appareil.',
-  too_many_invitations: (d) => `Vous pouvez envoyer ${most(d)} invitations par jour. ${again(d)}`,
+  too_many_invitations: (d) =>
+    `Vous pouvez envoyer ${formatLimit(d)} invitations par jour. ${formatRetryAdvice(d)}`,
 };

@@ -14,11 +14,11 @@ function formatError(error: unknown, messages: ErrorWording & Partial<AccountErr
 }
 
 /** Returns the localized message for `error`. Anything but a `Refusal` is reported as `server_error`. */
-export function explain(error: unknown, language: Language): string {
+export function getErrorMessage(error: unknown, language: Language): string {
   return formatError(error, { ...sharedMessages[language], ...accountMessages[language] });
 }
 
-/** Like `explain`, for requests that need no account: links, the ceremony and Verify. */
-export function explainGuestError(error: unknown, language: Language): string {
+/** Like `getErrorMessage`, for requests that need no account: links, the ceremony and Verify. */
+export function getGuestErrorMessage(error: unknown, language: Language): string {
   return formatError(error, sharedMessages[language]);
 }

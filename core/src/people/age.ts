@@ -19,6 +19,6 @@ export function isAdult(birthDate: string, today: string): boolean {
 }
 
 /** The calendar day that a date shows on this device, whatever its zone. */
-export function localDay(date: Date): string {
+export function formatLocalIsoDate(date: Date): string {
   return new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { maskContact, readContact } from './contact';
+import { maskContact, parseContact } from './contact';
 
 describe('readContact for e-mail', () => {
   test.each([
@@ -15,7 +15,7 @@ describe('readContact for e-mail', () => {
     'sam@example.org\uFE0F',
     'ｓａｍ＠ｅｘａｍｐｌｅ．ｏｒｇ',
   ])('normalizes %j', (input) => {
-    expect(readContact('email', input)).toBe('sam@example.org');
+    expect(parseContact('email', input)).toBe('sam@example.org');
   });
 
   test.each([
@@ -27,7 +27,7 @@ describe('readContact for e-mail', () => {
     'a@example.org, b@example.org',
     'sam@example.org\nBcc: b@example.org',
   ])('refuses %j', (input) => {
-    expect(() => readContact('email', input)).toThrow('invalid_email');
+    expect(() => parseContact('email', input)).toThrow('invalid_email');
   });
 });
 
@@ -43,7 +43,7 @@ describe('readContact for phone', () => {
     ['Tel: +447700900123', ''],
     ['+٤٤٧٧٠٠٩٠٠١٢٣', ''],
   ])('normalizes %j in region %j', (input, region) => {
-    expect(readContact('phone', input, region)).toBe('+447700900123');
+    expect(parseContact('phone', input, region)).toBe('+447700900123');
   });
 
   test.each([
@@ -55,7 +55,7 @@ describe('readContact for phone', () => {
     ['call me', 'GB', 'invalid_phone'],
     [' ', 'GB', 'required'],
   ])('refuses %j in region %j with %s', (input, region, expected) => {
-    expect(() => readContact('phone', input, region)).toThrow(expected);
+    expect(() => parseContact('phone', input, region)).toThrow(expected);
   });
 });
 

@@ -2,7 +2,7 @@ import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import type { Channel } from '../agreement/model';
 import { refuse } from '../errors';
-import { readEmail, splitPastedContact } from './email';
+import { parseEmail, splitPastedContact } from './email';
 
 export { isSupportedCountry };
 
@@ -17,7 +17,7 @@ function isPlausibleNumber(phone: PhoneNumber): boolean {
   return phone.isValid() || (hasMobileLength && !nationalNumber.startsWith('0'));
 }
 
-function readPhone(input: string, region: string): string {
+function parsePhone(input: string, region: string): string {
   const typed = splitPastedContact(input)
     .contact.replace(/\s+/g, ' ')
     .replace(/^\(?(?:00|\+)/, '+');
@@ -30,11 +30,11 @@ function readPhone(input: string, region: string): string {
 }
 
 /** The stored form: a lower-case address, or E.164. `region` is the device's, for national numbers. */
-export function readContact(channel: Channel, input: string, region = ''): string {
-  return channel === 'email' ? readEmail(input, field) : readPhone(input, region.toUpperCase());
+export function parseContact(channel: Channel, input: string, region = ''): string {
+  return channel === 'email' ? parseEmail(input, field) : parsePhone(input, region.toUpperCase());
 }
 
-export function showContact(channel: Channel, contact: string): string {
+export function formatContact(channel: Channel, contact: string): string {
   return channel === 'email'
     ? contact
     : (parsePhoneNumberFromString(contact)?.formatInternational() ?? contact);

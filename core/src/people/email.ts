@@ -18,7 +18,7 @@ export function splitPastedContact(input: string): { name: string | null; contac
   };
 }
 
-export function readEmail(input: string, field: string): string {
+export function parseEmail(input: string, field: string): string {
   const { contact } = splitPastedContact(input);
   if (!contact) refuse('required', { field });
   if (contact.length > LONGEST_ADDRESS) refuse('invalid_email', { field });

@@ -7,7 +7,7 @@ export function initialLetters(name: string): string[] {
 }
 
 /** "M. O.", as Verify shows a signer. */
-export function initials(name: string): string {
+export function formatInitials(name: string): string {
   return initialLetters(name)
     .map((letter) => `${letter}.`)
     .join(' ');

@@ -1,21 +1,28 @@
-import { isOwnersRow } from '../agreement/access';
+import { isOwnerParticipant } from '../agreement/access';
 import type { Change } from '../agreement/change';
 import type { EventPayloads } from '../agreement/events';
-import { liveInTurn, notifyParticipantsAndOwner } from '../agreement/invitations';
+import { listActiveIdsInTurn, notifyParticipantsAndOwner } from '../agreement/invitations';
 import type { Factor, Signature } from '../agreement/model';
-import { yetToSign } from '../agreement/progress';
+import { listUnsignedParties } from '../agreement/progress';
 import type { Input } from '../api/requests';
 import { refuse } from '../errors';
 import { canonicalJson, hashStatement } from '../evidence/hashes';
 import { LIMITS } from '../limits';
-import { impliedSkips, logSkips, nextFactor, requireCanSign, statementFor, type Attempt } from './steps';
+import {
+  impliedSkips,
+  logSkips,
+  nextFactor,
+  requireCanSign,
+  getStatementSource,
+  type CeremonyContext,
+} from './steps';
 
-type Claim = Omit<Input<'sign'>, 'drawnImagePng'>;
+type SignRequest = Omit<Input<'sign'>, 'drawnImagePng'>;
 /** What the server itself knows of the request, the image having been checked. */
-type Observed = Pick<Signature, 'imageSha256' | 'ipHash' | 'userAgent' | 'sealFingerprint'>;
+type RequestMetadata = Pick<Signature, 'imageSha256' | 'ipHash' | 'userAgent' | 'sealFingerprint'>;
 
 /** Gives the factors that the server saw pass, which are the ones recorded, or refuses the claim. */
-function checkClaim({ state }: Change, attempt: Attempt, claim: Claim): Factor[] {
+function validateSignRequest({ state }: Change, attempt: CeremonyContext, claim: SignRequest): Factor[] {
   if (claim.versionId !== state.version?.id) refuse('hash_mismatch', { field: 'versionId' });
   if (claim.versionSha256 !== state.version.sha256) refuse('hash_mismatch', { field: 'versionSha256' });
   const factors: Factor[] = [...attempt.ceremony.factors, 'drawn'];
@@ -48,27 +55,32 @@ function signedPayload(change: Change, ceremonyId: string, signature: Signature)
     ...{ factors, skips, surface, channel, imageSha256, ipHash },
     statementSha256: hashStatement(sha256, signature),
     assertionSha256: signature.assertion && sha256(canonicalJson(signature.assertion)),
-    contactCommitment: change.commit(signature.contact, signature.contactSalt),
-    declaredNameCommitment: change.commit(signature.declaredName, signature.declaredNameSalt),
-    userAgentCommitment: change.commit(signature.userAgent, signature.userAgentSalt),
+    contactCommitment: change.computeCommitment(signature.contact, signature.contactSalt),
+    declaredNameCommitment: change.computeCommitment(signature.declaredName, signature.declaredNameSalt),
+    userAgentCommitment: change.computeCommitment(signature.userAgent, signature.userAgentSalt),
   };
 }
 
 function complete(change: Change, { versionNumber, versionSha256 }: Signature): void {
   change.setAgreement({ status: 'completed', closedAt: change.now, remindAt: null });
-  change.log('agreement_completed', { number: versionNumber, sha256: versionSha256 });
+  change.appendEvent('agreement_completed', { number: versionNumber, sha256: versionSha256 });
   notifyParticipantsAndOwner(change, 'completed');
 }
 
 /** Records one signature and, if it is the last, completes the agreement in the same change. */
-export function sign(change: Change, attempt: Attempt, claim: Claim, observed: Observed): Signature {
+export function sign(
+  change: Change,
+  attempt: CeremonyContext,
+  claim: SignRequest,
+  observed: RequestMetadata,
+): Signature {
   requireCanSign(change, attempt.ceremony);
-  const factors = checkClaim(change, attempt, claim);
+  const factors = validateSignRequest(change, attempt, claim);
   const ceremony = logSkips(change, attempt.ceremony, impliedSkips(attempt));
-  const alreadyInTurn = liveInTurn(change);
+  const alreadyInTurn = listActiveIdsInTurn(change);
   const row = change.setParticipant(ceremony.participantId, { inviteState: 'signed' });
   const signature: Signature = {
-    ...statementFor(change, ceremony),
+    ...getStatementSource(change, ceremony),
     ...observed,
     id: change.context.newId(),
     agreementId: row.agreementId,
@@ -90,18 +102,19 @@ export function sign(change: Change, attempt: Attempt, claim: Claim, observed: O
     headHash: '',
   };
   const earlierSignatures = change.state.signatures;
-  change.set({ signatures: [...earlierSignatures, signature] });
-  change.log('signed', signedPayload(change, ceremony.id, signature), row.id);
-  change.tell(row.id, 'receipt', signature.id);
+  change.updateState({ signatures: [...earlierSignatures, signature] });
+  change.appendEvent('signed', signedPayload(change, ceremony.id, signature), row.id);
+  change.notifyParticipant(row.id, 'receipt', signature.id);
 
-  if (yetToSign(change.state).length === 0) complete(change, signature);
+  if (listUnsignedParties(change.state).length === 0) complete(change, signature);
   else {
-    if (!isOwnersRow(change.state, row)) change.tellOwner('someone_signed', row.id);
-    for (const id of liveInTurn(change)) if (!alreadyInTurn.includes(id)) change.tell(id, 'your_turn');
+    if (!isOwnerParticipant(change.state, row)) change.notifyOwner('someone_signed', row.id);
+    for (const id of listActiveIdsInTurn(change))
+      if (!alreadyInTurn.includes(id)) change.notifyParticipant(id, 'your_turn');
   }
   // The receipt names the chain head after all of this change's events.
   const { headSeq, headHash } = change.state.agreement;
   const finalSignature = { ...signature, headSeq, headHash };
-  change.set({ signatures: [...earlierSignatures, finalSignature] });
+  change.updateState({ signatures: [...earlierSignatures, finalSignature] });
   return finalSignature;
 }

@@ -1,27 +1,27 @@
 import type { Change } from '../agreement/change';
-import { AGREEMENT_GUARDS, type Moment } from '../agreement/guards';
-import { inviteeOf } from '../agreement/links';
+import { AGREEMENT_GUARDS, type AgreementSnapshot } from '../agreement/guards';
+import { requireInvitee } from '../agreement/links';
 import type { Assertion, Ceremony, Skip } from '../agreement/model';
 import { sealedRoster } from '../agreement/progress';
 import { refuse, type ErrorCode } from '../errors';
 import type { StatementSource } from '../evidence/hashes';
-import { terms } from '../lang/terms';
-import { receiptOf } from '../views/receipt';
+import { glossary } from '../lang/glossary';
+import { findReceipt } from '../views/receipt';
 
 /** A ceremony, with whether the invited person's account has a passkey now. */
-export interface Attempt {
+export interface CeremonyContext {
   ceremony: Ceremony;
   hasPasskey: boolean;
 }
 
 type FactorStep = 'passkey' | 'device_auth' | 'drawn';
 
-function passkeySettled({ factors, skips }: Ceremony): boolean {
+function isPasskeyStepDone({ factors, skips }: Ceremony): boolean {
   return factors.includes('passkey') || skips.some(({ step }) => step === 'passkey');
 }
 
-export function nextFactor({ ceremony, hasPasskey }: Attempt): FactorStep {
-  if (hasPasskey && !passkeySettled(ceremony)) return 'passkey';
+export function nextFactor({ ceremony, hasPasskey }: CeremonyContext): FactorStep {
+  if (hasPasskey && !isPasskeyStepDone(ceremony)) return 'passkey';
   return ceremony.surface === 'app' && !ceremony.factors.includes('device_auth') ? 'device_auth' : 'drawn';
 }
 
@@ -32,19 +32,19 @@ function passkeySkips({ surface }: Ceremony, reason: Skip['reason']): Skip[] {
 }
 
 /** The skips that need no call: the next step logs them. */
-export function impliedSkips({ ceremony, hasPasskey }: Attempt): Skip[] {
-  return hasPasskey || passkeySettled(ceremony) ? [] : passkeySkips(ceremony, 'not_registered');
+export function impliedSkips({ ceremony, hasPasskey }: CeremonyContext): Skip[] {
+  return hasPasskey || isPasskeyStepDone(ceremony) ? [] : passkeySkips(ceremony, 'not_registered');
 }
 
 export function logSkips(change: Change, ceremony: Ceremony, skips: Skip[]): Ceremony {
   for (const skip of skips)
-    change.log('step_skipped', { ceremonyId: ceremony.id, ...skip }, ceremony.participantId);
+    change.appendEvent('step_skipped', { ceremonyId: ceremony.id, ...skip }, ceremony.participantId);
   return { ...ceremony, skips: [...ceremony.skips, ...skips] };
 }
 
 /** Why this ceremony cannot sign now. */
-export function signingRefusal(moment: Moment, ceremony: Ceremony): ErrorCode | null {
-  const invitee = inviteeOf(moment, ceremony);
+export function findSigningError(moment: AgreementSnapshot, ceremony: Ceremony): ErrorCode | null {
+  const invitee = requireInvitee(moment, ceremony);
   const ended = ceremony.abandonedAt || ceremony.round !== moment.state.agreement.round;
   return (
     AGREEMENT_GUARDS.sign(invitee) ??
@@ -54,44 +54,55 @@ export function signingRefusal(moment: Moment, ceremony: Ceremony): ErrorCode | 
 }
 
 /** "Already signed" carries the receipt, so that a retry after a time-out ends well. */
-export function refuseSigning(moment: Moment, participantId: string, reason: ErrorCode | null): void {
-  if (reason) refuse(reason, { receipt: receiptOf(moment, participantId) ?? undefined });
+export function throwIfSigningRefused(
+  moment: AgreementSnapshot,
+  participantId: string,
+  reason: ErrorCode | null,
+): void {
+  if (reason) refuse(reason, { receipt: findReceipt(moment, participantId) ?? undefined });
 }
 
-export function requireCanSign(moment: Moment, ceremony: Ceremony): void {
-  refuseSigning(moment, ceremony.participantId, signingRefusal(moment, ceremony));
+export function requireCanSign(moment: AgreementSnapshot, ceremony: Ceremony): void {
+  throwIfSigningRefused(moment, ceremony.participantId, findSigningError(moment, ceremony));
 }
 
-export function statementFor(
-  { state }: Moment,
+export function getStatementSource(
+  { state }: AgreementSnapshot,
   { participantId, language, nonce }: Ceremony,
 ): StatementSource {
   const role = sealedRoster(state).find(({ id }) => id === participantId)?.role;
   if (!role || !state.version?.rosterSha256) refuse('role_forbids');
   const { sha256: versionSha256, rosterSha256 } = state.version;
-  return { versionSha256, rosterSha256, participantId, role, consent: terms[language].consent[role], nonce };
+  return {
+    versionSha256,
+    rosterSha256,
+    participantId,
+    role,
+    consent: glossary[language].consent[role],
+    nonce,
+  };
 }
 
 /** The statement that the passkey is to sign, if that is the next step. */
-export function passkeyStatement(moment: Moment, attempt: Attempt): StatementSource {
+export function passkeyStatement(moment: AgreementSnapshot, attempt: CeremonyContext): StatementSource {
   requireCanSign(moment, attempt.ceremony);
   if (nextFactor(attempt) !== 'passkey') refuse('step_out_of_order');
-  return statementFor(moment, attempt.ceremony);
+  return getStatementSource(moment, attempt.ceremony);
 }
 
 // Each step gives the ceremony as it stands afterwards.
 
 /** Takes an assertion that has been checked against `passkeyStatement`. */
-export function passPasskey(change: Change, attempt: Attempt, assertion: Assertion): Ceremony {
+export function passPasskey(change: Change, attempt: CeremonyContext, assertion: Assertion): Ceremony {
   const { ceremony } = attempt;
   passkeyStatement(change, attempt);
-  change.log('passkey_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
+  change.appendEvent('passkey_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
   if (ceremony.surface === 'web')
-    change.log('browser_auth_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
+    change.appendEvent('browser_auth_passed', { ceremonyId: ceremony.id }, ceremony.participantId);
   return { ...ceremony, assertion, factors: [...ceremony.factors, 'passkey'] };
 }
 
-export function skipPasskey(change: Change, attempt: Attempt): Ceremony {
+export function skipPasskey(change: Change, attempt: CeremonyContext): Ceremony {
   const { ceremony } = attempt;
   requireCanSign(change, ceremony);
   if (nextFactor(attempt) !== 'passkey') return logSkips(change, ceremony, impliedSkips(attempt));
@@ -99,13 +110,13 @@ export function skipPasskey(change: Change, attempt: Attempt): Ceremony {
   return logSkips(change, ceremony, passkeySkips(ceremony, 'unusable_in_browser'));
 }
 
-export function reportDeviceAuth(change: Change, attempt: Attempt): Ceremony {
+export function reportDeviceAuth(change: Change, attempt: CeremonyContext): Ceremony {
   requireCanSign(change, attempt.ceremony);
   if (attempt.ceremony.surface === 'web') refuse('step_out_of_order');
   const next = nextFactor(attempt);
   if (next === 'passkey') refuse('passkey_required');
   if (next === 'drawn') return attempt.ceremony;
   const ceremony = logSkips(change, attempt.ceremony, impliedSkips(attempt));
-  change.log('device_auth_reported', { ceremonyId: ceremony.id }, ceremony.participantId);
+  change.appendEvent('device_auth_reported', { ceremonyId: ceremony.id }, ceremony.participantId);
   return { ...ceremony, factors: [...ceremony.factors, 'device_auth'] };
 }

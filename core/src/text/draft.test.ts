@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { toBlock } from './blocks';
-import { replacePasteArtifacts } from './clean';
-import { readDraft, splitJurisdiction } from './draft';
+import { replacePasteArtifacts } from './normalize';
+import { parseDraft, splitJurisdiction } from './draft';
 
 const DRAFT = { title: 'Loan', body: 'Ten euros.', jurisdiction: '' };
 
@@ -11,29 +11,29 @@ test.each([
   ['a bidi override', '\u202E'],
   ['31 combining marks', `q${'\u0301'.repeat(31)}`],
 ])('readDraft refuses %s and reports its line', (_name, text) => {
-  expect(() => readDraft({ ...DRAFT, body: `One\r\nTwo\r\n${text}` }, 'en')).toThrow(
+  expect(() => parseDraft({ ...DRAFT, body: `One\r\nTwo\r\n${text}` }, 'en')).toThrow(
     expect.objectContaining({ code: 'forbidden_character', details: { field: 'body', line: 3 } }),
   );
 });
 
 test('readDraft counts code points, not UTF-16 units', () => {
   const title = '🤝'.repeat(120);
-  expect(readDraft({ ...DRAFT, title }, 'en').title).toBe(title);
+  expect(parseDraft({ ...DRAFT, title }, 'en').title).toBe(title);
 });
 
 test('readDraft counts the jurisdiction note towards the body limit', () => {
-  expect(() => readDraft({ ...DRAFT, body: 'a'.repeat(49_990), jurisdiction: 'Irish law' }, 'en')).toThrow(
+  expect(() => parseDraft({ ...DRAFT, body: 'a'.repeat(49_990), jurisdiction: 'Irish law' }, 'en')).toThrow(
     'too_long',
   );
 });
 
 test('readDraft collapses whitespace in the title', () => {
-  expect(readDraft({ ...DRAFT, title: ' Loan\r\n of\ta ladder ' }, 'en').title).toBe('Loan of a ladder');
+  expect(parseDraft({ ...DRAFT, title: ' Loan\r\n of\ta ladder ' }, 'en').title).toBe('Loan of a ladder');
 });
 
 test.each(['en', 'fr'] as const)('splitJurisdiction reverses readDraft in %s', (language) => {
   const draft = { ...DRAFT, jurisdiction: 'Irish law' };
-  expect(splitJurisdiction(readDraft(draft, language))).toEqual(draft);
+  expect(splitJurisdiction(parseDraft(draft, language))).toEqual(draft);
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { refuse } from '../errors';
 import { LANGUAGES, type Language } from '../lang/language';
-import { terms } from '../lang/terms';
+import { glossary } from '../lang/glossary';
 import { LIMITS } from '../limits';
-import { collapseWhitespace, isBlank, normalizeText, readLine, readText } from './clean';
+import { collapseWhitespace, isBlank, normalizeText, parseSingleLine, parseMultilineText } from './normalize';
 
 export interface DraftText {
   title: string;
@@ -13,7 +13,7 @@ export interface DraftText {
 export const EMPTY_DRAFT_TEXT: DraftText = { title: '', body: '', jurisdiction: '' };
 
 function jurisdictionHeading(language: Language): string {
-  return `\n\n# ${terms[language].jurisdiction}\n`;
+  return `\n\n# ${glossary[language].jurisdiction}\n`;
 }
 
 /** The body as it will be frozen: the jurisdiction note is its last section, so that the hash covers it. */
@@ -38,12 +38,15 @@ export function splitJurisdiction({ title, body }: { title: string; body: string
 }
 
 /** The exact title and body that a freeze stores, or a refusal that names the field. */
-export function readDraft(draft: DraftText, language: Language): { title: string; body: string } {
-  const title = readLine(draft.title, 'title', LIMITS.title);
+export function parseDraft(draft: DraftText, language: Language): { title: string; body: string } {
+  const title = parseSingleLine(draft.title, 'title', LIMITS.title);
   if (isBlank(draft.body)) refuse('required', { field: 'body' });
-  const body = readText(draft.body, 'body', LIMITS.body);
-  const jurisdiction = readText(draft.jurisdiction, 'jurisdiction', LIMITS.body);
-  return { title, body: readText(joinJurisdiction({ body, jurisdiction }, language), 'body', LIMITS.body) };
+  const body = parseMultilineText(draft.body, 'body', LIMITS.body);
+  const jurisdiction = parseMultilineText(draft.jurisdiction, 'jurisdiction', LIMITS.body);
+  return {
+    title,
+    body: parseMultilineText(joinJurisdiction({ body, jurisdiction }, language), 'body', LIMITS.body),
+  };
 }
 
 export function isDraftEmpty({ title, body, jurisdiction }: DraftText): boolean {

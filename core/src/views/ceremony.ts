@@ -1,15 +1,15 @@
-import type { Moment } from '../agreement/guards';
-import { inviteeOf } from '../agreement/links';
+import type { AgreementSnapshot } from '../agreement/guards';
+import { requireInvitee } from '../agreement/links';
 import type { CeremonyView } from '../api/ceremony-views';
-import { terms } from '../lang/terms';
-import { impliedSkips, nextFactor, signingRefusal, type Attempt } from '../signing/steps';
-import { receiptOf } from './receipt';
+import { glossary } from '../lang/glossary';
+import { impliedSkips, nextFactor, findSigningError, type CeremonyContext } from '../signing/steps';
+import { findReceipt } from './receipt';
 
-export function ceremonyView(moment: Moment, attempt: Attempt): CeremonyView {
+export function ceremonyView(moment: AgreementSnapshot, attempt: CeremonyContext): CeremonyView {
   const { ceremony } = attempt;
   const { agreementId, participantId, versionId, surface, language, factors } = ceremony;
-  const { row, role } = inviteeOf(moment, ceremony);
-  const receipt = receiptOf(moment, participantId);
+  const { row, role } = requireInvitee(moment, ceremony);
+  const receipt = findReceipt(moment, participantId);
   const unsignedStep = row.declaredName ? nextFactor(attempt) : 'eligibility';
   return {
     ceremonyId: ceremony.id,
@@ -22,8 +22,8 @@ export function ceremonyView(moment: Moment, attempt: Attempt): CeremonyView {
     factors,
     skips: [...ceremony.skips, ...impliedSkips(attempt)],
     declaredName: row.declaredName,
-    consent: role === 'signer' || role === 'witness' ? terms[language].consent[role] : null,
-    blocked: signingRefusal(moment, ceremony),
+    consent: role === 'signer' || role === 'witness' ? glossary[language].consent[role] : null,
+    blocked: findSigningError(moment, ceremony),
     receipt,
   };
 }

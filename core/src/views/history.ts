@@ -1,12 +1,12 @@
 import { getSentName } from '../agreement/access';
 import type { AgreementEvent } from '../agreement/events';
-import { allow, type Moment, type Situation } from '../agreement/guards';
+import { authorizeAction, type AgreementSnapshot, type GuardContext } from '../agreement/guards';
 import type { Caller, Signature } from '../agreement/model';
 import type { History, SignatureView } from '../api/views';
 import { pickSignatureDetails } from './receipt';
 
 /** Only the owner knows of people who were never invited, or of names changed in a revision under way. */
-function knownPeople({ state, isOwner }: Situation): History['people'] {
+function getVisibleNames({ state, isOwner }: GuardContext): History['people'] {
   const known = state.participants.filter((row) => isOwner || row.linkSentAt);
   return Object.fromEntries(
     known.map((row) => {
@@ -16,22 +16,22 @@ function knownPeople({ state, isOwner }: Situation): History['people'] {
   );
 }
 
-export function historyView(moment: Moment, caller: Caller, events: AgreementEvent[]): History {
-  const at = allow(moment, caller, 'read_history');
+export function historyView(moment: AgreementSnapshot, caller: Caller, events: AgreementEvent[]): History {
+  const at = authorizeAction(moment, caller, 'read_history');
   const notes = at.state.participants.flatMap((row) => row.declineNotes).filter(({ text }) => text);
   return {
     items: events,
-    people: knownPeople(at),
+    people: getVisibleNames(at),
     notes: Object.fromEntries(notes.map(({ seq, text }) => [seq, text])),
   };
 }
 
-export function signatureViews(
-  moment: Moment,
+export function buildSignatureViews(
+  moment: AgreementSnapshot,
   caller: Caller,
   signatures: (Signature & Pick<SignatureView, 'drawnImagePng'>)[],
 ): SignatureView[] {
-  const people = knownPeople(allow(moment, caller, 'read_history'));
+  const people = getVisibleNames(authorizeAction(moment, caller, 'read_history'));
   return signatures.map((signature) => {
     const name = people[signature.participantId] ?? null;
     return {

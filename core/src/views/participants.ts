@@ -1,75 +1,75 @@
-import { belongsTo, isLive } from '../agreement/access';
+import { belongsTo, hasActiveInvitation } from '../agreement/access';
 import {
   AGREEMENT_GUARDS,
   PARTICIPANT_GUARDS,
-  situationOf,
-  type Moment,
-  type Situation,
+  requireGuardContext,
+  type AgreementSnapshot,
+  type GuardContext,
 } from '../agreement/guards';
 import { canBeInvited } from '../agreement/invitations';
 import type { Caller, Participant } from '../agreement/model';
-import { countingSignature, inTurn, sealedRoster } from '../agreement/progress';
-import { currentRows, draftRoster } from '../agreement/roster';
+import { findCurrentSignature, listPartiesInTurn, sealedRoster } from '../agreement/progress';
+import { listCurrentParticipants, draftRoster } from '../agreement/roster';
 import type { ParticipantAction, ParticipantLabel, ParticipantView, Remedy } from '../api/views';
 import { refuse } from '../errors';
 import { LIFETIME } from '../limits';
 import { maskContact } from '../people/contact';
-import { later } from '../time';
+import { addMilliseconds } from '../time';
 import { REMEDIES_BY_LABEL } from './blocked-labels';
 
 /** A row as this caller knows it, with where it stands. */
-export interface Place {
+export interface ParticipantStatus {
   row: Participant;
   theirTurn: boolean;
   label: ParticipantLabel;
 }
 
-function isEditing({ isOwner, state }: Situation): boolean {
+function isEditing({ isOwner, state }: GuardContext): boolean {
   return isOwner && state.agreement.status === 'draft';
 }
 
 /** The owner of a draft sees the rows being edited. Everyone else sees the roster that was sent. */
-function visibleRows(at: Situation): Participant[] {
+function listVisibleParticipants(at: GuardContext): Participant[] {
   const { state } = at;
   if (isEditing(at))
-    return [...draftRoster(state), ...currentRows(state).filter(({ role }) => role === 'viewer')];
+    return [...draftRoster(state), ...listCurrentParticipants(state).filter(({ role }) => role === 'viewer')];
   const parties = sealedRoster(state).flatMap(({ id, name, role, order }) => {
     const row = state.participants.find((participant) => participant.id === id);
     return row ? { ...row, name, role, order } : [];
   });
-  const viewers = currentRows(state).filter(
+  const viewers = listCurrentParticipants(state).filter(
     (row) => row.linkSentAt && !parties.some(({ id }) => id === row.id),
   );
   return [...parties, ...viewers.map((row) => ({ ...row, role: 'viewer' as const, order: null }))];
 }
 
-function voidedVersion({ state }: Situation, { id }: Participant): number | null {
+function findVoidedVersionNumber({ state }: GuardContext, { id }: Participant): number | null {
   const numbers = state.signatures
     .filter(({ participantId }) => participantId === id)
     .map(({ versionNumber }) => versionNumber);
-  return numbers.length === 0 || countingSignature(state, id) ? null : Math.max(...numbers);
+  return numbers.length === 0 || findCurrentSignature(state, id) ? null : Math.max(...numbers);
 }
 
-function labelOf(at: Situation, row: Participant, theirTurn: boolean): ParticipantLabel {
+function getParticipantLabel(at: GuardContext, row: Participant, theirTurn: boolean): ParticipantLabel {
   if (row.erasedAt && row.inviteState !== 'signed') return 'erased';
-  if (!isLive(row)) return row.bar ?? row.inviteState;
+  if (!hasActiveInvitation(row)) return row.bar ?? row.inviteState;
   if (row.deliveryFailure) return 'not_delivered';
   if (at.phase !== 'pending') return row.inviteState;
   if (row.role !== 'viewer' && !theirTurn) return 'waiting';
-  if (row.linkSentAt && later(row.linkSentAt, LIFETIME.link) <= at.now) return 'link_expired';
-  return theirTurn && voidedVersion(at, row) ? 'must_sign_again' : row.inviteState;
+  if (row.linkSentAt && addMilliseconds(row.linkSentAt, LIFETIME.link) <= at.now) return 'link_expired';
+  return theirTurn && findVoidedVersionNumber(at, row) ? 'must_sign_again' : row.inviteState;
 }
 
-export function placesOf(at: Situation): Place[] {
-  const turn = new Set(at.phase === 'pending' ? inTurn(at.state).map(({ id }) => id) : []);
-  return visibleRows(at).map((row) => ({
+export function listParticipantStatuses(at: GuardContext): ParticipantStatus[] {
+  const turn = new Set(at.phase === 'pending' ? listPartiesInTurn(at.state).map(({ id }) => id) : []);
+  return listVisibleParticipants(at).map((row) => ({
     row,
     theirTurn: turn.has(row.id),
-    label: labelOf(at, row, turn.has(row.id)),
+    label: getParticipantLabel(at, row, turn.has(row.id)),
   }));
 }
 
-export function listAllowedRemedies(at: Situation, { row, label }: Place): Remedy[] {
+export function listAllowedRemedies(at: GuardContext, { row, label }: ParticipantStatus): Remedy[] {
   const isTemporaryFailure = label === 'not_delivered' && row.deliveryFailure === 'unreachable';
   const remedies: Remedy[] = isTemporaryFailure ? ['resend'] : (REMEDIES_BY_LABEL[label] ?? []);
   return remedies.filter((remedy) =>
@@ -77,7 +77,11 @@ export function listAllowedRemedies(at: Situation, { row, label }: Place): Remed
   );
 }
 
-export function viewPlace(at: Situation, caller: Caller, place: Place): ParticipantView {
+export function toParticipantView(
+  at: GuardContext,
+  caller: Caller,
+  place: ParticipantStatus,
+): ParticipantView {
   const { row, theirTurn, label } = place;
   const { id, role, channel, order, inviteState, deliveryFailure } = row;
   const isYou =
@@ -97,8 +101,8 @@ export function viewPlace(at: Situation, caller: Caller, place: Place): Particip
     label,
     isYou,
     theirTurn,
-    signedAt: countingSignature(at.state, id)?.signedAt ?? null,
-    voidedVersion: voidedVersion(at, row),
+    signedAt: findCurrentSignature(at.state, id)?.signedAt ?? null,
+    voidedVersion: findVoidedVersionNumber(at, row),
     declineNote: (seesPeople && label === 'declined' && row.declineNotes.at(-1)?.text) || null,
     deliveryFailure,
     wasInvited: row.linkSentAt !== null,
@@ -108,11 +112,15 @@ export function viewPlace(at: Situation, caller: Caller, place: Place): Particip
   };
 }
 
-export function participantView(moment: Moment, caller: Caller, participantId: string): ParticipantView {
-  const at = situationOf(moment, caller);
-  return viewPlace(
+export function participantView(
+  moment: AgreementSnapshot,
+  caller: Caller,
+  participantId: string,
+): ParticipantView {
+  const at = requireGuardContext(moment, caller);
+  return toParticipantView(
     at,
     caller,
-    placesOf(at).find(({ row }) => row.id === participantId) ?? refuse('not_found'),
+    listParticipantStatuses(at).find(({ row }) => row.id === participantId) ?? refuse('not_found'),
   );
 }

@@ -1,14 +1,17 @@
-import type { Moment } from '../agreement/guards';
-import type { SignatureMark } from '../agreement/model';
-import { countingSignature, statusOf } from '../agreement/progress';
+import type { AgreementSnapshot } from '../agreement/guards';
+import type { SignatureSummary } from '../agreement/model';
+import { findCurrentSignature, statusOf } from '../agreement/progress';
 import type { Receipt, SignatureDetails } from '../api/views';
 
-export function pickSignatureDetails(signature: SignatureMark): SignatureDetails {
+export function pickSignatureDetails(signature: SignatureSummary): SignatureDetails {
   const { participantId, role, versionNumber, versionSha256, factors, skips, signedAt } = signature;
   return { participantId, role, versionNumber, versionSha256, factors, skips, signedAt };
 }
 
-export function receiptFor({ state: { agreement }, now }: Moment, signature: SignatureMark): Receipt {
+export function buildReceipt(
+  { state: { agreement }, now }: AgreementSnapshot,
+  signature: SignatureSummary,
+): Receipt {
   return {
     ...pickSignatureDetails(signature),
     signatureId: signature.id,
@@ -22,7 +25,7 @@ export function receiptFor({ state: { agreement }, now }: Moment, signature: Sig
 }
 
 /** Null unless the person has a signature that counts. */
-export function receiptOf(moment: Moment, participantId: string): Receipt | null {
-  const signature = countingSignature(moment.state, participantId);
-  return signature ? receiptFor(moment, signature) : null;
+export function findReceipt(moment: AgreementSnapshot, participantId: string): Receipt | null {
+  const signature = findCurrentSignature(moment.state, participantId);
+  return signature ? buildReceipt(moment, signature) : null;
 }

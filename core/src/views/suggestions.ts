@@ -2,7 +2,7 @@ import type { AccountCaller, Participant } from '../agreement/model';
 import type { Suggestion } from '../api/views';
 
 /** People whom this owner has invited, latest first, leaving out contacts that proved wrong. */
-export function suggestionsFrom(rows: Participant[], owner: AccountCaller): Suggestion[] {
+export function buildSuggestions(rows: Participant[], owner: AccountCaller): Suggestion[] {
   const reached = rows.filter(
     (row) => row.inviteState !== 'not_sent' && !row.bar && !row.erasedAt && row.deliveryFailure !== 'refused',
   );

@@ -1,4 +1,4 @@
-import { allow, situationOf, type Moment } from '../agreement/guards';
+import { authorizeAction, requireGuardContext, type AgreementSnapshot } from '../agreement/guards';
 import type { Caller, Version } from '../agreement/model';
 import type { VersionListing, VersionView } from '../api/views';
 import { refuse } from '../errors';
@@ -10,8 +10,12 @@ export function versionView({ createdBy, roster, ...view }: Version): VersionVie
 }
 
 /** The text of a version that was never sent is the owner's alone. */
-export function listVersions(moment: Moment, caller: Caller, versions: Listed[]): VersionListing[] {
-  const { isOwner } = allow(moment, caller, 'read_history');
+export function listVersions(
+  moment: AgreementSnapshot,
+  caller: Caller,
+  versions: Listed[],
+): VersionListing[] {
+  const { isOwner } = authorizeAction(moment, caller, 'read_history');
   return versions.map(({ number, sha256, title, frozenAt, sentAt }) => ({
     number,
     sha256,
@@ -22,13 +26,19 @@ export function listVersions(moment: Moment, caller: Caller, versions: Listed[])
 }
 
 /** Everyone with access reads the current version; earlier ones are history. */
-export function readVersion(moment: Moment, caller: Caller, version: Version | undefined): Version {
+export function requireReadableVersion(
+  moment: AgreementSnapshot,
+  caller: Caller,
+  version: Version | undefined,
+): Version {
   const isCurrent = version?.id === moment.state.agreement.currentVersionId;
-  const { isOwner } = isCurrent ? situationOf(moment, caller) : allow(moment, caller, 'read_history');
+  const { isOwner } = isCurrent
+    ? requireGuardContext(moment, caller)
+    : authorizeAction(moment, caller, 'read_history');
   return version && (isOwner || version.sentAt) ? version : refuse('not_found');
 }
 
 /** The version that a diff of version `number` starts from unless another is asked for. */
-export function previousReadable(listings: VersionListing[], number: number): number | undefined {
+export function findPreviousReadableNumber(listings: VersionListing[], number: number): number | undefined {
   return listings.filter((listing) => listing.number < number && listing.title !== null).at(-1)?.number;
 }

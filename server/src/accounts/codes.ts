@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { newCode, readCode, tryCode, type CodePurpose } from '@handfast/core/accounts/codes';
+import { newCode, parseOneTimeCode, checkCodeAttempt, type CodePurpose } from '@handfast/core/accounts/codes';
 import type { Channel } from '@handfast/core/agreement/model';
 import { refuse, type Refusal } from '@handfast/core/errors';
 import type { Language } from '@handfast/core/lang/language';
@@ -10,12 +10,12 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { codes } from '../db/schema';
-import { codeLetter } from '../messages/compose-code';
-import { post } from '../messages/post';
-import { networkOf, refundQuota, requireQuota, spendQuotas } from '../quotas';
+import { composeCodeMessage } from '../messages/compose-code';
+import { sendMessage } from '../messages/send-message';
+import { getNetworkPrefix, refundQuota, requireQuota, spendQuotas } from '../quotas';
 import { hmac } from '../secrets';
 
-export interface CodeAddress {
+export interface CodeRecipient {
   purpose: CodePurpose;
   /** A new code replaces this holder's last one. */
   holder: string;
@@ -24,53 +24,59 @@ export interface CodeAddress {
   contact: string;
 }
 
-const keyOf = ({ settings }: Context, { purpose, holder }: CodeAddress): string =>
+const getCodeKey = ({ settings }: Context, { purpose, holder }: CodeRecipient): string =>
   hmac(settings, 'code', purpose, holder);
 
-function digestOf({ settings }: Context, { purpose, holder, ceremonyId }: CodeAddress, code: string): string {
+function hashCode(
+  { settings }: Context,
+  { purpose, holder, ceremonyId }: CodeRecipient,
+  code: string,
+): string {
   return hmac(settings, 'code', purpose, holder, ceremonyId, code);
 }
 
 /** Counted for each purpose apart, so that a stranger asking for sign-in codes cannot block someone's signing. */
-function quotaUse(quota: 'codeSends' | 'codeMisses', { purpose, contact }: CodeAddress): QuotaUse {
+function quotaUse(quota: 'codeSends' | 'codeMisses', { purpose, contact }: CodeRecipient): QuotaUse {
   return { quota, subject: `${purpose} ${contact}` };
 }
 
 /** Sends within the request. A code that was not delivered does not count, and leaves the last one valid. */
 export async function sendCode(
   context: Context,
-  to: CodeAddress,
+  to: CodeRecipient,
   language: Language,
   ip: string,
 ): Promise<Instant> {
   const send = quotaUse('codeSends', to);
   await context.transaction((tx) =>
-    spendQuotas(context, tx, [send, { quota: 'networkCodes', subject: networkOf(ip) }]),
+    spendQuotas(context, tx, [send, { quota: 'networkCodes', subject: getNetworkPrefix(ip) }]),
   );
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  if (await post(context, to, codeLetter(context.settings.publicUrl, to.purpose, code, language))) {
+  if (
+    await sendMessage(context, to, composeCodeMessage(context.settings.publicUrl, to.purpose, code, language))
+  ) {
     await refundQuota(context, send);
     refuse('code_not_delivered');
   }
-  const stored = newCode(digestOf(context, to, code), to.ceremonyId, context.now());
+  const stored = newCode(hashCode(context, to, code), to.ceremonyId, context.now());
   await context.db
     .insert(codes)
-    .values({ key: keyOf(context, to), ...stored })
+    .values({ key: getCodeKey(context, to), ...stored })
     .onConflictDoUpdate({ target: codes.key, set: stored });
   return stored.expiresAt;
 }
 
 /** Uses up a right code. For a wrong one it gives the refusal to throw once the transaction has stored the miss. */
-export async function useCode(
+export async function consumeCode(
   context: Context,
   tx: Db,
-  to: CodeAddress,
+  to: CodeRecipient,
   typed: string,
 ): Promise<Refusal | null> {
-  const guess = { digest: digestOf(context, to, readCode(typed)), ceremonyId: to.ceremonyId };
-  const thisCode = eq(codes.key, keyOf(context, to));
+  const guess = { digest: hashCode(context, to, parseOneTimeCode(typed)), ceremonyId: to.ceremonyId };
+  const thisCode = eq(codes.key, getCodeKey(context, to));
   const [stored] = await tx.select().from(codes).where(thisCode).for('update');
-  const miss = tryCode(stored, guess, context.now());
+  const miss = checkCodeAttempt(stored, guess, context.now());
   if (miss) {
     await spendQuotas(context, tx, [quotaUse('codeMisses', to)]);
     await tx.update(codes).set({ attemptsLeft: miss.attemptsLeft }).where(thisCode);

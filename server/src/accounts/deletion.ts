@@ -1,6 +1,11 @@
 import { requireFreshSignIn } from '@handfast/core/accounts/codes';
 import type { Change } from '@handfast/core/agreement/change';
-import { awaitsErasure, depart, eraseDeparted, nobodyRemains } from '@handfast/core/agreement/erasure';
+import {
+  isErasurePending,
+  detachDeletedAccount,
+  eraseDeletedParticipants,
+  areAllPartiesErased,
+} from '@handfast/core/agreement/erasure';
 import type { AccountCaller } from '@handfast/core/agreement/model';
 import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
@@ -15,7 +20,7 @@ import type { Handlers } from '../http/handler';
 import { lockAccount } from './sessions';
 
 /** Unlike any other change, erasure goes ahead under a broken seal. The seal then stays broken. */
-async function erase(
+async function eraseFromAgreement(
   context: Context,
   tx: Db,
   agreementId: string,
@@ -25,20 +30,20 @@ async function erase(
   if (!stored) return;
   const change = beginChange(context, stored.state);
   first?.(change);
-  if (nobodyRemains(change.state))
+  if (areAllPartiesErased(change.state))
     return void (await tx.delete(agreements).where(eq(agreements.id, agreementId)));
-  if (change.state.participants.some(awaitsErasure)) {
+  if (change.state.participants.some(isErasurePending)) {
     const filesToCome =
       change.state.agreement.status === 'completed' &&
       !(await tx.$count(sealedFiles, eq(sealedFiles.agreementId, agreementId)));
-    if (!filesToCome) eraseDeparted(change);
+    if (!filesToCome) eraseDeletedParticipants(change);
   }
   await saveChange(context, tx, stored, change, 'keep_broken');
 }
 
 /** Erases whoever deleted their account between an agreement's completion and the sealing of its files. */
 export function finishErasure(context: Context, agreementId: string): Promise<void> {
-  return context.transaction((tx) => erase(context, tx, agreementId));
+  return context.transaction((tx) => eraseFromAgreement(context, tx, agreementId));
 }
 
 /** In one fixed order, so that two deletions never wait for each other. */
@@ -57,7 +62,7 @@ export const deletionHandlers = {
     await context.transaction(async (tx) => {
       await lockAccount(tx, caller);
       for (const id of await agreementsOf(tx, caller))
-        await erase(context, tx, id, (change) => depart(change, caller));
+        await eraseFromAgreement(context, tx, id, (change) => detachDeletedAccount(change, caller));
       await tx.delete(sessions).where(eq(sessions.userId, userId));
       await tx.delete(passkeys).where(eq(passkeys.userId, userId));
       await tx

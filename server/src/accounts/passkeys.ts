@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requireFreshSignIn } from '@handfast/core/accounts/codes';
-import { creationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
+import { buildPasskeyCreationOptions, parsePasskeyLabel } from '@handfast/core/accounts/passkeys';
 import { refuse } from '@handfast/core/errors';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
@@ -32,7 +32,7 @@ export const passkeyHandlers = {
     const registered = await passkeysOf(context.db, caller.userId);
     const challenge = mintToken().token;
     await updateSession(context.db, caller.session, { passkeyChallenge: challenge });
-    return creationOptions({ rpId: relyingPartyId(context), challenge, registered }, caller.user);
+    return buildPasskeyCreationOptions({ rpId: relyingPartyId(context), challenge, registered }, caller.user);
   },
 
   async addPasskey(context, { caller, input }) {

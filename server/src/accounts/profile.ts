@@ -1,4 +1,4 @@
-import { readEligibility } from '@handfast/core/accounts/eligibility';
+import { parseEligibility } from '@handfast/core/accounts/eligibility';
 import type { UserView } from '@handfast/core/api/views';
 import { refuse } from '@handfast/core/errors';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -22,7 +22,7 @@ export const profileHandlers = {
   updateMe: ({ db }, { caller, input }) => updateUser(db, caller.userId, input),
 
   async confirmEligibility({ db, now }, { caller, input }) {
-    const eligibility = readEligibility(input, now()) ?? refuse('under_age', { field: 'birthDate' });
+    const eligibility = parseEligibility(input, now()) ?? refuse('under_age', { field: 'birthDate' });
     // The legal name is shown on sent agreements, so a repeated request must not change it.
     if (caller.user.eligibilityConfirmedAt) return caller.user;
     return updateUser(db, caller.userId, { ...eligibility, eligibilityConfirmedAt: now() });

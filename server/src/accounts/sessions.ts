@@ -4,10 +4,10 @@ import type { UserView } from '@handfast/core/api/views';
 import { refuse } from '@handfast/core/errors';
 import type { Language } from '@handfast/core/lang/language';
 import { LIFETIME } from '@handfast/core/limits';
-import { later, MINUTE } from '@handfast/core/time';
+import { addMilliseconds, MINUTE } from '@handfast/core/time';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared, type Db } from '../db/database';
+import { cachePerConnection, type Db } from '../db/database';
 import { sessions, users } from '../db/schema';
 import { mintToken, sha256 } from '../secrets';
 
@@ -19,9 +19,9 @@ export interface Account extends AccountCaller {
 }
 
 /** Noting every use would make each read a write. */
-const NOTE_USE_EVERY = 10 * MINUTE;
+const LAST_USED_UPDATE_INTERVAL_MS = 10 * MINUTE;
 
-const findSession = prepared((db) =>
+const findSession = cachePerConnection((db) =>
   db
     .select({ session: sessions, user: users })
     .from(sessions)
@@ -66,13 +66,13 @@ async function isAccountDeleted(db: Db, token: string | null): Promise<boolean> 
   return (await db.$count(users, and(eq(users.id, userId), isNotNull(users.deletionRequestedAt)))) > 0;
 }
 
-export async function resumeSession(context: Context, token: string | null): Promise<Account> {
+export async function authenticateSession(context: Context, token: string | null): Promise<Account> {
   const [found] = token ? await findSession(context.db).execute({ tokenHash: sha256(token) }) : [];
   if (!found && (await isAccountDeleted(context.db, token))) refuse('unauthorized', { accountDeleted: true });
   const now = context.now();
-  if (!found || later(found.session.lastUsedAt, LIFETIME.idleSignIn) <= now) refuse('unauthorized');
+  if (!found || addMilliseconds(found.session.lastUsedAt, LIFETIME.idleSignIn) <= now) refuse('unauthorized');
   const { session } = found;
-  if (later(session.lastUsedAt, NOTE_USE_EVERY) <= now)
+  if (addMilliseconds(session.lastUsedAt, LAST_USED_UPDATE_INTERVAL_MS) <= now)
     await updateSession(context.db, session, { lastUsedAt: now });
   const user = userView(found.user);
   return { kind: 'account', userId: user.id, email: user.email, user, session };

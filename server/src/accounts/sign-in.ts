@@ -1,34 +1,34 @@
-import { readEmail } from '@handfast/core/people/email';
+import { parseEmail } from '@handfast/core/people/email';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { sessions } from '../db/schema';
 import type { Handlers } from '../http/handler';
-import { sendCode, useCode, type CodeAddress } from './codes';
+import { sendCode, consumeCode, type CodeRecipient } from './codes';
 import { openSession, updateSession } from './sessions';
 
-function signInAddress(email: string): CodeAddress {
+function getSignInRecipient(email: string): CodeRecipient {
   return { purpose: 'sign_in', holder: email, ceremonyId: null, channel: 'email', contact: email };
 }
 
-async function passSignInCode(context: Context, email: string, code: string): Promise<void> {
-  const miss = await context.transaction((tx) => useCode(context, tx, signInAddress(email), code));
+async function verifySignInCode(context: Context, email: string, code: string): Promise<void> {
+  const miss = await context.transaction((tx) => consumeCode(context, tx, getSignInRecipient(email), code));
   if (miss) throw miss;
 }
 
 export const signInHandlers = {
   async requestSignInCode(context, { input, ip }) {
-    const to = signInAddress(readEmail(input.email, 'email'));
+    const to = getSignInRecipient(parseEmail(input.email, 'email'));
     return { expiresAt: await sendCode(context, to, input.language ?? 'en', ip) };
   },
 
   async signIn(context, { input }) {
-    const email = readEmail(input.email, 'email');
-    await passSignInCode(context, email, input.code);
+    const email = parseEmail(input.email, 'email');
+    await verifySignInCode(context, email, input.code);
     return openSession(context, email, input.language);
   },
 
   async confirmSignIn(context, { caller, input }) {
-    await passSignInCode(context, caller.email, input.code);
+    await verifySignInCode(context, caller.email, input.code);
     await updateSession(context.db, caller.session, { confirmedAt: context.now() });
     return {};
   },

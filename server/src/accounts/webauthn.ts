@@ -10,7 +10,8 @@ interface StoredKey {
 }
 
 // Loaded at first use: most signers are guests with no passkey, and the library is large.
-const library = (): Promise<typeof import('@simplewebauthn/server')> => import('@simplewebauthn/server');
+const loadWebAuthnLibrary = (): Promise<typeof import('@simplewebauthn/server')> =>
+  import('@simplewebauthn/server');
 
 export function relyingPartyId({ settings }: Services): string {
   return new URL(settings.publicUrl).hostname;
@@ -21,7 +22,7 @@ function androidOrigin(fingerprint: string): string {
   return `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`;
 }
 
-function expectations(services: Services): {
+function getVerificationOptions(services: Services): {
   expectedOrigin: string[];
   expectedRPID: string;
   requireUserVerification: true;
@@ -34,21 +35,21 @@ function expectations(services: Services): {
   };
 }
 
-const refused = (): never => refuse('passkey_refused', { field: 'credential' });
+const refusePasskey = (): never => refuse('passkey_refused', { field: 'credential' });
 
 export async function checkRegistration(
   services: Services,
   credential: Input<'addPasskey'>['credential'],
   challenge: string | null,
 ): Promise<StoredKey> {
-  const { verifyRegistrationResponse } = await library();
+  const { verifyRegistrationResponse } = await loadWebAuthnLibrary();
   const { registrationInfo } = await verifyRegistrationResponse({
-    ...expectations(services),
+    ...getVerificationOptions(services),
     response: { ...credential, clientExtensionResults: {} },
-    expectedChallenge: challenge ?? refused(),
+    expectedChallenge: challenge ?? refusePasskey(),
     supportedAlgorithmIDs: PASSKEY_ALGORITHMS,
-  }).catch(refused);
-  const { id, publicKey, counter } = registrationInfo?.credential ?? refused();
+  }).catch(refusePasskey);
+  const { id, publicKey, counter } = registrationInfo?.credential ?? refusePasskey();
   return { credentialId: id, publicKey: Buffer.from(publicKey).toString('base64url'), counter };
 }
 
@@ -59,9 +60,9 @@ export async function checkAssertion(
   challenge: string,
   key: StoredKey,
 ): Promise<number> {
-  const { verifyAuthenticationResponse } = await library();
+  const { verifyAuthenticationResponse } = await loadWebAuthnLibrary();
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({
-    ...expectations(services),
+    ...getVerificationOptions(services),
     response: { ...credential, clientExtensionResults: {} },
     expectedChallenge: challenge,
     credential: {
@@ -69,6 +70,6 @@ export async function checkAssertion(
       publicKey: Buffer.from(key.publicKey, 'base64url'),
       counter: key.counter,
     },
-  }).catch(refused);
-  return verified ? authenticationInfo.newCounter : refused();
+  }).catch(refusePasskey);
+  return verified ? authenticationInfo.newCounter : refusePasskey();
 }

@@ -1,17 +1,17 @@
 import { ACTIONS, type ActionName } from '@handfast/core/agreement/actions';
-import { allow } from '@handfast/core/agreement/guards';
+import { authorizeAction } from '@handfast/core/agreement/guards';
 import { createAgreement } from '@handfast/core/agreement/lifecycle';
 import type { Caller } from '@handfast/core/agreement/model';
-import { invitationOpenedBy } from '@handfast/core/agreement/responses';
+import { findUnopenedInvitationId } from '@handfast/core/agreement/invitee-actions';
 import { refuse } from '@handfast/core/errors';
 import { agreementView } from '@handfast/core/views/agreement';
 import { eq } from 'drizzle-orm';
 import { lockAccount } from '../accounts/sessions';
 import { agreements } from '../db/schema';
 import type { Handler, Handlers } from '../http/handler';
-import { beginChange, ruleContext } from './rule-context';
+import { beginChange, createRuleContext } from './rule-context';
 import { changeAgreement } from './save';
-import { findAgreement, readMoment } from './store';
+import { findAgreement, loadAgreementSnapshot } from './store';
 import { writeChangeRows } from './write-change';
 
 function handlerFor<N extends ActionName>(name: N): Handler<N> {
@@ -28,14 +28,14 @@ export const actionHandlers = {
 
   /** Only the first look by an invited account changes anything, so the others take no lock. */
   async getAgreement(context, call) {
-    const { state } = await readMoment(context, call.input.agreementId);
-    if (invitationOpenedBy(state, call.caller)) return ruleHandlers.getAgreement(context, call);
+    const { state } = await loadAgreementSnapshot(context, call.input.agreementId);
+    if (findUnopenedInvitationId(state, call.caller)) return ruleHandlers.getAgreement(context, call);
     return agreementView(beginChange(context, state), call.caller);
   },
 
   createAgreement: (context, { caller, input }) =>
     context.transaction(async (tx) => {
-      const change = createAgreement(ruleContext(context), caller.userId, caller.user, input);
+      const change = createAgreement(createRuleContext(context), caller.userId, caller.user, input);
       const { agreement } = change.state;
       await lockAccount(tx, caller);
       const { rowCount } = await tx
@@ -54,7 +54,7 @@ export const actionHandlers = {
 
   deleteAgreement: (context, { caller, input }) =>
     changeAgreement(context, input.agreementId, async (change, tx) => {
-      allow(change, caller, 'delete');
+      authorizeAction(change, caller, 'delete');
       await tx.delete(agreements).where(eq(agreements.id, input.agreementId));
       return {};
     }),

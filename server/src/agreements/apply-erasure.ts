@@ -1,4 +1,4 @@
-import { erasedSignatureFields, rosterWithout } from '@handfast/core/agreement/erasure';
+import { erasedSignatureFields, redactRosterEntry } from '@handfast/core/agreement/erasure';
 import type { EventPayloads } from '@handfast/core/agreement/events';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
@@ -27,7 +27,7 @@ export async function applyErasure(
     .where(eq(versions.agreementId, agreementId));
   const erasedRosters = storedRosters.map(({ id, roster }) => ({
     id,
-    roster: roster && rosterWithout(roster, erasure),
+    roster: roster && redactRosterEntry(roster, erasure),
   }));
   await tx
     .update(versions)

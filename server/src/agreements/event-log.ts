@@ -1,12 +1,12 @@
 import type { AgreementEvent } from '@handfast/core/agreement/events';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { prepared, type Db } from '../db/database';
+import { cachePerConnection, type Db } from '../db/database';
 import { buildInputTable } from '../db/json-rows';
 import { events } from '../db/schema';
 
 const { id, ...hashedColumns } = getTableColumns(events);
 
-const selectEvents = prepared((db) =>
+const selectEvents = cachePerConnection((db) =>
   db
     .select(hashedColumns)
     .from(events)

@@ -16,7 +16,7 @@ import {
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
-import { prepared } from '../db/database';
+import { cachePerConnection } from '../db/database';
 import { agreements, participants } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { SUMMARY_COLUMNS } from './summary-columns';
@@ -83,7 +83,7 @@ function buildPageIdQuery(tab: Status | undefined): SQL {
     ) as page`;
 }
 
-const getPageStatements = prepared(
+const getPageStatements = cachePerConnection(
   (db) =>
     new Map(
       [undefined, ...STATUSES].map((tab) => [

@@ -53,7 +53,7 @@ export async function renewSeal(
   if (change.events.length === 0) return stored.seal;
   const { agreement } = stored.state;
   const isIntact =
-    context.seal.holds(agreement, stored.seal) &&
+    context.seal.verifyHead(agreement, stored.seal) &&
     (await canOverwriteRows(context, tx, agreement, change.events));
   return isIntact ? context.seal.sealHead(change.state.agreement) : null;
 }

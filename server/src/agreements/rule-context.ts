@@ -5,14 +5,14 @@ import { phoneCountries } from '@handfast/core/people/contact';
 import type { Context } from '../context';
 import { sha256 } from '../secrets';
 
-export function ruleContext({ settings, sms, now }: Context): RuleContext {
+export function createRuleContext({ settings, sms, now }: Context): RuleContext {
   return {
     publicUrl: settings.publicUrl,
     now: now(),
     newId: randomUUID,
     randomHex: (bytes) => randomBytes(bytes).toString('hex'),
     sha256,
-    phoneRefusal(phone) {
+    findPhoneError(phone) {
       if (!sms) return 'sms_unavailable';
       const allowed = settings.smsCountries;
       return !allowed || phoneCountries(phone).some((country) => allowed.includes(country))
@@ -23,5 +23,5 @@ export function ruleContext({ settings, sms, now }: Context): RuleContext {
 }
 
 export function beginChange(context: Context, state: AgreementState): Change {
-  return new Change(state, ruleContext(context));
+  return new Change(state, createRuleContext(context));
 }

@@ -3,7 +3,7 @@ import type { AgreementState } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
-import { changedFields } from '../db/changed-fields';
+import { getChangedFields } from '../db/changed-fields';
 import type { Db } from '../db/database';
 import { participants, signatures, versions } from '../db/schema';
 import type { Job } from '../jobs/queue';
@@ -21,7 +21,7 @@ async function saveVersion(
 ): Promise<void> {
   if (!version) return;
   if (before?.id !== version.id) return void (await tx.insert(versions).values(version));
-  const fields = changedFields(before, version);
+  const fields = getChangedFields(before, version);
   if (fields) await tx.update(versions).set(fields).where(eq(versions.id, version.id));
 }
 

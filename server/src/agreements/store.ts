@@ -1,9 +1,9 @@
-import type { Moment } from '@handfast/core/agreement/guards';
+import type { AgreementSnapshot } from '@handfast/core/agreement/guards';
 import type { AgreementState, Version } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared, type Db } from '../db/database';
+import { cachePerConnection, type Db } from '../db/database';
 import { buildJsonObject, selectJsonRow, selectJsonRows } from '../db/json-rows';
 import { agreements, participants, signatures, users, versions } from '../db/schema';
 import type { HeadSeal } from '../evidence/seal';
@@ -33,7 +33,7 @@ const signatureMarkColumns = {
 const byId = eq(agreements.id, sql.placeholder('id'));
 
 /** One statement, so that the whole state comes from one snapshot. */
-const selectState = prepared((db) =>
+const selectState = cachePerConnection((db) =>
   db
     .select({
       agreement: buildJsonObject(agreementColumns),
@@ -57,7 +57,7 @@ const selectState = prepared((db) =>
     .where(byId)
     .prepare('read_agreement'),
 );
-const lockRow = prepared((db) =>
+const lockRow = cachePerConnection((db) =>
   db
     .select({ id: agreements.id })
     .from(agreements)
@@ -87,7 +87,7 @@ export async function lockAgreement(tx: Db, id: string): Promise<StoredAgreement
   return locked.length > 0 ? findAgreement(tx, id) : null;
 }
 
-export async function readMoment(context: Context, id: string): Promise<Moment> {
+export async function loadAgreementSnapshot(context: Context, id: string): Promise<AgreementSnapshot> {
   const { state } = (await findAgreement(context.db, id)) ?? refuse('not_found');
   return { state, now: context.now() };
 }

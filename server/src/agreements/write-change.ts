@@ -1,7 +1,7 @@
 import type { AgreementEvent } from '@handfast/core/agreement/events';
 import type { Agreement, Participant } from '@handfast/core/agreement/model';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { prepared, type Db } from '../db/database';
+import { cachePerConnection, type Db } from '../db/database';
 import { buildInputAssignments, buildInputTable } from '../db/json-rows';
 import { agreements, participants } from '../db/schema';
 import type { HeadSeal } from '../evidence/seal';
@@ -28,7 +28,7 @@ const NO_ROWS: ChangeRows = {
 const agreementColumns = getTableColumns(agreements);
 const participantColumns = getTableColumns(participants);
 
-const getWriteStatement = prepared((db) => {
+const getWriteStatement = cachePerConnection((db) => {
   const updateAgreement = db
     .update(agreements)
     .set(buildInputAssignments(agreementColumns))

@@ -52,7 +52,7 @@ export const agreements = pgTable(
   ],
 );
 
-const ofAgreement = (): NotNull<PgUUIDBuilderInitial<''>> =>
+const createAgreementIdColumn = (): NotNull<PgUUIDBuilderInitial<''>> =>
   uuid()
     .notNull()
     .references(() => agreements.id, { onDelete: 'cascade' });
@@ -61,7 +61,7 @@ export const versions = pgTable(
   'versions',
   {
     id: uuid().primaryKey(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     number: integer().notNull(),
     title: text().notNull(),
     body: text().notNull(),
@@ -79,7 +79,7 @@ export const participants = pgTable(
   'participants',
   {
     id: uuid().notNull(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     userId: uuid(),
     addedSeq: integer().notNull(),
     name: text(),
@@ -116,7 +116,7 @@ export const inviteTokens = pgTable(
   'invite_tokens',
   {
     id: uuid().primaryKey(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     participantId: uuid().notNull(),
     tokenHash: text().notNull().unique(),
     linkEpoch: integer().notNull(),
@@ -131,7 +131,7 @@ export const ceremonies = pgTable(
   'ceremonies',
   {
     id: uuid().primaryKey(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     participantId: uuid().notNull(),
     versionId: uuid().notNull(),
     linkId: uuid(),
@@ -155,7 +155,7 @@ export const signatures = pgTable(
   'signatures',
   {
     id: uuid().primaryKey(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     participantId: uuid().notNull(),
     versionId: uuid().notNull(),
     versionNumber: integer().notNull(),
@@ -191,7 +191,7 @@ export const events = pgTable(
   'events',
   {
     id: uuid().notNull().defaultRandom(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     seq: integer().notNull(),
     type: text().$type<EventType>().notNull(),
     actorParticipantId: uuid(),
@@ -207,7 +207,7 @@ export const exportRecords = pgTable(
   'export_records',
   {
     id: uuid().primaryKey().defaultRandom(),
-    agreementId: ofAgreement(),
+    agreementId: createAgreementIdColumn(),
     kind: text().$type<ExportKind>().notNull(),
     fileSha256: text().notNull(),
     /** Signs the other columns, so that a row inserted without the seal key does not validate a file. */
@@ -221,7 +221,7 @@ export const exportRecords = pgTable(
 
 /** A completed agreement's files, made once so that everyone holds the same bytes. */
 export const sealedFiles = pgTable('sealed_files', {
-  agreementId: ofAgreement().primaryKey(),
+  agreementId: createAgreementIdColumn().primaryKey(),
   pdf: bytes().notNull(),
   evidence: bytes().notNull(),
 });

@@ -21,9 +21,11 @@ function memoize<K extends object, V>(make: (key: K) => V): (key: K) => V {
 }
 
 /** Builds a hot statement once for each connection, so that inside a transaction it runs in that transaction. */
-export const prepared: <Statement>(build: (db: Db) => Statement) => (db: Db) => Statement = memoize;
+export const cachePerConnection: <Statement>(build: (db: Db) => Statement) => (db: Db) => Statement = memoize;
 
-const handleOf = memoize((client: pg.Pool | pg.PoolClient): Db => drizzle(client, { casing: 'snake_case' }));
+const getDrizzleInstance = memoize((client: pg.Pool | pg.PoolClient): Db =>
+  drizzle(client, { casing: 'snake_case' }),
+);
 
 export function openDatabase(url: string, onLostConnection: (error: Error) => void): Database {
   const pool = new pg.Pool({
@@ -39,10 +41,10 @@ export function openDatabase(url: string, onLostConnection: (error: Error) => vo
 
   return {
     pool,
-    db: handleOf(pool),
+    db: getDrizzleInstance(pool),
     async transaction(work, config) {
       const client = await pool.connect();
-      const tx = handleOf(client);
+      const tx = getDrizzleInstance(client);
       try {
         return await tx.transaction(() => work(tx), config);
       } finally {

@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { prepared, type Db } from './database';
+import { cachePerConnection, type Db } from './database';
 
 // These fragments move any number of rows as one JSON value, so that one prepared statement serves every row count.
 // Reading is also several times faster than Drizzle's relational queries, which map each value in JavaScript.
@@ -61,7 +61,7 @@ export function prepareInsert<T extends PgTable>(
   table: T,
 ): (db: Db, row: T['$inferInsert']) => Promise<unknown> {
   const inputRows = buildInputTable(getTableColumns(table), 'rows');
-  const getStatement = prepared((db) =>
+  const getStatement = cachePerConnection((db) =>
     db
       .insert(table)
       .select(sql`select * from ${inputRows}`)

@@ -6,7 +6,7 @@ export function readCertificate(pem: string): Certificate {
   const { raw, publicKey } = new X509Certificate(pem);
   return {
     fingerprint: sha256(raw),
-    signed: (data, signature) =>
+    verifySignature: (data, signature) =>
       verify(
         'sha256',
         Buffer.from(data),

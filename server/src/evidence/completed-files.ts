@@ -2,21 +2,24 @@ import type { AgreementState } from '@handfast/core/agreement/model';
 import type { ExportedFile, ExportKind } from '@handfast/core/api/verify-views';
 import { refuse } from '@handfast/core/errors';
 import { eq } from 'drizzle-orm';
-import { readMoment } from '../agreements/store';
+import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
 import { sealedFiles } from '../db/schema';
 import { sha256 } from '../secrets';
 import { findExport, recordExport } from './export-records';
-import { asFile } from './exported-file';
-import { openEdition } from './load-export-source';
+import { toExportedFile } from './exported-file';
+import { loadExportSource } from './load-export-source';
 import { makePackage } from './package';
-import { makePdf } from './render-pdf';
+import { renderPdf } from './render-pdf';
 
-type Kept = Record<ExportKind, Uint8Array>;
+type SealedFileBytes = Record<ExportKind, Uint8Array>;
 type Files = Record<ExportKind, ExportedFile>;
 
 /** Kept files are handed out only while each is the one that its sealed export record names. */
-async function readKept(context: Context, { agreement }: AgreementState): Promise<Kept | undefined> {
+async function loadSealedFiles(
+  context: Context,
+  { agreement }: AgreementState,
+): Promise<SealedFileBytes | undefined> {
   const [kept] = await context.db.select().from(sealedFiles).where(eq(sealedFiles.agreementId, agreement.id));
   if (!kept) return undefined;
   for (const kind of ['pdf', 'evidence'] as const) {
@@ -27,12 +30,12 @@ async function readKept(context: Context, { agreement }: AgreementState): Promis
 }
 
 /** Gives nothing if another server kept its files first. Those are then the only ones that anyone sees. */
-async function makeAndKeep(
+async function createSealedFiles(
   context: Context,
   { agreement, owner }: AgreementState,
-): Promise<Kept | undefined> {
-  const edition = await openEdition(context, agreement, owner.language);
-  const pdf = Buffer.from(await makePdf(context, edition));
+): Promise<SealedFileBytes | undefined> {
+  const edition = await loadExportSource(context, agreement, owner.language);
+  const pdf = Buffer.from(await renderPdf(context, edition));
   const evidence = Buffer.from(await makePackage(edition, pdf, context.seal));
   const subject = { agreement, version: edition.version, now: edition.madeAt };
   return context.transaction(async (db) => {
@@ -48,25 +51,25 @@ async function makeAndKeep(
 }
 
 async function fetchFiles(context: Context, agreementId: string): Promise<Files> {
-  const { state } = await readMoment(context, agreementId);
+  const { state } = await loadAgreementSnapshot(context, agreementId);
   const { pdf, evidence } =
-    (await readKept(context, state)) ??
-    (await makeAndKeep(context, state)) ??
-    (await readKept(context, state)) ??
+    (await loadSealedFiles(context, state)) ??
+    (await createSealedFiles(context, state)) ??
+    (await loadSealedFiles(context, state)) ??
     refuse('not_found');
   return {
-    pdf: asFile(state.agreement, 'pdf', pdf),
-    evidence: asFile(state.agreement, 'evidence', evidence),
+    pdf: toExportedFile(state.agreement, 'pdf', pdf),
+    evidence: toExportedFile(state.agreement, 'evidence', evidence),
   };
 }
 
-const underWay = new WeakMap<Context, Map<string, Promise<Files>>>();
+const inFlightRequests = new WeakMap<Context, Map<string, Promise<Files>>>();
 
 /** A completed agreement's files, made at the first call and kept. Calls that overlap share the work. */
-export function completedFiles(context: Context, agreementId: string): Promise<Files> {
-  const calls = underWay.get(context) ?? new Map<string, Promise<Files>>();
+export function getOrCreateSealedFiles(context: Context, agreementId: string): Promise<Files> {
+  const calls = inFlightRequests.get(context) ?? new Map<string, Promise<Files>>();
   const files =
     calls.get(agreementId) ?? fetchFiles(context, agreementId).finally(() => calls.delete(agreementId));
-  underWay.set(context, calls.set(agreementId, files));
+  inFlightRequests.set(context, calls.set(agreementId, files));
   return files;
 }

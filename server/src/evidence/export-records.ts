@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { Moment } from '@handfast/core/agreement/guards';
+import type { AgreementSnapshot } from '@handfast/core/agreement/guards';
 import { statusOf } from '@handfast/core/agreement/progress';
 import type { CopyCheck, ExportKind } from '@handfast/core/api/verify-views';
 import { refuse } from '@handfast/core/errors';
 import { canonicalJson } from '@handfast/core/evidence/hashes';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../db/database';
+import { cachePerConnection } from '../db/database';
 import { prepareInsert } from '../db/json-rows';
 import { agreements, exportRecords } from '../db/schema';
 import { sha256 } from '../secrets';
 
-type Subject = Pick<Moment['state'], 'agreement' | 'version'> & Pick<Moment, 'now'>;
+type Subject = Pick<AgreementSnapshot['state'], 'agreement' | 'version'> & Pick<AgreementSnapshot, 'now'>;
 
 const insertExportRecord = prepareInsert(exportRecords);
 
@@ -34,7 +34,7 @@ export async function recordExport(
   await insertExportRecord(db, { ...signedFields, id: randomUUID(), sealSignature });
 }
 
-const selectExport = prepared((db) =>
+const selectExport = cachePerConnection((db) =>
   db
     .select({ record: exportRecords })
     .from(agreements)
@@ -63,8 +63,8 @@ export async function findExport(
   if (!record) return null;
   const { id, sealSignature, ...signedFields } = record;
   const { kind, versionNumber, status, createdAt } = signedFields;
-  const isSealed = [...seal.trusted.values()].some(({ signed }) =>
-    signed(canonicalJson(signedFields), sealSignature),
+  const isSealed = [...seal.trustedCertificates.values()].some(({ verifySignature }) =>
+    verifySignature(canonicalJson(signedFields), sealSignature),
   );
   return isSealed ? { kind, versionNumber, status, createdAt } : null;
 }

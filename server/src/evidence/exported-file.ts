@@ -2,7 +2,7 @@ import type { Agreement } from '@handfast/core/agreement/model';
 import type { ExportedFile, ExportKind } from '@handfast/core/api/verify-views';
 
 /** The name is plain ASCII, which every header, mail program and file system takes. */
-export function asFile(
+export function toExportedFile(
   { title, verificationCode }: Agreement,
   kind: ExportKind,
   bytes: Uint8Array,

@@ -2,18 +2,18 @@ import type { Agreement } from '@handfast/core/agreement/model';
 import { checkRecord } from '@handfast/core/checker/check-record';
 import { allPassed } from '@handfast/core/checker/faults';
 import { refuse } from '@handfast/core/errors';
-import { verifyUrl } from '@handfast/core/evidence/verification-code';
+import { buildVerificationUrl } from '@handfast/core/evidence/verification-code';
 import type { Language } from '@handfast/core/lang/language';
 import type { Context } from '../context';
-import type { Edition } from './edition';
+import type { ExportSource } from './export-source';
 import { readDrawings, readRecord, createCheckTools } from './records';
 
 /** Refuses a record that fails the checker: a seal on a file would vouch for it. */
-export async function openEdition(
+export async function loadExportSource(
   context: Context,
   agreement: Agreement,
   language: Language,
-): Promise<Edition> {
+): Promise<ExportSource> {
   const [record, drawings] = await context.transaction(
     async (tx) =>
       [await readRecord(tx, agreement.verificationCode), await readDrawings(tx, agreement.id)] as const,
@@ -28,7 +28,7 @@ export async function openEdition(
     drawings,
     language,
     madeAt,
-    verifyUrl: verifyUrl(context.settings.publicUrl, agreement.verificationCode),
+    verifyUrl: buildVerificationUrl(context.settings.publicUrl, agreement.verificationCode),
     sealFingerprint: context.seal.certificate.fingerprint,
   };
 }

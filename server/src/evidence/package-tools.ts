@@ -3,4 +3,4 @@ import { sha256 } from '../secrets';
 import { verifyAssertion } from './assertion';
 import { readCertificate } from './certificate';
 
-export const packageTools: PackageTools = { sha256, assertionHolds: verifyAssertion, readCertificate };
+export const packageTools: PackageTools = { sha256, verifyAssertion, readCertificate };

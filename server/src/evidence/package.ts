@@ -1,19 +1,19 @@
 import { promisify } from 'node:util';
-import { drawingFile, FILES } from '@handfast/core/checker/package-files';
-import { evidenceOf } from '@handfast/core/checker/record';
+import { getDrawingPath, FILES } from '@handfast/core/checker/package-files';
+import { buildEvidence } from '@handfast/core/checker/record';
 import { zip, type AsyncZippable } from 'fflate';
 import { sha256 } from '../secrets';
-import { disclose } from './disclose';
-import { statusLine, type Edition } from './edition';
+import { redactEvidence } from './redact-evidence';
+import { formatExportStatus, type ExportSource } from './export-source';
 import { readme } from './lang/readme';
 import type { Seal } from './seal';
 
 type Contents = [name: string, content: string | Uint8Array][];
 
-const json = (value: object): string => `${JSON.stringify(value, null, 2)}\n`;
+const formatJson = (value: object): string => `${JSON.stringify(value, null, 2)}\n`;
 
 /** Text is deflated, and off this thread when it is long. PDF and PNG are compressed already. */
-function zipped(contents: Contents, mtime: string): Promise<Uint8Array> {
+function createZip(contents: Contents, mtime: string): Promise<Uint8Array> {
   const files: AsyncZippable = {};
   for (const [name, content] of contents) {
     const isText = typeof content === 'string';
@@ -22,13 +22,15 @@ function zipped(contents: Contents, mtime: string): Promise<Uint8Array> {
   return promisify<AsyncZippable, Uint8Array>(zip)(files);
 }
 
-export function makePackage(edition: Edition, pdf: Uint8Array, seal: Seal): Promise<Uint8Array> {
+export function makePackage(edition: ExportSource, pdf: Uint8Array, seal: Seal): Promise<Uint8Array> {
   const { record, version, madeAt } = edition;
   // The head is sealed again, so that one certificate checks the whole package even after a change of key.
   const { sealSignature: signature, sealFingerprint: fingerprint } = seal.sealHead(record.agreement);
-  const evidence = disclose(evidenceOf(sha256, { ...record, seal: { signature, fingerprint } }, madeAt));
+  const evidence = redactEvidence(
+    buildEvidence(sha256, { ...record, seal: { signature, fingerprint } }, madeAt),
+  );
   const explanation = readme[edition.language]({
-    status: statusLine(edition),
+    status: formatExportStatus(edition),
     versionNumber: version.number,
     sha256: version.sha256,
     url: edition.verifyUrl,
@@ -37,14 +39,14 @@ export function makePackage(edition: Edition, pdf: Uint8Array, seal: Seal): Prom
   const listed: Contents = [
     [FILES.pdf, pdf],
     [FILES.readme, explanation],
-    [FILES.agreement, json(evidence.agreement)],
-    [FILES.versions, json(evidence.versions)],
-    [FILES.events, json(evidence.events)],
-    [FILES.signatures, json(evidence.signatures)],
+    [FILES.agreement, formatJson(evidence.agreement)],
+    [FILES.versions, formatJson(evidence.versions)],
+    [FILES.events, formatJson(evidence.events)],
+    [FILES.signatures, formatJson(evidence.signatures)],
   ];
-  for (const [id, png] of edition.drawings) listed.push([drawingFile(id), png]);
+  for (const [id, png] of edition.drawings) listed.push([getDrawingPath(id), png]);
   const sums = listed.map(([name, content]) => `${sha256(content)}  ${name}\n`).join('');
-  return zipped(
+  return createZip(
     [
       ...listed,
       [FILES.sums, sums],

@@ -1,43 +1,49 @@
-import { versionJson } from '@handfast/core/evidence/hashes';
-import { hashGroups } from '@handfast/core/evidence/show-hash';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { terms } from '@handfast/core/lang/terms';
+import { serializeVersion } from '@handfast/core/evidence/hashes';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { glossary } from '@handfast/core/lang/glossary';
 import { toBlocks } from '@handfast/core/text/blocks';
 import type { PdfJob, SignatureBlock } from '../pdf/content';
-import { partiesOf, showTime, statusLine, written, type Edition } from './edition';
+import {
+  listExportParties,
+  formatUtcTime,
+  formatExportStatus,
+  toDirectionalText,
+  type ExportSource,
+} from './export-source';
 import { pdfWords } from './lang/pdf';
-import { signingCertificate } from './signing-certificate';
+import { buildAuditTrailPage } from './audit-trail-page';
 
-export function buildPdfJob(edition: Edition): PdfJob {
+export function buildPdfJob(edition: ExportSource): PdfJob {
   const { record, version, language, madeAt, verifyUrl } = edition;
   const messages = pdfWords[language];
   const images: Uint8Array[] = [];
-  const blocks = partiesOf(edition).map(({ name, role, signature }): SignatureBlock => {
+  const blocks = listExportParties(edition).map(({ name, role, signature }): SignatureBlock => {
     const png = signature && edition.drawings.get(signature.id);
     return {
-      name: signature?.declaredName ? written(signature.declaredName) : name,
-      role: terms[language].role[role],
-      note: signature ? messages.signedOn(showTime(edition, signature.signedAt)) : messages.notSigned,
-      drawing: png ? { index: images.push(png) - 1, alt: terms[language].factor.drawn } : null,
+      name: signature?.declaredName ? toDirectionalText(signature.declaredName) : name,
+      role: glossary[language].role[role],
+      note: signature ? messages.signedOn(formatUtcTime(edition, signature.signedAt)) : messages.notSigned,
+      drawing: png ? { index: images.push(png) - 1, alt: glossary[language].factor.drawn } : null,
     };
   });
   const content = {
-    title: written(version.title),
-    subtitle: messages.frozen(version.number, showTime(edition, version.frozenAt)),
-    status: { completed: record.agreement.status === 'completed', text: statusLine(edition) },
+    title: toDirectionalText(version.title),
+    subtitle: messages.frozen(version.number, formatUtcTime(edition, version.frozenAt)),
+    status: { completed: record.agreement.status === 'completed', text: formatExportStatus(edition) },
     blocks: toBlocks(version.body),
     endOfText: messages.endOfText(version.number),
     signatures: { heading: messages.signatures, blocks },
-    disclaimer: terms[language].disclaimer,
-    certificate: signingCertificate(edition),
+    disclaimer: glossary[language].disclaimer,
+    certificate: buildAuditTrailPage(edition),
     footer: {
       hashLabel: messages.hashOf(version.number),
-      hash: hashGroups(version.sha256).join(' '),
+      hash: splitHashIntoGroups(version.sha256).join(' '),
       codeLabel: messages.code,
-      code: showVerificationCode(record.agreement.verificationCode),
+      code: formatVerificationCode(record.agreement.verificationCode),
       page: messages.page,
       of: messages.of,
     },
   };
-  return { content, language, madeAt, verifyUrl, versionJson: versionJson(version), images };
+  return { content, language, madeAt, verifyUrl, versionJson: serializeVersion(version), images };
 }

@@ -3,7 +3,7 @@ import type { CheckTools } from '@handfast/core/checker/evidence';
 import type { StoredRecord } from '@handfast/core/checker/record';
 import { refuse } from '@handfast/core/errors';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { prepared, type Db } from '../db/database';
+import { cachePerConnection, type Db } from '../db/database';
 import { buildJsonObject, selectJsonRows } from '../db/json-rows';
 import { agreements, events, participants, signatures, versions } from '../db/schema';
 import { packageTools } from './package-tools';
@@ -20,7 +20,7 @@ function buildChildClause(
 }
 
 /** One statement, so that all rows come from one snapshot. PostgreSQL hashes the drawings to avoid sending them. */
-const selectRecord = prepared((db) =>
+const selectRecord = cachePerConnection((db) =>
   db
     .select({
       agreement: buildJsonObject(agreementColumns),
@@ -64,6 +64,6 @@ export function createCheckTools(record: StoredRecord, seal: Seal): CheckTools {
   const { fingerprint } = record.seal;
   return {
     ...packageTools,
-    sealHolds: (text, signature) => seal.verifySignature(fingerprint, text, signature),
+    verifySeal: (text, signature) => seal.verifySignature(fingerprint, text, signature),
   };
 }

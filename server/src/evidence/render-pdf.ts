@@ -1,7 +1,7 @@
 import { PAPER } from '@handfast/core/palette';
 import sharp from 'sharp';
 import type { Context } from '../context';
-import type { Edition } from './edition';
+import type { ExportSource } from './export-source';
 import { buildPdfJob } from './pdf-job';
 
 /** About 220 dpi in a signature block. */
@@ -18,7 +18,7 @@ function convertToPrintJpeg(png: Uint8Array): Promise<Uint8Array> {
   return sharp(png).flatten({ background: PAPER.sheet }).resize(PRINT_SIZE).jpeg({ quality: 80 }).toBuffer();
 }
 
-export async function makePdf({ pdf }: Context, edition: Edition): Promise<Uint8Array> {
+export async function renderPdf({ pdf }: Context, edition: ExportSource): Promise<Uint8Array> {
   const job = buildPdfJob(edition);
   const images: Uint8Array[] = [];
   // Sequential, so that 50 drawings cannot fill the thread pool that also validates new signatures.

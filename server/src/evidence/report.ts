@@ -1,24 +1,24 @@
 import type { PackageReport } from '@handfast/core/checker/check-package';
 import type { Evidence } from '@handfast/core/checker/evidence';
 import { allPassed } from '@handfast/core/checker/faults';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { verifyWords } from '@handfast/core/lang/verify';
 import { pdfWords } from './lang/pdf';
 import { reportWords } from './lang/report';
 
-function summary({ agreement, versions, signatures }: Evidence, language: Language): string[] {
+function formatSummary({ agreement, versions, signatures }: Evidence, language: Language): string[] {
   const say = pdfWords[language];
-  const { phase, role: roles } = terms[language];
+  const { phase, role: roles } = glossary[language];
   const { entries = [], names } = agreement.rosters.at(-1) ?? {};
   const parties = entries.map(({ id, role }) => {
     const signature = signatures.find(
       ({ statement, voidedAt }) => statement.participantId === id && !voidedAt,
     );
     const state = signature
-      ? say.signedOn(showDate(signature.signedAt, 'full', language, 'UTC'))
+      ? say.signedOn(formatDate(signature.signedAt, 'full', language, 'UTC'))
       : say.notSigned;
     return `  ${getDisplayName(signature?.declaredName?.value ?? names?.[id]?.value, language)} · ${roles[role]} · ${state}`;
   });
@@ -27,14 +27,14 @@ function summary({ agreement, versions, signatures }: Evidence, language: Langua
     .flatMap((version) => [
       ['title' in version ? version.title : [], phase[agreement.status]].flat().join(' · '),
       ...parties,
-      `${say.code}: ${showVerificationCode(agreement.verificationCode)}`,
+      `${say.code}: ${formatVerificationCode(agreement.verificationCode)}`,
       `${say.hashOf(version.number)}: ${version.sha256}`,
       `${say.head(agreement.head.seq)}: ${agreement.head.hash}`,
     ]);
 }
 
 /** The checker's findings as text for a terminal. */
-export function showReport(report: PackageReport, wasExpected: boolean, language: Language): string {
+export function formatReport(report: PackageReport, wasExpected: boolean, language: Language): string {
   const say = reportWords[language];
   const { passed, failed, check, sealFingerprint } = verifyWords[language];
   const wording = { ...check, ...say.check };
@@ -50,7 +50,7 @@ export function showReport(report: PackageReport, wasExpected: boolean, language
   const lines = [
     ...checks,
     '',
-    ...(intact ? summary(report.evidence, language) : []),
+    ...(intact ? formatSummary(report.evidence, language) : []),
     ...(report.fingerprint ? [`${sealFingerprint}: ${report.fingerprint}`] : []),
     ...(intact ? [wasExpected ? say.expectedSeal : say.compareSeal] : []),
     '',

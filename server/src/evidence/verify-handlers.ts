@@ -1,13 +1,13 @@
 import { verifyRecord } from '@handfast/core/checker/verify-record';
 import { refuse } from '@handfast/core/errors';
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import type { Handlers } from '../http/handler';
 import { limitVerifyMisses } from '../quotas';
 import { findExport } from './export-records';
 import { readRecord, createCheckTools } from './records';
 
 function requireVerificationCode(typedCode: string): string {
-  return readVerificationCode(typedCode) ?? refuse('no_document');
+  return parseVerificationCode(typedCode) ?? refuse('no_document');
 }
 
 export const verifyHandlers = {

@@ -9,17 +9,17 @@ import { profileHandlers } from '../accounts/profile';
 import { signInHandlers } from '../accounts/sign-in';
 import { actionHandlers } from '../agreements/actions';
 import { listHandlers } from '../agreements/list';
-import { readingHandlers } from '../agreements/reading';
+import { historyHandlers } from '../agreements/history-handlers';
 import type { Context } from '../context';
 import { exportHandlers } from '../evidence/export-handlers';
 import { verifyHandlers } from '../evidence/verify-handlers';
 import { linkHandlers } from '../participants/links';
 import { suggestionHandlers } from '../participants/suggestions';
-import { entryHandlers } from '../signing/entry';
+import { ceremonyLifecycleHandlers } from '../signing/lifecycle';
 import { signHandlers } from '../signing/sign';
 import { stepHandlers } from '../signing/steps';
-import { authenticate } from './bearer';
-import type { Call, Handlers } from './handler';
+import { authenticate } from './authentication';
+import type { ApiRequest, Handlers } from './handler';
 
 const HANDLERS: Handlers = {
   ...signInHandlers,
@@ -28,10 +28,10 @@ const HANDLERS: Handlers = {
   ...deletionHandlers,
   ...actionHandlers,
   ...listHandlers,
-  ...readingHandlers,
+  ...historyHandlers,
   ...linkHandlers,
   ...suggestionHandlers,
-  ...entryHandlers,
+  ...ceremonyLifecycleHandlers,
   ...stepHandlers,
   ...signHandlers,
   ...exportHandlers,
@@ -44,13 +44,13 @@ const HANDLERS: Handlers = {
   }),
 };
 
-async function answer<N extends Operation>(
+async function invokeHandler<N extends Operation>(
   context: Context,
   operation: N,
   request: Request,
 ): Promise<unknown> {
   const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
-  const caller = (await authenticate[ROUTES[operation][2]](context, token)) as Call<N>['caller'];
+  const caller = (await authenticate[ROUTES[operation][2]](context, token)) as ApiRequest<N>['caller'];
   return HANDLERS[operation](context, {
     caller,
     get input() {
@@ -64,9 +64,9 @@ async function answer<N extends Operation>(
   });
 }
 
-function serve(context: Context, operation: Operation): RequestHandler {
+function createRouteHandler(context: Context, operation: Operation): RequestHandler {
   return async (request, response) => {
-    const output = await answer(context, operation, request);
+    const output = await invokeHandler(context, operation, request);
     if (operation !== 'exportFile') return void response.json(output);
     const { name, mediaType, bytes } = output as ExportedFile;
     response.set('Content-Disposition', `attachment; filename="${name}"`).type(mediaType).send(bytes);
@@ -79,7 +79,7 @@ export function apiRouter(context: Context): Router {
   const readBody = json({ limit: LIMITS.requestBytes, type: () => true });
   for (const operation of OPERATIONS) {
     const [method, path] = ROUTES[operation];
-    router[method.toLowerCase() as Lowercase<Method>](path, readBody, serve(context, operation));
+    router[method.toLowerCase() as Lowercase<Method>](path, readBody, createRouteHandler(context, operation));
   }
   router.get('/health', async (_request, response) => {
     await context.pool.query('select 1');

@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import { apiRouter } from './api';
 import { appLinksRouter } from './app-links';
 import { createPagesRouter, redirectUnknownPage } from './pages';
-import { neverCache, securityHeaders } from './protections';
-import { sendRefusal } from './refusals';
+import { neverCache, securityHeaders } from './response-headers';
+import { sendRefusal } from './error-handler';
 import { logRequests } from './request-log';
 
 export function createApp(context: Context): Express {

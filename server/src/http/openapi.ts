@@ -1,5 +1,5 @@
 import { REQUESTS } from '@handfast/core/api/requests';
-import { OPERATIONS, ROUTES, type Bearer, type Operation } from '@handfast/core/api/routes';
+import { OPERATIONS, ROUTES, type AuthRequirement, type Operation } from '@handfast/core/api/routes';
 import { ERROR_STATUS } from '@handfast/core/errors';
 import * as z from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
@@ -11,7 +11,7 @@ const refusal = z
   })
   .meta({ id: 'Refusal' });
 
-const SECURITY: Record<Bearer, Record<string, string[]>[]> = {
+const SECURITY: Record<AuthRequirement, Record<string, string[]>[]> = {
   none: [],
   account: [{ account: [] }],
   eligible: [{ account: [] }],
@@ -19,7 +19,7 @@ const SECURITY: Record<Bearer, Record<string, string[]>[]> = {
   party: [{ account: [] }, { ceremony: [] }],
 };
 
-function describe(operation: Operation): ZodOpenApiOperationObject {
+function describeOperation(operation: Operation): ZodOpenApiOperationObject {
   const [method, path, bearer] = ROUTES[operation];
   const fields = (inPath: boolean): z.ZodObject =>
     z.object(
@@ -49,7 +49,7 @@ export function openApiDocument(publicUrl: string): object {
   for (const operation of OPERATIONS) {
     const [method, pattern] = ROUTES[operation];
     const path = pattern.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [method.toLowerCase()]: describe(operation) };
+    paths[path] = { ...paths[path], [method.toLowerCase()]: describeOperation(operation) };
   }
   return createDocument({
     openapi: '3.1.0',

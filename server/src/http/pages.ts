@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Router, static as serveFiles, type NextFunction, type Request, type Response } from 'express';
 import servePrecompressed from 'express-static-gzip';
 import type { Services } from '../context';
-import { MARK_PATH, markPng } from '../messages/mark';
+import { LOGO_PATH, renderLogoPng } from '../messages/logo';
 
 const PAGES: Record<string, string[]> = {
   '/index.html': ['/'],
@@ -12,7 +12,7 @@ const PAGES: Record<string, string[]> = {
 };
 
 /** For files named by their content. */
-const FOREVER = { maxAge: '1y', immutable: true };
+const IMMUTABLE_CACHE_OPTIONS = { maxAge: '1y', immutable: true };
 
 /** The guest pages and the app's browser build. None holds anything private: that comes from the API. */
 export function createPagesRouter({ paths, appOrigins: [appOrigin] }: Services): Router {
@@ -34,26 +34,26 @@ export function createPagesRouter({ paths, appOrigins: [appOrigin] }: Services):
       enableBrotli: true,
       orderPreference: ['br'],
       index: false,
-      serveStatic: FOREVER,
+      serveStatic: IMMUTABLE_CACHE_OPTIONS,
     }),
   );
 
   router.get('/verify', (_request, response) => response.redirect('/v'));
   if (appOrigin) router.use('/app', (request, response) => response.redirect(appOrigin + request.url));
   for (const folder of ['_expo', 'assets'])
-    router.use(`/app/${folder}`, serveFiles(join(paths.app, folder), FOREVER));
+    router.use(`/app/${folder}`, serveFiles(join(paths.app, folder), IMMUTABLE_CACHE_OPTIONS));
   router.use('/app', serveFiles(paths.app, { index: false, redirect: false }));
   // Any address in the app that is not a file's is one of its screens.
   router.get(/^\/app(\/[^.]*)?$/, (_request, response) =>
     response.sendFile('index.html', { root: paths.app }),
   );
 
-  router.get(MARK_PATH, async (_request, response) => {
+  router.get(LOGO_PATH, async (_request, response) => {
     response.set({
       'Cross-Origin-Resource-Policy': 'cross-origin',
       'Cache-Control': 'public, max-age=604800',
     });
-    response.type('png').send(await markPng());
+    response.type('png').send(await renderLogoPng());
   });
   return router;
 }

@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { finishErasure } from '../accounts/deletion';
 import { findAgreement } from '../agreements/store';
 import type { Context } from '../context';
-import { completedFiles } from '../evidence/completed-files';
-import { faultOf } from '../log';
+import { getOrCreateSealedFiles } from '../evidence/completed-files';
+import { redactError } from '../redact-error';
 import { deliverMessage } from '../messages/deliver';
 import type { Tasks } from './queue';
 import { runJobs } from './runner';
@@ -22,7 +22,7 @@ function createTasks(context: Context): Tasks {
     deliver: (message, attempt) => deliverMessage(context, message, attempt),
     async seal({ agreementId }) {
       if (!(await findAgreement(context.db, agreementId))) return;
-      await completedFiles(context, agreementId);
+      await getOrCreateSealedFiles(context, agreementId);
       await finishErasure(context, agreementId);
     },
   };
@@ -39,7 +39,7 @@ export function startBackgroundWork(context: Context): BackgroundWork {
   ): Promise<void> {
     while (!signal.aborted) {
       await runOnce().catch((error: unknown) =>
-        context.logger.error({ fault: faultOf(error) }, `${name} failed`),
+        context.logger.error({ fault: redactError(error) }, `${name} failed`),
       );
       // `sleep` rejects only on abort, which the loop condition handles.
       await sleep(delayMs, undefined, { signal }).catch(() => undefined);

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { Logger, run, runMigrations, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context';
-import { faultOf } from '../log';
+import { redactError } from '../redact-error';
 import type { Tasks } from './queue';
 
 // `localQueue` must stay off: a database error while it returns jobs is an unhandled rejection.
@@ -16,7 +16,7 @@ const WORKER_OPTIONS = {
 function buildRunnerOptions({ pool, logger }: Context): RunnerOptions {
   // graphile-worker's messages can quote SQL parameters, so only the error's type and stack frames are logged.
   const queueLogger = new Logger(() => (level, _message, meta) => {
-    if (level === 'error') logger.warn({ fault: faultOf(meta?.error) }, 'queue error');
+    if (level === 'error') logger.warn({ fault: redactError(meta?.error) }, 'queue error');
   });
   return { pgPool: pool, logger: queueLogger, noHandleSignals: true, crontab: '' };
 }
@@ -29,7 +29,7 @@ export function migrateQueue(context: Context): Promise<void> {
 function redactTaskErrors(context: Context, taskName: string, task: Tasks[keyof Tasks]): Task {
   return (payload, { job }) =>
     task(payload as never, job.attempts).catch((error: unknown) => {
-      const fault = faultOf(error);
+      const fault = redactError(error);
       context.logger.warn({ task: taskName, jobId: job.id, attempt: job.attempts, fault }, 'job failed');
       throw new Error([fault.type, fault.code].join(' '));
     });

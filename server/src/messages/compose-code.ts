@@ -1,14 +1,14 @@
 import type { CodePurpose } from '@handfast/core/accounts/codes';
 import type { Language } from '@handfast/core/lang/language';
-import type { Letter } from './letter';
-import { privacyLink, wording } from './wording';
+import type { MessageContent } from './message-content';
+import { buildPrivacyLink, wording } from './wording';
 
-export function codeLetter(
+export function composeCodeMessage(
   publicUrl: string,
   purpose: CodePurpose,
   code: string,
   language: Language,
-): Letter {
+): MessageContent {
   const { advice, notYou, [purpose]: words } = wording[language].code;
   return {
     language,
@@ -18,9 +18,9 @@ export function codeLetter(
     code,
     facts: [],
     footnotes: [notYou],
-    privacy: privacyLink(publicUrl, language),
+    privacy: buildPrivacyLink(publicUrl, language),
     attachments: [],
     // The last line binds the code to our domain, so that a phone offers to fill it in there and nowhere else.
-    sms: `${words.line(code)}. ${advice}\n\n@${new URL(publicUrl).hostname} #${code}`,
+    smsText: `${words.line(code)}. ${advice}\n\n@${new URL(publicUrl).hostname} #${code}`,
   };
 }

@@ -1,17 +1,22 @@
-import { getSentName, isLive, sentRole } from '@handfast/core/agreement/access';
-import type { Moment } from '@handfast/core/agreement/guards';
+import { getSentName, hasActiveInvitation, sentRole } from '@handfast/core/agreement/access';
+import type { AgreementSnapshot } from '@handfast/core/agreement/guards';
 import type { Message } from '@handfast/core/agreement/messages';
-import type { Participant, SignatureMark } from '@handfast/core/agreement/model';
-import { closedAt, inTurn, statusOf, yetToSign } from '@handfast/core/agreement/progress';
+import type { Participant, SignatureSummary } from '@handfast/core/agreement/model';
+import {
+  closedAt,
+  listPartiesInTurn,
+  statusOf,
+  listUnsignedParties,
+} from '@handfast/core/agreement/progress';
 import type { ExportedFile } from '@handfast/core/api/verify-views';
-import { showVerificationCode, verifyUrl } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatVerificationCode, buildVerificationUrl } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
-import type { Fact, LabelledLink, Letter } from './letter';
-import { privacyLink, wording } from './wording';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
+import type { Fact, LabelledLink, MessageContent } from './message-content';
+import { buildPrivacyLink, wording } from './wording';
 
-interface MessageInput extends Moment {
+interface MessageInput extends AgreementSnapshot {
   message: Message;
   /** The title of version `message.versionNumber`. */
   title: string;
@@ -23,14 +28,14 @@ interface MessageInput extends Moment {
 }
 
 /** With these a party holds proof against the operator too. */
-function receiptFacts(signature: SignatureMark, language: Language): Fact[] {
+function receiptFacts(signature: SignatureSummary, language: Language): Fact[] {
   const { fact } = wording[language];
-  const { factor, skipReason } = terms[language];
+  const { factor, skipReason } = glossary[language];
   const skipped = signature.skips
     .map(({ step, reason }) => `${factor[step]} (${skipReason[reason]})`)
     .join(', ');
   return [
-    { label: fact.signed, value: showDate(signature.signedAt, 'full', language, 'UTC') },
+    { label: fact.signed, value: formatDate(signature.signedAt, 'full', language, 'UTC') },
     { label: fact.factors, value: signature.factors.map((passed) => factor[passed]).join(', ') },
     ...(skipped ? [{ label: fact.skipped, value: skipped }] : []),
     { label: fact.versionHash, value: signature.versionSha256, mono: true },
@@ -49,10 +54,10 @@ function buildAgreementFacts(
   return [
     { label: fact.agreement, value: title },
     kind === 'invitation' && owner.legalName && { label: fact.from, value: owner.legalName },
-    deadline && { label: fact.deadline, value: showDate(deadline, 'full', language, 'UTC') },
+    deadline && { label: fact.deadline, value: formatDate(deadline, 'full', language, 'UTC') },
     (kind === 'completed' || kind === 'receipt') && {
       label: fact.code,
-      value: showVerificationCode(agreement.verificationCode),
+      value: formatVerificationCode(agreement.verificationCode),
       mono: true,
     },
     kind === 'completed' && version && { label: fact.versionHash, value: version.sha256, mono: true },
@@ -61,8 +66,9 @@ function buildAgreementFacts(
 
 function getTurnStatus({ state, now, row }: MessageInput): 'now' | 'later' | 'none' {
   const isReader = ({ id }: { id: string }): boolean => id === row?.id;
-  if (statusOf(state.agreement, now) !== 'pending' || !yetToSign(state).some(isReader)) return 'none';
-  return inTurn(state).some(isReader) ? 'now' : 'later';
+  if (statusOf(state.agreement, now) !== 'pending' || !listUnsignedParties(state).some(isReader))
+    return 'none';
+  return listPartiesInTurn(state).some(isReader) ? 'now' : 'later';
 }
 
 function getActionLink(input: MessageInput, language: Language): LabelledLink | undefined {
@@ -77,11 +83,11 @@ function getActionLink(input: MessageInput, language: Language): LabelledLink | 
   if (link && agreement.status === 'completed') return { label: action.copy, url: link };
   if (link) return { label: getTurnStatus(input) === 'now' ? action.sign : action.read, url: link };
   if (kind === 'receipt')
-    return { label: action.verify, url: verifyUrl(publicUrl, agreement.verificationCode) };
+    return { label: action.verify, url: buildVerificationUrl(publicUrl, agreement.verificationCode) };
   return row ? undefined : { label: action.open, url: `${publicUrl}/app/agreements/${agreement.id}` };
 }
 
-export function composeMessage(input: MessageInput): Letter {
+export function composeMessage(input: MessageInput): MessageContent {
   const {
     state,
     message: { kind, aboutId, versionNumber },
@@ -92,7 +98,7 @@ export function composeMessage(input: MessageInput): Letter {
   } = input;
   const language = row?.language ?? state.owner.language;
   const words = wording[language];
-  const { deliveryFailure } = terms[language];
+  const { deliveryFailure } = glossary[language];
   const about = state.participants.find(({ id }) => id === aboutId);
   const signature = state.signatures.find(({ id }) => id === aboutId);
 
@@ -105,7 +111,7 @@ export function composeMessage(input: MessageInput): Letter {
   });
   const mustWait = link && getTurnStatus(input) === 'later' ? [words.mustWait] : [];
   if (kind === 'not_delivered' && about?.deliveryFailure) {
-    const canResend = isLive(about) && !closedAt(state.agreement, input.now);
+    const canResend = hasActiveInvitation(about) && !closedAt(state.agreement, input.now);
     paragraphs.push(
       deliveryFailure[about.channel][about.deliveryFailure],
       canResend ? words.resendAdvice : words.forwardAdvice,
@@ -116,7 +122,7 @@ export function composeMessage(input: MessageInput): Letter {
 
   const proof = signature ? receiptFacts(signature, language) : [];
   const action = getActionLink(input, language);
-  const privacy = privacyLink(publicUrl, language);
+  const privacy = buildPrivacyLink(publicUrl, language);
   const smsLinks = [action, (kind === 'invitation' || kind === 'new_version') && privacy].flatMap((shown) =>
     shown ? `${shown.label}${words.colon}${shown.url}` : [],
   );
@@ -130,7 +136,7 @@ export function composeMessage(input: MessageInput): Letter {
     quote: kind === 'someone_declined' ? about?.declineNotes.at(-1)?.text || undefined : undefined,
     facts: [...buildAgreementFacts(input, language), ...proof],
     footnotes: link ? [words.linkAdvice] : [],
-    sms: [
+    smsText: [
       `Handfast: ${subject}.`,
       ...mustWait,
       ...proof.map(({ label, value }) => `${label}${words.colon}${value}`),

@@ -1,4 +1,4 @@
-import { isOwnersRow, sentRole } from '@handfast/core/agreement/access';
+import { isOwnerParticipant, sentRole } from '@handfast/core/agreement/access';
 import { recordDeliveryFailure } from '@handfast/core/agreement/invitations';
 import { carriesLink, isOutdated, recipientOf, type Message } from '@handfast/core/agreement/messages';
 import type { AgreementState, Participant } from '@handfast/core/agreement/model';
@@ -7,11 +7,11 @@ import { refuse } from '@handfast/core/errors';
 import { changeAgreement } from '../agreements/save';
 import { findAgreement, findVersion } from '../agreements/store';
 import type { Context } from '../context';
-import { completedFiles } from '../evidence/completed-files';
+import { getOrCreateSealedFiles } from '../evidence/completed-files';
 import { mintLink } from '../participants/links';
 import { composeMessage } from './compose';
-import { post } from './post';
-import { Undelivered } from './undelivered';
+import { sendMessage } from './send-message';
+import { DeliveryError } from './delivery-error';
 
 /** With the queue's growing waits, about three and a half hours. */
 const DELIVERY_ATTEMPTS = 10;
@@ -31,8 +31,8 @@ async function getCompletionAttachments(
   state: AgreementState,
   row: Participant | null,
 ): Promise<ExportedFile[]> {
-  const { pdf, evidence } = await completedFiles(context, state.agreement.id);
-  const isOnlyViewer = row !== null && sentRole(state, row) === 'viewer' && !isOwnersRow(state, row);
+  const { pdf, evidence } = await getOrCreateSealedFiles(context, state.agreement.id);
+  const isOnlyViewer = row !== null && sentRole(state, row) === 'viewer' && !isOwnerParticipant(state, row);
   return isOnlyViewer ? [pdf] : [pdf, evidence];
 }
 
@@ -56,9 +56,9 @@ export async function deliverMessage(context: Context, message: Message, attempt
     link: row && carriesLink(kind) ? await mintLink(context, row) : null,
     publicUrl: context.settings.publicUrl,
   });
-  const failure = await post(context, recipient, content);
+  const failure = await sendMessage(context, recipient, content);
   if (!failure) return;
   if (failure === 'unreachable' && attempt < DELIVERY_ATTEMPTS)
-    throw new Undelivered(failure, recipient.channel);
+    throw new DeliveryError(failure, recipient.channel);
   await changeAgreement(context, agreementId, (change) => recordDeliveryFailure(change, message, failure));
 }

@@ -1,7 +1,7 @@
 import { palette } from '@handfast/core/palette';
 import escape from 'escape-html';
-import type { Fact, LabelledLink, Letter } from './letter';
-import { MARK_PATH } from './mark';
+import type { Fact, LabelledLink, MessageContent } from './message-content';
+import { LOGO_PATH } from './logo';
 
 // Mail programs drop most of a style sheet, so the light look is inline and only the dark one is in <style>.
 
@@ -11,26 +11,26 @@ const MONO = "font-family:'JetBrains Mono',Menlo,Consolas,monospace";
 const CARD = `margin:20px 0;padding:18px 20px;border-radius:20px;background:${light.card}`;
 const DARK = `@media (prefers-color-scheme:dark){.page{background:${dark.background}!important;color:${dark.text}!important}.card{background:${dark.card}!important}.muted{color:${dark.muted}!important}.button{background:${dark.primary}!important;color:${dark.onPrimary}!important}}`;
 
-const muted = (html: string): string =>
+const renderMutedText = (html: string): string =>
   `<p class="muted" style="margin:8px 0 2px;font-size:13px;color:${light.muted}">${html}</p>`;
 
-function fact({ label, value, mono }: Fact): string {
-  return `${muted(escape(label))}<p style="margin:0 0 8px;font-weight:600;${mono ? `${MONO};font-size:13px` : ''}"><bdi>${escape(value)}</bdi></p>`;
+function renderFact({ label, value, mono }: Fact): string {
+  return `${renderMutedText(escape(label))}<p style="margin:0 0 8px;font-weight:600;${mono ? `${MONO};font-size:13px` : ''}"><bdi>${escape(value)}</bdi></p>`;
 }
 
-function button({ label, url }: LabelledLink): string {
+function renderButton({ label, url }: LabelledLink): string {
   const style = `display:block;margin:24px 0;padding:14px 24px;border-radius:26px;background:${light.primary};color:${light.onPrimary};font-weight:600;text-align:center;text-decoration:none`;
   return `<a class="button" href="${escape(url)}" style="${style}">${escape(label)}</a>`;
 }
 
-export function emailHtml(letter: Letter, publicUrl: string): string {
+export function emailHtml(letter: MessageContent, publicUrl: string): string {
   const { code, quote, facts, action, privacy } = letter;
   return [
     `<!doctype html><html lang="${letter.language}"><head><meta charset="utf-8"><title>${escape(letter.subject)}</title>`,
     `<meta name="viewport" content="width=device-width,initial-scale=1"><meta name="color-scheme" content="light dark"><style>${DARK}</style></head>`,
     `<body class="page" style="margin:0;background:${light.background};color:${light.text}">`,
     `<div style="max-width:520px;margin:0 auto;padding:32px 20px;${SANS};font-size:16px;line-height:1.5;overflow-wrap:anywhere">`,
-    `<p style="margin:0 0 28px;font-size:20px;font-weight:700"><img src="${publicUrl}${MARK_PATH}" alt="" width="36" height="36" style="margin-right:10px;border-radius:9px;background:${light.primary};vertical-align:middle">Handfast</p>`,
+    `<p style="margin:0 0 28px;font-size:20px;font-weight:700"><img src="${publicUrl}${LOGO_PATH}" alt="" width="36" height="36" style="margin-right:10px;border-radius:9px;background:${light.primary};vertical-align:middle">Handfast</p>`,
     `<h1 style="margin:0 0 12px;font-size:22px;line-height:1.3">${escape(letter.heading ?? letter.subject)}</h1>`,
     ...letter.paragraphs.map((text) => `<p style="margin:0 0 12px">${escape(text)}</p>`),
     code &&
@@ -38,17 +38,17 @@ export function emailHtml(letter: Letter, publicUrl: string): string {
     quote &&
       `<blockquote class="card" dir="auto" style="${CARD};font-style:italic;white-space:pre-wrap">${escape(quote)}</blockquote>`,
     facts.length > 0 &&
-      `<div class="card" style="${CARD};padding-top:10px;padding-bottom:10px">${facts.map(fact).join('')}</div>`,
-    action && button(action),
-    ...letter.footnotes.map((text) => muted(escape(text))),
-    muted(`<a href="${privacy.url}" style="color:inherit">${escape(privacy.label)}</a>`),
+      `<div class="card" style="${CARD};padding-top:10px;padding-bottom:10px">${facts.map(renderFact).join('')}</div>`,
+    action && renderButton(action),
+    ...letter.footnotes.map((text) => renderMutedText(escape(text))),
+    renderMutedText(`<a href="${privacy.url}" style="color:inherit">${escape(privacy.label)}</a>`),
     '</div></body></html>',
   ]
     .filter(Boolean)
     .join('\n');
 }
 
-export function emailText(letter: Letter): string {
+export function emailText(letter: MessageContent): string {
   const link = ({ label, url }: LabelledLink): string => `${label}\n${url}`;
   return [
     letter.heading ?? letter.subject,

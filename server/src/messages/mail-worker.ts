@@ -1,9 +1,9 @@
 import { workerData } from 'piscina';
 import { createMailer, type Mail, type MailSettings } from './smtp';
-import { Undelivered } from './undelivered';
+import { DeliveryError } from './delivery-error';
 
-/** The fields of `Undelivered`, which structured cloning would drop from an error. Null means that the mail was accepted. */
-export type SendResult = Pick<Undelivered, 'failure' | 'code'> | null;
+/** The fields of `DeliveryError`, which structured cloning would drop from an error. Null means that the mail was accepted. */
+export type SendResult = Pick<DeliveryError, 'failure' | 'code'> | null;
 
 const mailer = createMailer(workerData as MailSettings);
 
@@ -12,7 +12,7 @@ export default async function sendMail(mail: Mail): Promise<SendResult> {
     await mailer.send(mail);
     return null;
   } catch (error) {
-    if (error instanceof Undelivered) return { failure: error.failure, code: error.code };
+    if (error instanceof DeliveryError) return { failure: error.failure, code: error.code };
     throw error;
   }
 }

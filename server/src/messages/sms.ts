@@ -1,8 +1,8 @@
-import { faultOf } from '../log';
-import { Undelivered } from './undelivered';
+import { redactError } from '../redact-error';
+import { DeliveryError } from './delivery-error';
 
 export interface SmsSender {
-  /** Rejects with `Undelivered`. */
+  /** Rejects with `DeliveryError`. */
   send(to: string, text: string): Promise<void>;
 }
 
@@ -19,13 +19,13 @@ export function createSmsSender(gatewayUrl: string): SmsSender {
       for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
       const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT), redirect: 'error' }).catch(
         (error: unknown) => {
-          throw new Undelivered('unreachable', faultOf(error).code ?? 'fetch');
+          throw new DeliveryError('unreachable', redactError(error).code ?? 'fetch');
         },
       );
       await response.body?.cancel();
       if (response.ok) return;
       // Only 400 is about this message or number. Any other status, such as 403 for a wrong password, is retried.
-      throw new Undelivered(response.status === 400 ? 'refused' : 'unreachable', `HTTP ${response.status}`);
+      throw new DeliveryError(response.status === 400 ? 'refused' : 'unreachable', `HTTP ${response.status}`);
     },
   };
 }

@@ -4,7 +4,7 @@ import MailComposer from 'nodemailer/lib/mail-composer';
 import type MimeNode from 'nodemailer/lib/mime-node';
 import { isLoopback } from '../loopback';
 import type { Settings } from '../settings';
-import { Undelivered } from './undelivered';
+import { DeliveryError } from './delivery-error';
 
 export interface Mail {
   to: string;
@@ -17,7 +17,7 @@ export interface Mail {
 export type MailSettings = Pick<Settings, 'smtpUrl' | 'mailFrom'>;
 
 export interface Mailer {
-  /** Rejects with `Undelivered`. */
+  /** Rejects with `DeliveryError`. */
   send(mail: Mail): Promise<void>;
   close(): void;
 }
@@ -26,7 +26,7 @@ export interface Mailer {
 const TIMEOUT = 10_000;
 
 /** A 5xx to our login or our sender is the operator's to mend, and says nothing about the recipient. */
-function undelivered({
+function throwDeliveryError({
   code = '',
   command,
   responseCode = 0,
@@ -36,7 +36,7 @@ function undelivered({
   responseCode?: number;
 }): never {
   const final = responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
-  throw new Undelivered(final ? 'refused' : 'unreachable', `${code} ${responseCode}`);
+  throw new DeliveryError(final ? 'refused' : 'unreachable', `${code} ${responseCode}`);
 }
 
 function composeMimeMessage(from: string, { to, attachments, ...content }: Mail): MimeNode {
@@ -78,7 +78,7 @@ export function createMailer({ smtpUrl, mailFrom }: MailSettings): Mailer {
       // Sent as one buffer: streaming the message costs a socket write for every MIME header and boundary.
       await transport
         .sendMail({ envelope: message.getEnvelope(), raw: await message.build() })
-        .catch(undelivered);
+        .catch(throwDeliveryError);
     },
     close: () => transport.close(),
   };

@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 import type { SendResult } from './mail-worker';
 import type { Mail, Mailer, MailSettings } from './smtp';
-import { Undelivered } from './undelivered';
+import { DeliveryError } from './delivery-error';
 
 /** Runs `createMailer` in a worker thread, because MIME encoding is a quarter of the server's work per signature. */
 export function createThreadedMailer(workerFile: string, { smtpUrl, mailFrom }: MailSettings): Mailer {
@@ -18,7 +18,7 @@ export function createThreadedMailer(workerFile: string, { smtpUrl, mailFrom }: 
   return {
     async send(mail) {
       const result = await threadPool.run(mail);
-      if (result) throw new Undelivered(result.failure, result.code);
+      if (result) throw new DeliveryError(result.failure, result.code);
     },
     close: () => void threadPool.destroy(),
   };

@@ -1,7 +1,7 @@
 import type { MessageKind } from '@handfast/core/agreement/messages';
 import type { Role } from '@handfast/core/agreement/model';
 
-interface Particulars {
+interface MessageParameters {
   owner: string;
   title: string;
   /** Whom the news is about. */
@@ -11,7 +11,7 @@ interface Particulars {
 }
 
 /** A subject, which is also the heading and the SMS, and then the paragraphs. */
-type Says = (particulars: Particulars) => [string, ...string[]];
+type MessageTemplate = (particulars: MessageParameters) => [string, ...string[]];
 
 const INVITED_TO: Record<Role, string> = { signer: 'sign', witness: 'witness', viewer: 'read' };
 
@@ -22,7 +22,7 @@ const ASKED: Record<Role, string> = {
   viewer: 'You are a viewer: you can read this agreement and follow its progress. You have nothing to sign.',
 };
 
-const kinds: Record<MessageKind, Says> = {
+const kinds: Record<MessageKind, MessageTemplate> = {
   invitation: ({ owner, title, role }) => [
     `${owner} invites you to ${INVITED_TO[role]} "${title}"`,
     ASKED[role],

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { disownLink, landingOf, newLink, renewLink } from '@handfast/core/agreement/links';
+import { disownLink, buildLandingView, newLink, renewLink } from '@handfast/core/agreement/links';
 import type { Link, Participant } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
 import { eq, sql } from 'drizzle-orm';
 import { changeAgreement } from '../agreements/save';
-import { readMoment } from '../agreements/store';
+import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
-import { prepared } from '../db/database';
+import { cachePerConnection } from '../db/database';
 import { prepareInsert } from '../db/json-rows';
 import { inviteTokens } from '../db/schema';
-import { accountIfAny } from '../http/bearer';
+import { findAccountByToken } from '../http/authentication';
 import type { Handlers } from '../http/handler';
 import { mintToken, sha256 } from '../secrets';
 
-const selectLink = prepared((db) =>
+const selectLink = cachePerConnection((db) =>
   db
     .select()
     .from(inviteTokens)
@@ -38,7 +38,11 @@ export async function mintLink({ db, now, settings }: Context, row: Participant)
 export const linkHandlers = {
   async readLink(context, { caller, input }) {
     const link = await findLink(context, input.linkToken);
-    return landingOf(await readMoment(context, link.agreementId), link, await accountIfAny(context, caller));
+    return buildLandingView(
+      await loadAgreementSnapshot(context, link.agreementId),
+      link,
+      await findAccountByToken(context, caller),
+    );
   },
 
   async renewLink(context, { input }) {

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
-import { suggestionsFrom } from '@handfast/core/views/suggestions';
+import { buildSuggestions } from '@handfast/core/views/suggestions';
 import { agreements, participants } from '../db/schema';
 import type { Handlers } from '../http/handler';
 
@@ -14,7 +14,7 @@ export const suggestionHandlers = {
       .orderBy(desc(agreements.updatedAt))
       .limit(RECENT_AGREEMENTS);
     return {
-      items: suggestionsFrom(
+      items: buildSuggestions(
         await db.select().from(participants).where(inArray(participants.agreementId, recent)),
         caller,
       ),

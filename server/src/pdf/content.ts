@@ -3,17 +3,17 @@ import type { Block } from '@handfast/core/text/blocks';
 import type { Instant } from '@handfast/core/time';
 
 /** Text that a person wrote, which may run right to left. */
-export type Written = Pick<Block, 'text' | 'direction'>;
+export type DirectionalText = Pick<Block, 'text' | 'direction'>;
 
 export interface Fact {
   label: string;
-  lines: Written[];
+  lines: DirectionalText[];
   mono?: boolean;
 }
 
 export interface SignatureBlock {
   role: string;
-  name: Written;
+  name: DirectionalText;
   note: string;
   /** `index` is the drawing's place in `PdfJob.images`. */
   drawing: { index: number; alt: string } | null;
@@ -21,7 +21,7 @@ export interface SignatureBlock {
 
 /** Every word that the PDF prints. The template adds only the layout. */
 export interface PdfContent {
-  title: Written;
+  title: DirectionalText;
   subtitle: string;
   status: { completed: boolean; text: string };
   blocks: Block[];
@@ -31,7 +31,7 @@ export interface PdfContent {
   certificate: {
     heading: string;
     intro: string;
-    sections: { heading: Written; tag: string | null; facts: Fact[] }[];
+    sections: { heading: DirectionalText; tag: string | null; facts: Fact[] }[];
   };
   footer: { hashLabel: string; hash: string; codeLabel: string; code: string; page: string; of: string };
 }

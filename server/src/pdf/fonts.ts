@@ -6,7 +6,7 @@ export interface Face {
   family: string;
   /** Regular first. Every weight that the template asks for is here, so no font of the host is ever nearer. */
   files: string[];
-  covers(text: string): boolean;
+  hasGlyphsFor(text: string): boolean;
 }
 
 const { resolve } = createRequire(import.meta.url);
@@ -20,7 +20,7 @@ function face(family: string, bolder = ['600SemiBold']): Face {
   return {
     family,
     files: [regular, ...bolder.map(file)],
-    covers: (text) => (font ??= PDF.create().embedFont(readFileSync(regular))).canEncode(text),
+    hasGlyphsFor: (text) => (font ??= PDF.create().embedFont(readFileSync(regular))).canEncode(text),
   };
 }
 

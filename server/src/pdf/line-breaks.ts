@@ -2,7 +2,7 @@
 const BREAK = '\u200B';
 
 export const LONGEST_WORD = 30;
-const PIECE = 6;
+const FORCED_BREAK_INTERVAL = 6;
 
 const IDEOGRAPH = /\p{Ideographic}/u;
 /** Written without spaces, but Typst knows where their words end. */
@@ -11,17 +11,17 @@ const SELF_BREAKING = /[\p{sc=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{
 const WIDE = /[\u2E3A\u2E3B\uFDFD]/;
 
 /** Unicode forbids a break at the spaces of ". . . ." or "( ( (". The one before a French "?" stays unbroken. */
-export function breakAtSpaces(text: string): string {
+export function insertBreaksAtSpaces(text: string): string {
   return text
     .replace(/(?!(?<=[\p{L}\p{N}]) \S(?:\s|$)) (?=[^\s\p{L}\p{N}\p{Ps}\p{Pi}\p{Sc}"])/gu, ` ${BREAK}`)
     .replace(/[\p{Ps}¡¿] +/gu, `$&${BREAK}`);
 }
 
 /** Joins the clusters of one unspaced run, with places to break if it is longer than any word. */
-export function joinBreakably(clusters: string[]): string {
+export function joinWithBreakOpportunities(clusters: string[]): string {
   const breaksItself =
     clusters.length <= LONGEST_WORD || clusters.some((cluster) => SELF_BREAKING.test(cluster));
-  const longest = breaksItself ? LONGEST_WORD : PIECE;
+  const longest = breaksItself ? LONGEST_WORD : FORCED_BREAK_INTERVAL;
   let unbroken = 0;
   return clusters
     .map((cluster, index) => {

@@ -1,9 +1,9 @@
 import type { PdfJob, SealKey } from './content';
-import { createLane, type WorkerOptions } from './lane';
+import { createWorkerQueue, type WorkerOptions } from './worker-queue';
 
 export interface PdfRenderer {
   /** Starts the process ahead of need, so that the first PDF does not wait for it. */
-  warm(): void;
+  warmUp(): void;
   /** The sealed file. */
   render(job: PdfJob): Promise<Uint8Array>;
   stop(): Promise<void>;
@@ -20,12 +20,15 @@ function isLarge({ versionJson, content, images }: PdfJob): boolean {
 
 /** Typst blocks and can run away with memory, so it works in child processes. Large jobs keep to the second. */
 export function createPdfRenderer({ worker, ...key }: SealKey & { worker: WorkerOptions }): PdfRenderer {
-  const [first, second] = [createLane(worker), createLane({ idleTimeout: SECOND_IDLE_TIMEOUT, ...worker })];
+  const [first, second] = [
+    createWorkerQueue(worker),
+    createWorkerQueue({ idleTimeout: SECOND_IDLE_TIMEOUT, ...worker }),
+  ];
   const secondIsQuicker = (): boolean =>
-    first.waiting.size >= second.waiting.size + LONG_QUEUE &&
-    ![...second.waiting].some(({ job }) => isLarge(job));
+    first.pendingRequests.size >= second.pendingRequests.size + LONG_QUEUE &&
+    ![...second.pendingRequests].some(({ job }) => isLarge(job));
   return {
-    warm: first.warm,
+    warmUp: first.warmUp,
     render: (job) => (isLarge(job) || secondIsQuicker() ? second : first).run({ job, ...key }),
     async stop() {
       await Promise.all([first.stop(), second.stop()]);

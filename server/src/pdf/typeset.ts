@@ -6,7 +6,7 @@ import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import QRCode from 'qrcode';
 import type { PdfJob } from './content';
 import { facesFor, FONT_FILES, MONO, SANS } from './fonts';
-import { createPrinter } from './printable';
+import { createTextSanitizer } from './sanitize-text';
 import { TEMPLATE } from './template';
 
 /** Typst's root. Nothing is written there: the drawings are mapped into it from memory. */
@@ -15,15 +15,15 @@ const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontPaths: FONT_F
 
 /** A tagged PDF/A-3a file, not yet sealed. */
 export async function typeset(job: PdfJob): Promise<Uint8Array> {
-  const printer = createPrinter(facesFor(job.versionJson));
+  const printer = createTextSanitizer(facesFor(job.versionJson));
   const content = JSON.stringify(job.content, (_, value: unknown) =>
-    typeof value === 'string' ? printer.printable(value) : value,
+    typeof value === 'string' ? printer.sanitizeText(value) : value,
   );
-  const serif = printer.families();
+  const serif = printer.getUsedFamilies();
   const [year, month, day, hour, minute, second] = job.madeAt.split(/\D/).map(Number);
   const setup = JSON.stringify({
     language: job.language,
-    title: printer.printable(job.content.title.text),
+    title: printer.sanitizeText(job.content.title.text),
     made: { year, month, day, hour, minute, second },
     url: job.verifyUrl,
     fonts: { serif, sans: [SANS.family, ...serif], mono: MONO.family },

@@ -7,7 +7,7 @@ import { typeset } from './typeset';
 
 let signer: Signer | undefined;
 
-async function answer({ job, ...key }: WorkerRequest): Promise<WorkerReply> {
+async function handleRequest({ job, ...key }: WorkerRequest): Promise<WorkerReply> {
   try {
     signer ??= createSigner(key);
     return { pdf: await sealPdf(await typeset(job), signer, job.madeAt) };
@@ -17,4 +17,4 @@ async function answer({ job, ...key }: WorkerRequest): Promise<WorkerReply> {
   }
 }
 
-process.on('message', async (request: WorkerRequest) => process.send?.(await answer(request)));
+process.on('message', async (request: WorkerRequest) => process.send?.(await handleRequest(request)));

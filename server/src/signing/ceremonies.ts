@@ -1,36 +1,36 @@
 import type { Change } from '@handfast/core/agreement/change';
 import type { Ceremony } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
-import { requireActive } from '@handfast/core/signing/entry';
-import type { Attempt } from '@handfast/core/signing/steps';
-import { later } from '@handfast/core/time';
+import { requireActive } from '@handfast/core/signing/lifecycle';
+import type { CeremonyContext } from '@handfast/core/signing/steps';
+import { addMilliseconds } from '@handfast/core/time';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { changeAgreement } from '../agreements/save';
 import type { Context } from '../context';
-import { changedFields } from '../db/changed-fields';
-import { prepared, type Db } from '../db/database';
+import { getChangedFields } from '../db/changed-fields';
+import { cachePerConnection, type Db } from '../db/database';
 import { buildJsonObject, prepareInsert, selectJsonRows } from '../db/json-rows';
 import { ceremonies, participants, passkeys, users } from '../db/schema';
 import { sha256 } from '../secrets';
 
 /** With what the invited person's account, if there is one, brings to it. */
-export interface AccountAttempt extends Attempt {
+export interface AccountCeremonyContext extends CeremonyContext {
   accountName: string | null;
   passkeys: (typeof passkeys.$inferSelect)[];
 }
 
 /** Tells a ceremony's token from a sign-in's without a look-up. */
 export const CEREMONY_TOKEN_PREFIX = 'ceremony.';
-const NOTE_ACTIVITY_EVERY = 10_000;
+const LAST_ACTIVE_UPDATE_INTERVAL_MS = 10_000;
 
-const byToken = prepared((db) =>
+const byToken = cachePerConnection((db) =>
   db
     .select()
     .from(ceremonies)
     .where(eq(ceremonies.tokenHash, sql.placeholder('tokenHash')))
     .prepare('ceremony_by_token'),
 );
-const byId = prepared((db) =>
+const byId = cachePerConnection((db) =>
   db
     .select()
     .from(ceremonies)
@@ -38,7 +38,7 @@ const byId = prepared((db) =>
     .prepare('ceremony_by_id'),
 );
 
-const getAttemptStatement = prepared((db) =>
+const getAttemptStatement = cachePerConnection((db) =>
   db
     .select({
       ceremony: buildJsonObject(getTableColumns(ceremonies)),
@@ -78,7 +78,7 @@ export async function saveCeremony(
   before: Ceremony,
   after: Ceremony & { tokenHash?: string | null },
 ): Promise<void> {
-  const fields = changedFields(before, after);
+  const fields = getChangedFields(before, after);
   if (fields) await db.update(ceremonies).set(fields).where(eq(ceremonies.id, before.id));
 }
 
@@ -92,27 +92,27 @@ export async function findActiveCeremony(context: Context, token: string | null)
 }
 
 /** Resets the idle timeout. */
-export async function resumeCeremony(context: Context, token: string | null): Promise<Ceremony> {
+export async function authenticateCeremony(context: Context, token: string | null): Promise<Ceremony> {
   const ceremony = await findActiveCeremony(context, token);
   const now = context.now();
-  if (later(ceremony.lastActiveAt, NOTE_ACTIVITY_EVERY) <= now)
+  if (addMilliseconds(ceremony.lastActiveAt, LAST_ACTIVE_UPDATE_INTERVAL_MS) <= now)
     await saveCeremony(context.db, ceremony, { ...ceremony, lastActiveAt: now });
   return ceremony;
 }
 
-export async function readAttempt(db: Db, ceremonyId: string): Promise<AccountAttempt> {
+export async function loadCeremonyContext(db: Db, ceremonyId: string): Promise<AccountCeremonyContext> {
   const [attempt] = await getAttemptStatement(db).execute({ ceremonyId });
   if (!attempt) refuse('ceremony_expired');
   return { ...attempt, hasPasskey: attempt.passkeys.length > 0 };
 }
 
 /** The agreement's lock guards its ceremonies too, so the ceremony is read again under it. */
-export function duringCeremony<T>(
+export function changeAgreementInCeremony<T>(
   context: Context,
   { id, agreementId }: Ceremony,
-  apply: (change: Change, attempt: AccountAttempt, tx: Db) => T | Promise<T>,
+  apply: (change: Change, attempt: AccountCeremonyContext, tx: Db) => T | Promise<T>,
 ): Promise<T> {
   return changeAgreement(context, agreementId, async (change, tx) =>
-    apply(change, await readAttempt(tx, id), tx),
+    apply(change, await loadCeremonyContext(tx, id), tx),
   );
 }

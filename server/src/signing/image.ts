@@ -12,7 +12,7 @@ const MAX_INK_RATIO = 0.6;
 // Each image is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
 
-const invalid = (): never => refuse('image_invalid', { field });
+const refuseInvalidImage = (): never => refuse('image_invalid', { field });
 
 function countInkPixels(rgbaBytes: Buffer): number {
   let inkPixelCount = 0;
@@ -26,23 +26,25 @@ function countInkPixels(rgbaBytes: Buffer): number {
 }
 
 /** Decodes the whole image, so that what is stored can always be printed, and shows a mark. */
-export async function readSignatureImage(base64: string): Promise<Buffer> {
+export async function decodeSignatureImage(base64: string): Promise<Buffer> {
   const png = Buffer.from(base64.replace(/^data:image\/png;base64,/, ''), 'base64');
   if (png.length > LIMITS.imageBytes) refuse('image_too_large', { field, limit: LIMITS.imageBytes });
   // Checked here so that sharp never hands the bytes to another format's decoder.
-  if (png.toString('latin1', 0, 8) !== '\x89PNG\r\n\x1a\n') invalid();
+  if (png.toString('latin1', 0, 8) !== '\x89PNG\r\n\x1a\n') refuseInvalidImage();
 
-  const { width, height } = await sharp(png, { limitInputPixels: false }).metadata().catch(invalid);
+  const { width, height } = await sharp(png, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseInvalidImage);
   if (Math.max(width, height) > LIMITS.imageSide)
     refuse('image_too_large', { field, limit: LIMITS.imageSide });
   const rgbaBytes = await sharp(png, { limitInputPixels: LIMITS.imageSide ** 2 })
     .ensureAlpha()
     .raw()
     .toBuffer()
-    .catch(invalid);
+    .catch(refuseInvalidImage);
 
   const inkPixelCount = countInkPixels(rgbaBytes);
   if (inkPixelCount < MIN_INK_PIXEL_COUNT || inkPixelCount === width * height)
     refuse('image_blank', { field });
-  return inkPixelCount > width * height * MAX_INK_RATIO ? invalid() : png;
+  return inkPixelCount > width * height * MAX_INK_RATIO ? refuseInvalidImage() : png;
 }

@@ -1,28 +1,28 @@
 import type { Input } from '@handfast/core/api/requests';
 import { sign } from '@handfast/core/signing/sign';
 import { requireCanSign } from '@handfast/core/signing/steps';
-import { receiptFor } from '@handfast/core/views/receipt';
+import { buildReceipt } from '@handfast/core/views/receipt';
 import { eq } from 'drizzle-orm';
-import { readMoment } from '../agreements/store';
+import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
 import { inviteTokens, signatures } from '../db/schema';
-import type { Call, Handlers } from '../http/handler';
+import type { ApiRequest, Handlers } from '../http/handler';
 import { hmac, sha256 } from '../secrets';
-import { duringCeremony } from './ceremonies';
-import { readSignatureImage } from './image';
+import { changeAgreementInCeremony } from './ceremonies';
+import { decodeSignatureImage } from './image';
 
 const LONGEST_USER_AGENT = 300;
 
 /** Done before the lock is taken. Someone who has signed, or may not, is told that before any fault in the request. */
 async function readRequest(
   context: Context,
-  call: Call<'sign'>,
+  call: ApiRequest<'sign'>,
 ): Promise<{ claim: Input<'sign'>; png: Buffer }> {
   try {
     const claim = call.input;
-    return { claim, png: await readSignatureImage(claim.drawnImagePng) };
+    return { claim, png: await decodeSignatureImage(claim.drawnImagePng) };
   } catch (fault) {
-    requireCanSign(await readMoment(context, call.caller.agreementId), call.caller);
+    requireCanSign(await loadAgreementSnapshot(context, call.caller.agreementId), call.caller);
     throw fault;
   }
 }
@@ -37,12 +37,12 @@ export const signHandlers = {
       userAgent: call.userAgent.slice(0, LONGEST_USER_AGENT),
       sealFingerprint: context.seal.certificate.fingerprint,
     };
-    return duringCeremony(context, call.caller, async (change, attempt, tx) => {
+    return changeAgreementInCeremony(context, call.caller, async (change, attempt, tx) => {
       const signature = sign(change, attempt, claim, observed);
       await tx.insert(signatures).values({ ...signature, drawnImagePng: png });
       if (linkId)
         await tx.update(inviteTokens).set({ usedAt: change.now }).where(eq(inviteTokens.id, linkId));
-      return receiptFor(change, signature);
+      return buildReceipt(change, signature);
     });
   },
 } satisfies Partial<Handlers>;

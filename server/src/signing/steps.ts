@@ -1,6 +1,6 @@
-import { requestOptions } from '@handfast/core/accounts/passkeys';
+import { buildPasskeyRequestOptions } from '@handfast/core/accounts/passkeys';
 import type { Change } from '@handfast/core/agreement/change';
-import type { Moment } from '@handfast/core/agreement/guards';
+import type { AgreementSnapshot } from '@handfast/core/agreement/guards';
 import type { Ceremony } from '@handfast/core/agreement/model';
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import { refuse } from '@handfast/core/errors';
@@ -10,23 +10,28 @@ import {
   passPasskey,
   reportDeviceAuth,
   skipPasskey,
-  type Attempt,
+  type CeremonyContext,
 } from '@handfast/core/signing/steps';
 import { ceremonyView } from '@handfast/core/views/ceremony';
 import { eq } from 'drizzle-orm';
 import { checkAssertion, relyingPartyId } from '../accounts/webauthn';
-import { readMoment } from '../agreements/store';
+import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { passkeys } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { sha256 } from '../secrets';
-import { duringCeremony, readAttempt, saveCeremony, type AccountAttempt } from './ceremonies';
+import {
+  changeAgreementInCeremony,
+  loadCeremonyContext,
+  saveCeremony,
+  type AccountCeremonyContext,
+} from './ceremonies';
 
-type Step = (change: Change, attempt: AccountAttempt, tx: Db) => Ceremony | Promise<Ceremony>;
+type Step = (change: Change, attempt: AccountCeremonyContext, tx: Db) => Ceremony | Promise<Ceremony>;
 
-function takeStep(context: Context, current: Ceremony, step: Step): Promise<CeremonyView> {
-  return duringCeremony(context, current, async (change, attempt, tx) => {
+function applyCeremonyStep(context: Context, current: Ceremony, step: Step): Promise<CeremonyView> {
+  return changeAgreementInCeremony(context, current, async (change, attempt, tx) => {
     const ceremony = await step(change, attempt, tx);
     await saveCeremony(tx, attempt.ceremony, ceremony);
     return ceremonyView(change, { ...attempt, ceremony });
@@ -34,31 +39,31 @@ function takeStep(context: Context, current: Ceremony, step: Step): Promise<Cere
 }
 
 /** The challenge is the statement's hash, so the passkey signs this version, roster, role and consent. */
-function challengeFor(moment: Moment, attempt: Attempt): string {
+function computePasskeyChallenge(moment: AgreementSnapshot, attempt: CeremonyContext): string {
   return Buffer.from(hashStatement(sha256, passkeyStatement(moment, attempt)), 'hex').toString('base64url');
 }
 
 export const stepHandlers = {
   async getCeremony(context, { caller }) {
-    const moment = await readMoment(context, caller.agreementId);
-    return ceremonyView(moment, await readAttempt(context.db, caller.id));
+    const moment = await loadAgreementSnapshot(context, caller.agreementId);
+    return ceremonyView(moment, await loadCeremonyContext(context.db, caller.id));
   },
 
   async challengePasskey(context, { caller }) {
-    const moment = await readMoment(context, caller.agreementId);
-    const attempt = await readAttempt(context.db, caller.id);
-    return requestOptions({
+    const moment = await loadAgreementSnapshot(context, caller.agreementId);
+    const attempt = await loadCeremonyContext(context.db, caller.id);
+    return buildPasskeyRequestOptions({
       rpId: relyingPartyId(context),
-      challenge: challengeFor(moment, attempt),
+      challenge: computePasskeyChallenge(moment, attempt),
       registered: attempt.passkeys,
     });
   },
 
   assertPasskey: (context, { caller, input: { credential } }) =>
-    takeStep(context, caller, async (change, attempt, tx) => {
+    applyCeremonyStep(context, caller, async (change, attempt, tx) => {
       // The same request again, as after a time-out.
       if (attempt.ceremony.assertion?.signature === credential.response.signature) return attempt.ceremony;
-      const challenge = challengeFor(change, attempt);
+      const challenge = computePasskeyChallenge(change, attempt);
       const key =
         attempt.passkeys.find(({ credentialId }) => credentialId === credential.id) ??
         refuse('passkey_refused', { field: 'credential' });
@@ -73,7 +78,7 @@ export const stepHandlers = {
       });
     }),
 
-  skipPasskey: (context, { caller }) => takeStep(context, caller, skipPasskey),
+  skipPasskey: (context, { caller }) => applyCeremonyStep(context, caller, skipPasskey),
 
-  reportDeviceAuth: (context, { caller }) => takeStep(context, caller, reportDeviceAuth),
+  reportDeviceAuth: (context, { caller }) => applyCeremonyStep(context, caller, reportDeviceAuth),
 } satisfies Partial<Handlers>;

@@ -1,7 +1,7 @@
 import { isTransient } from '@handfast/core/api/transient';
 import { parseCodeInput } from '@handfast/core/ceremony/code-input';
 import type { CeremonyState } from '@handfast/core/ceremony/state';
-import { codeIsDead } from '@handfast/core/ceremony/summary';
+import { needsNewCode } from '@handfast/core/ceremony/describe-ceremony';
 import { isRefusal } from '@handfast/core/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
@@ -93,7 +93,7 @@ export function CodeStep({
       {isTransient(state.problem) && digits.length === CODE_LENGTH && (
         <Button onPress={() => flow.enterCode(digits)}>{messages.retry}</Button>
       )}
-      {!codeIsDead(state.problem) && <Countdown deadline={code.deadline} />}
+      {!needsNewCode(state.problem) && <Countdown deadline={code.deadline} />}
       <div class="spread">
         <Button look="plain" busy={state.busy} onPress={flow.sendCode}>
           {messages.newCode}

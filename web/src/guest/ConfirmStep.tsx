@@ -1,6 +1,6 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
 import type { AgreementView } from '@handfast/core/api/views';
-import { nameAndRole, partiesOf, yourRow } from '@handfast/core/ceremony/standing';
+import { nameAndRole, listParties, findOwnParticipant } from '@handfast/core/review/describe-agreement';
 import { isTransient } from '@handfast/core/api/transient';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
@@ -22,7 +22,7 @@ export function ConfirmStep({ flow, state, errorMessage, view, agreement }: Prop
   const language = useLanguage();
   const messages = signing[language];
   const { reviewed, busy, problem } = state;
-  const participant = yourRow(agreement);
+  const participant = findOwnParticipant(agreement);
   if (!reviewed || !participant) return null;
   return (
     <>
@@ -38,7 +38,7 @@ export function ConfirmStep({ flow, state, errorMessage, view, agreement }: Prop
           </Fact>
           <HashFact label={review[language].hash} hash={reviewed.sha256} />
           <Fact label={review[language].parties}>
-            {partiesOf(agreement).map((party) => (
+            {listParties(agreement).map((party) => (
               <p>{nameAndRole(party, language)}</p>
             ))}
           </Fact>

@@ -1,4 +1,4 @@
-import { DEAD_LINKS, type DeadLink } from '@handfast/core/ceremony/landing';
+import { DEAD_LINKS, type DeadLink } from '@handfast/core/review/landing';
 import { links } from '@handfast/core/lang/links';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -31,7 +31,7 @@ export function DeadLinkPage({ why, linkToken }: { why: DeadLink; linkToken: str
       <NoticeLinks />
       {renewable && !sentTo && (
         <div class="actions">
-          <Notice text={renew.fault} />
+          <Notice text={renew.errorMessage} />
           <Button busy={renew.busy} onPress={renew.run}>
             {t.renew}
           </Button>

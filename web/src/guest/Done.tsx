@@ -1,10 +1,10 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView, Receipt } from '@handfast/core/api/views';
-import { standingOf } from '@handfast/core/ceremony/standing';
+import { getStatusNotice } from '@handfast/core/review/describe-agreement';
 import { Refusal } from '@handfast/core/errors';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
-import { explainGuestError } from '@handfast/core/lang/errors';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
+import { getGuestErrorMessage } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Fact, HashFact } from '../ui/Fact';
 import { Hero } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
-import { pageAddress, useLanguage } from '../ui/language';
+import { buildPageUrl, useLanguage } from '../ui/language';
 import { Pill } from '../ui/Pill';
 import { useLoaded } from '../ui/use-loaded';
 import { Downloads } from './Downloads';
@@ -41,9 +41,14 @@ export function Done({ reader, agreement, receipt, wasAlreadySigned, onRead }: P
   );
   return (
     <>
-      <Hero icon="checkmark-circle" tone="success" title={title} text={standingOf(agreement, language)?.text}>
+      <Hero
+        icon="checkmark-circle"
+        tone="success"
+        title={title}
+        text={getStatusNotice(agreement, language)?.text}
+      >
         {wasAlreadySigned && (
-          <Pill tone="success" text={explainGuestError(new Refusal('already_signed'), language)} />
+          <Pill tone="success" text={getGuestErrorMessage(new Refusal('already_signed'), language)} />
         )}
       </Hero>
       <div class="card facts">
@@ -52,11 +57,11 @@ export function Done({ reader, agreement, receipt, wasAlreadySigned, onRead }: P
         )}
         <dl class="facts">
           <Fact label={messages.agreement}>{receipt.title}</Fact>
-          <Fact label={messages.signedAt}>{showDate(receipt.signedAt, 'full', language)}</Fact>
+          <Fact label={messages.signedAt}>{formatDate(receipt.signedAt, 'full', language)}</Fact>
           <HashFact label={review[language].hash} hash={receipt.versionSha256} />
           <Fact label={messages.verificationCode}>
-            <a class="mono reach" href={pageAddress(`/v/${verificationCode}`)}>
-              {showVerificationCode(verificationCode)}
+            <a class="mono reach" href={buildPageUrl(`/v/${verificationCode}`)}>
+              {formatVerificationCode(verificationCode)}
             </a>
           </Fact>
         </dl>

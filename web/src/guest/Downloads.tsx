@@ -24,7 +24,7 @@ export function Downloads({ reader, agreement }: { reader: ApiClient; agreement:
   const completed = status === 'completed';
   return (
     <>
-      <Notice text={pdf.fault ?? evidence.fault} />
+      <Notice text={pdf.errorMessage ?? evidence.errorMessage} />
       {actions.includes('export_pdf') && (
         <Button
           look={completed ? 'filled' : 'tinted'}

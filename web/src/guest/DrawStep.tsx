@@ -1,5 +1,5 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-import { passkeySkipNote } from '@handfast/core/ceremony/summary';
+import { passkeySkipNote } from '@handfast/core/ceremony/describe-ceremony';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import { validateEligibility, type EligibilityAnswers } from '@handfast/core/accounts/validate-eligibility';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { CONFIRMATIONS, eligibility } from '@handfast/core/lang/eligibility';
-import { explainGuestError } from '@handfast/core/lang/errors';
-import { terms } from '@handfast/core/lang/terms';
-import { EARLIEST_BIRTH_DATE, localDay } from '@handfast/core/people/age';
+import { getGuestErrorMessage } from '@handfast/core/lang/errors';
+import { glossary } from '@handfast/core/lang/glossary';
+import { EARLIEST_BIRTH_DATE, formatLocalIsoDate } from '@handfast/core/people/age';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { guest } from '../lang/guest';
@@ -13,7 +13,7 @@ import { Field } from '../ui/Field';
 import { Hero } from '../ui/Heading';
 import { useLanguage } from '../ui/language';
 import { Notice } from '../ui/Notice';
-import { answersIn } from './eligibility-form';
+import { readFormAnswers } from './eligibility-form';
 import type { StepProps } from './step-props';
 
 export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { signs: boolean }): VNode {
@@ -21,20 +21,20 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
   const t = { ...eligibility[language], ...guest[language] };
   const [errors, setErrors] = useState(new Map<string, unknown>());
   const [minorAnswers, setMinorAnswers] = useState<EligibilityAnswers | null>(null);
-  const today = localDay(new Date());
+  const today = formatLocalIsoDate(new Date());
   const getFieldError = (field: string): string | false =>
-    errors.has(field) && explainGuestError(errors.get(field), language);
+    errors.has(field) && getGuestErrorMessage(errors.get(field), language);
   const confirmationError = CONFIRMATIONS.map(getFieldError).find(Boolean);
 
   function submit(event: Event): void {
     event.preventDefault();
-    const answers = answersIn(event.currentTarget as HTMLFormElement);
+    const answers = readFormAnswers(event.currentTarget as HTMLFormElement);
     const validation = validateEligibility(answers, today);
     const [firstInvalidField] = validation.errors.keys();
     setErrors(validation.errors);
     if (firstInvalidField) document.getElementsByName(firstInvalidField)[0]?.focus();
     else if (validation.isMinor) setMinorAnswers(answers);
-    else void flow.declare(answers);
+    else void flow.declareEligibility(answers);
   }
 
   return (
@@ -43,7 +43,7 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
       noValidate
       onSubmit={submit}
       onInput={(event) =>
-        errors.size && setErrors(validateEligibility(answersIn(event.currentTarget), today).errors)
+        errors.size && setErrors(validateEligibility(readFormAnswers(event.currentTarget), today).errors)
       }
     >
       <Hero icon="person" title={t.title} text={t.intro} />
@@ -88,7 +88,7 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
           </p>
         )}
       </fieldset>
-      <p class="hint">{terms[language].disclaimer}</p>
+      <p class="hint">{glossary[language].disclaimer}</p>
       <div class="actions">
         <Notice text={errorMessage} />
         <Button busy={state.busy}>{t.submit}</Button>
@@ -96,10 +96,10 @@ export function Eligibility({ flow, state, errorMessage, signs }: StepProps & { 
       {minorAnswers && (
         <ConfirmSheet
           title={t.underAgeTitle}
-          text={t.underAgeText(showDate(minorAnswers.birthDate, 'day', language, 'UTC'))}
+          text={t.underAgeText(formatDate(minorAnswers.birthDate, 'day', language, 'UTC'))}
           confirm={t.underAgeConfirm}
           dismiss={t.underAgeCorrect}
-          onConfirm={() => flow.declare(minorAnswers)}
+          onConfirm={() => flow.declareEligibility(minorAnswers)}
           onClose={() => setMinorAnswers(null)}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Receipt } from '@handfast/core/api/views';
-import { listFactorRows } from '@handfast/core/ceremony/summary';
+import { listFactorRows } from '@handfast/core/ceremony/describe-ceremony';
 import type { VNode } from 'preact';
 import { Icon } from '../ui/Icon';
 import { useLanguage } from '../ui/language';

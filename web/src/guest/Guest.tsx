@@ -1,7 +1,7 @@
 import type { CeremonyFlow } from '@handfast/core/ceremony/flow-types';
-import { deadLinkOf, type DeadLink } from '@handfast/core/ceremony/landing';
-import { endsAccess } from '@handfast/core/ceremony/session';
-import { explainProblem } from '@handfast/core/ceremony/summary';
+import { deadLinkOf, type DeadLink } from '@handfast/core/review/landing';
+import { isAccessLostError } from '@handfast/core/ceremony/session';
+import { formatCeremonyError } from '@handfast/core/ceremony/describe-ceremony';
 import { isRefusal } from '@handfast/core/errors';
 import type { VNode } from 'preact';
 import { useCallback, useLayoutEffect, useState } from 'preact/hooks';
@@ -9,7 +9,7 @@ import { api } from '../services';
 import { useLanguage } from '../ui/language';
 import { Pending } from '../ui/Pending';
 import { useLoaded } from '../ui/use-loaded';
-import { Admitted } from './Admitted';
+import { AuthenticatedGuest } from './AuthenticatedGuest';
 import { CodeStep } from './CodeStep';
 import { DeadLinkPage } from './DeadLinkPage';
 import { Eligibility } from './Eligibility';
@@ -25,7 +25,7 @@ export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFl
     error,
     reload,
   } = useLoaded(useCallback(() => api.readLink({ linkToken }), [linkToken]));
-  const { ready, code, token, view, problem } = state;
+  const { isRestored, code, token, view, problem } = state;
 
   useLayoutEffect(() => {
     void flow.resume();
@@ -34,10 +34,10 @@ export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFl
 
   // Reloading the link returns the reason why access ended.
   useLayoutEffect(() => {
-    if (endsAccess(problem)) void reload();
+    if (isAccessLostError(problem)) void reload();
   }, [problem, reload]);
 
-  const step = { flow, state, errorMessage: problem && explainProblem(problem, language) };
+  const step = { flow, state, errorMessage: problem && formatCeremonyError(problem, language) };
   const onDisowned = (): void => setDisowned(true);
   const renderInvalidLink = (reason: DeadLink): VNode => (
     <DeadLinkPage key={reason} why={reason} linkToken={linkToken} />
@@ -46,10 +46,10 @@ export function Guest({ linkToken, flow }: { linkToken: string; flow: CeremonyFl
 
   if (disowned) return renderInvalidLink('link_disowned');
   if (isRefusal(problem, 'under_age')) return renderInvalidLink('link_under_age');
-  if (!ready) return <Pending error={problem} onRetry={() => Promise.all([flow.resume(), reload()])} />;
+  if (!isRestored) return <Pending error={problem} onRetry={() => Promise.all([flow.resume(), reload()])} />;
   // A ceremony token stays valid after its link has been replaced or has expired.
   if (token && view && view.step !== 'eligibility') {
-    return <Admitted {...step} token={token} view={view} onDisowned={onDisowned} />;
+    return <AuthenticatedGuest {...step} token={token} view={view} onDisowned={onDisowned} />;
   }
   if (invalidLinkReason) return renderInvalidLink(invalidLinkReason);
   if (code) return <CodeStep key={code.ceremonyId} {...step} code={code} />;

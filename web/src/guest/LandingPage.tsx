@@ -1,9 +1,9 @@
 import type { Landing } from '@handfast/core/api/views';
-import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
-import { showDate } from '@handfast/core/lang/dates';
+import { getLandingIcon, getLandingText } from '@handfast/core/review/landing';
+import { formatDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
-import { getDisplayName } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/glossary';
 import type { VNode } from 'preact';
 import { guest } from '../lang/guest';
 import { Button } from '../ui/Button';
@@ -30,7 +30,7 @@ interface Props extends StepProps {
 export function LandingPage({ flow, state, errorMessage, landing, onDisown }: Props): VNode {
   const language = useLanguage();
   const messages = links[language];
-  const { title, note } = greetingOf(landing, language);
+  const { title, note } = getLandingText(landing, language);
   const { role } = landing;
   return (
     <>
@@ -38,7 +38,7 @@ export function LandingPage({ flow, state, errorMessage, landing, onDisown }: Pr
       <dl class="card facts">
         <Fact label={signing[language].agreement}>{landing.title}</Fact>
         <Fact label={messages.invitationFor}>{getDisplayName(landing.name, language)}</Fact>
-        <Fact label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Fact>
+        <Fact label={messages.validUntil}>{formatDate(landing.linkExpiresAt, 'day', language)}</Fact>
       </dl>
       {!note && (
         <>

@@ -1,8 +1,8 @@
 import type { AgreementView, ParticipantView } from '@handfast/core/api/views';
-import { partiesOf } from '@handfast/core/ceremony/standing';
-import { showDate } from '@handfast/core/lang/dates';
+import { listParties } from '@handfast/core/review/describe-agreement';
+import { formatDate } from '@handfast/core/lang/dates';
 import { review } from '@handfast/core/lang/review';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { LABEL_TONES } from '@handfast/core/views/label-tones';
 import type { VNode } from 'preact';
 import type { IconName } from '../ui/icon-names';
@@ -18,7 +18,7 @@ const LABEL_ICONS: Partial<Record<ParticipantView['label'], IconName>> = {
 export function Parties({ agreement }: { agreement: AgreementView }): VNode {
   const language = useLanguage();
   const messages = review[language];
-  const termMessages = terms[language];
+  const termMessages = glossary[language];
   const { signedCount, requiredCount, phase, expiresAt } = agreement;
   return (
     <section class="stack prose">
@@ -27,7 +27,7 @@ export function Parties({ agreement }: { agreement: AgreementView }): VNode {
         <span class="hint">{messages.progress(signedCount, requiredCount)}</span>
       </div>
       <ul class="card rows">
-        {partiesOf(agreement).map(({ name, role, label, isYou }) => (
+        {listParties(agreement).map(({ name, role, label, isYou }) => (
           <li class="row split">
             <div>
               <strong>
@@ -41,7 +41,7 @@ export function Parties({ agreement }: { agreement: AgreementView }): VNode {
         ))}
       </ul>
       {phase === 'pending' && expiresAt && (
-        <p class="hint">{messages.signBy(showDate(expiresAt, 'full', language))}</p>
+        <p class="hint">{messages.signBy(formatDate(expiresAt, 'full', language))}</p>
       )}
     </section>
   );

@@ -1,9 +1,9 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView, VersionView } from '@handfast/core/api/views';
-import { standingOf, yourRow } from '@handfast/core/ceremony/standing';
-import { versionJson } from '@handfast/core/evidence/hashes';
+import { getStatusNotice, findOwnParticipant } from '@handfast/core/review/describe-agreement';
+import { serializeVersion } from '@handfast/core/evidence/hashes';
 import { review } from '@handfast/core/lang/review';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import type { VNode } from 'preact';
 import { useCallback } from 'preact/hooks';
 import { guest } from '../lang/guest';
@@ -44,8 +44,8 @@ export function Review({
 }: Props): VNode {
   const language = useLanguage();
   const { id: agreementId, actions } = agreement;
-  const participant = yourRow(agreement);
-  const content = versionJson(version);
+  const participant = findOwnParticipant(agreement);
+  const content = serializeVersion(version);
   const hash = useLoaded(useCallback(() => sha256(content), [content]));
   if (!hash.value) return <Pending error={hash.error} onRetry={hash.reload} />;
 
@@ -54,7 +54,7 @@ export function Review({
       {actions.includes('decline') && (
         <Decline
           // Detects an expired token or a newer version before the guest types a note.
-          onOpen={() => reader.getCeremony().then(reloadAgreement, flow.report)}
+          onOpen={() => reader.getCeremony().then(reloadAgreement, flow.reportError)}
           onDecline={(note) => reader.decline({ agreementId, note }).then(reloadAgreement)}
         />
       )}
@@ -68,7 +68,7 @@ export function Review({
     <>
       {/* Remounting scrolls to the top, where the notice confirms the decline. */}
       <Title key={participant?.inviteState === 'declined' ? 'declined' : 'open'} text={version.title} />
-      <Notice {...standingOf(agreement, language)} />
+      <Notice {...getStatusNotice(agreement, language)} />
       <VersionCard version={version} computed={hash.value} />
       <VersionText
         reader={reader}
@@ -77,14 +77,14 @@ export function Review({
         signedVersion={participant?.voidedVersion ?? null}
       />
       <Parties agreement={agreement} />
-      <p class="hint">{terms[language].disclaimer}</p>
+      <p class="hint">{glossary[language].disclaimer}</p>
       {actions.includes('sign') && !state.receipt ? (
         <SignBar
           end={review[language].end(version.number)}
           intact={hash.value === version.sha256}
           busy={state.busy}
           errorMessage={errorMessage}
-          onSign={() => flow.begin(version)}
+          onSign={() => flow.beginSigning(version)}
         >
           {secondaryActions}
         </SignBar>

@@ -1,5 +1,5 @@
 import { getStepProgress } from '@handfast/core/ceremony/state';
-import { shortHash } from '@handfast/core/evidence/show-hash';
+import { shortHash } from '@handfast/core/evidence/format-hash';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { VNode } from 'preact';

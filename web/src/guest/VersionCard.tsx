@@ -1,6 +1,6 @@
 import type { VersionView } from '@handfast/core/api/views';
-import { shortHash } from '@handfast/core/evidence/show-hash';
-import { showDate } from '@handfast/core/lang/dates';
+import { shortHash } from '@handfast/core/evidence/format-hash';
+import { formatDate } from '@handfast/core/lang/dates';
 import { review } from '@handfast/core/lang/review';
 import type { VNode } from 'preact';
 import { HashFact } from '../ui/Fact';
@@ -21,7 +21,7 @@ export function VersionCard({ version, computed }: { version: VersionView; compu
           <span class="grow split">
             <span class="version-label">
               <strong>{messages.version(version.number)}</strong>
-              <span class="hint">{messages.frozen(showDate(version.frozenAt, 'short', language))}</span>
+              <span class="hint">{messages.frozen(formatDate(version.frozenAt, 'short', language))}</span>
             </span>
             <span class="mono hint">{shortHash(computed)}</span>
           </span>

@@ -1,5 +1,5 @@
 import type { ApiClient } from '@handfast/core/api/client';
-import { loadComparisons, type ComparisonRequest } from '@handfast/core/ceremony/comparisons';
+import { loadComparisons, type ComparisonRequest } from '@handfast/core/review/comparisons';
 import { review } from '@handfast/core/lang/review';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { useWords } from '../ui/language';
 import { Segments } from '../ui/Segments';
 import { useLoaded } from '../ui/use-loaded';
-import { Lines, OtherChanges } from './Lines';
+import { AgreementBody, OtherChanges } from './AgreementBody';
 
 interface Props extends ComparisonRequest {
   reader: ApiClient;
@@ -52,7 +52,7 @@ export function VersionText(props: Props): VNode {
         </div>
       )}
       {visibleDiff && <OtherChanges diff={visibleDiff} />}
-      <Lines body={visibleDiff?.body ?? version.body} />
+      <AgreementBody body={visibleDiff?.body ?? version.body} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { PasskeyRequestOptions } from '@handfast/core/api/ceremony-views';
 import { createCeremony } from '@handfast/core/ceremony/flow';
-import type { CeremonyFlow, PasskeyAnswer } from '@handfast/core/ceremony/flow-types';
+import type { CeremonyFlow, PasskeyCredential } from '@handfast/core/ceremony/flow-types';
 import type { CeremonyStorage, Slot } from '@handfast/core/ceremony/store';
 import { api, sha256 } from '../services';
-import { chosenLanguage } from '../ui/language';
+import { getSelectedLanguage } from '../ui/language';
 
 function fromBase64Url(text: string): Uint8Array<ArrayBuffer> {
   return Uint8Array.from(atob(text.replace(/-/g, '+').replace(/_/g, '/')), (byte) => byte.charCodeAt(0));
@@ -21,7 +21,7 @@ async function deflate(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
   return new Uint8Array(await new Response(stream).arrayBuffer());
 }
 
-async function getPasskey(options: PasskeyRequestOptions): Promise<PasskeyAnswer> {
+async function getPasskey(options: PasskeyRequestOptions): Promise<PasskeyCredential> {
   const publicKey = {
     ...options,
     challenge: fromBase64Url(options.challenge),
@@ -61,7 +61,7 @@ export function browserCeremony(linkToken: string): CeremonyFlow {
     api,
     entry: { linkToken },
     storage: linkStorage(linkToken),
-    language: chosenLanguage,
+    language: getSelectedLanguage,
     now: Date.now,
     sha256,
     deflate,

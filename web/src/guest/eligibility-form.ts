@@ -1,6 +1,6 @@
 import type { EligibilityAnswers } from '@handfast/core/accounts/validate-eligibility';
 
-export function answersIn(form: HTMLFormElement): EligibilityAnswers {
+export function readFormAnswers(form: HTMLFormElement): EligibilityAnswers {
   const data = new FormData(form);
   return {
     legalName: String(data.get('legalName')),

@@ -1,6 +1,6 @@
 import { createClient, type ApiClient } from '@handfast/core/api/client';
 import type { CeremonyFlow } from '@handfast/core/ceremony/flow-types';
-import { endsAccess } from '@handfast/core/ceremony/session';
+import { isAccessLostError } from '@handfast/core/ceremony/session';
 import { api } from '../services';
 
 /**
@@ -13,7 +13,7 @@ export function createGuestClient(token: string, flow: CeremonyFlow): ApiClient 
     try {
       return await client[operation](input as never);
     } catch (error) {
-      if (operation !== 'getAgreement' && endsAccess(error)) await flow.report(error);
+      if (operation !== 'getAgreement' && isAccessLostError(error)) await flow.reportError(error);
       throw error;
     }
   });

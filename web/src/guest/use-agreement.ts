@@ -1,9 +1,9 @@
 import type { ApiClient } from '@handfast/core/api/client';
 import type { AgreementView } from '@handfast/core/api/views';
-import { endsAccess } from '@handfast/core/ceremony/session';
+import { isAccessLostError } from '@handfast/core/ceremony/session';
 import { isRefusal, Refusal } from '@handfast/core/errors';
 import { useCallback, useEffect } from 'preact/hooks';
-import { useLoaded, type Loaded } from '../ui/use-loaded';
+import { useLoaded, type LoadState } from '../ui/use-loaded';
 import type { StepProps } from './step-props';
 
 const POLL_INTERVAL_MS = 5_000;
@@ -33,12 +33,12 @@ export function useAgreement(
   client: ApiClient,
   agreementId: string,
   { flow, state }: StepProps,
-): Loaded<AgreementView> {
+): LoadState<AgreementView> {
   const query = useLoaded(useCallback(() => client.getAgreement({ agreementId }), [client, agreementId]));
   const { value: agreement, error, reload } = query;
   const { receipt, problem, view } = state;
   const isWaiting = !!agreement && !agreement.closedAt && (!agreement.yourTurn || !!receipt);
-  usePolling(isWaiting && !endsAccess(error), reload);
+  usePolling(isWaiting && !isAccessLostError(error), reload);
 
   const lastOutcome = receipt?.signatureId ?? problem;
   useEffect(() => {
@@ -48,13 +48,13 @@ export function useAgreement(
   // Sending a newer version replaces this page's link, and only the new link can sign it.
   const hasNewerVersion = !!agreement && agreement.currentVersion?.id !== view?.versionId;
   useEffect(() => {
-    if (hasNewerVersion) void flow.report(new Refusal('link_replaced'));
+    if (hasNewerVersion) void flow.reportError(new Refusal('link_replaced'));
   }, [hasNewerVersion, flow]);
 
   useEffect(() => {
     // After an idle timeout the loaded text stays readable, and the next action asks for a new code.
     const canKeepReading = agreement && isRefusal(error, 'ceremony_expired');
-    if (endsAccess(error) && !canKeepReading) void flow.report(error);
+    if (isAccessLostError(error) && !canKeepReading) void flow.reportError(error);
   }, [error, agreement, flow]);
 
   return query;

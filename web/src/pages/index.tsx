@@ -1,9 +1,9 @@
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import type { VNode } from 'preact';
 import { home } from '../lang/home';
 import { Title } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
-import { pageAddress, useWords } from '../ui/language';
+import { buildPageUrl, useWords } from '../ui/language';
 import { mount } from '../ui/mount';
 import { NoticeLinks } from '../ui/NoticeLinks';
 
@@ -16,7 +16,7 @@ const POINTS = [
 
 function Home(): VNode {
   const t = useWords(home);
-  const { tagline, disclaimer } = useWords(terms);
+  const { tagline, disclaimer } = useWords(glossary);
   return (
     <>
       <Title look="display" text={tagline.replace('. ', '.\n')} />
@@ -25,7 +25,7 @@ function Home(): VNode {
         <a class="button filled primary" href="/app">
           {t.open}
         </a>
-        <a class="button tinted primary" href={pageAddress('/v')}>
+        <a class="button tinted primary" href={buildPageUrl('/v')}>
           <Icon name="scan-outline" />
           {t.verify}
         </a>

@@ -1,9 +1,9 @@
-import { linkTokenIn } from '@handfast/core/ceremony/landing';
+import { parseLinkToken } from '@handfast/core/review/landing';
 import { browserCeremony } from '../guest/browser-ceremony';
 import { Guest } from '../guest/Guest';
 import { mount } from '../ui/mount';
 
-const linkToken = linkTokenIn(location.hash);
+const linkToken = parseLinkToken(location.hash);
 
 // Opening another link in this tab changes only the fragment, which by itself loads nothing.
 addEventListener('hashchange', () => location.reload());

@@ -1,7 +1,7 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import type { VNode } from 'preact';
 import { useCallback, useEffect, useState } from 'preact/hooks';
-import { pageAddress } from '../ui/language';
+import { buildPageUrl } from '../ui/language';
 import { mount } from '../ui/mount';
 import { CodeEntry } from '../verify/CodeEntry';
 import { Result } from '../verify/Result';
@@ -9,19 +9,19 @@ import { Result } from '../verify/Result';
 function VerifyPage(): VNode {
   const [path, setPath] = useState(location.pathname);
   const typed = path.split('/')[2]?.replace(/%20/g, ' ') ?? '';
-  const code = readVerificationCode(typed);
+  const code = parseVerificationCode(typed);
 
   useEffect(() => addEventListener('popstate', () => setPath(location.pathname)), []);
 
   const open = useCallback((next?: string) => {
-    history.pushState(null, '', pageAddress(next ? `/v/${next}` : '/v'));
+    history.pushState(null, '', buildPageUrl(next ? `/v/${next}` : '/v'));
     setPath(location.pathname);
   }, []);
 
   return code ? (
     <Result key={code} code={code} onAnother={() => open()} />
   ) : (
-    <CodeEntry unread={typed} onCode={open} />
+    <CodeEntry invalidCode={typed} onCode={open} />
   );
 }
 

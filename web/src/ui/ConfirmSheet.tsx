@@ -23,7 +23,7 @@ export function ConfirmSheet({ title, text, confirm, dismiss, onConfirm, onClose
         <h2 class="centred">{title}</h2>
         <p class="muted centred">{text}</p>
         {children}
-        <Notice text={action.fault} />
+        <Notice text={action.errorMessage} />
         <div class="stack">
           <Button tone="danger" busy={action.busy} onPress={action.run}>
             {confirm}

@@ -1,4 +1,4 @@
-import { hashGroups } from '@handfast/core/evidence/show-hash';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
 import type { ComponentChildren, VNode } from 'preact';
 
 /** A small label over a strong value, inside a `dl.facts`. */
@@ -15,7 +15,7 @@ export function HashFact({ label, hash }: { label: string; hash: string }): VNod
   return (
     <Fact label={label}>
       <span class="hash mono" translate={false}>
-        {hashGroups(hash).map((group) => (
+        {splitHashIntoGroups(hash).map((group) => (
           <span>{group}</span>
         ))}
       </span>

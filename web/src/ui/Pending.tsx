@@ -1,4 +1,4 @@
-import { explainGuestError } from '@handfast/core/lang/errors';
+import { getGuestErrorMessage } from '@handfast/core/lang/errors';
 import type { VNode } from 'preact';
 import { site } from '../lang/site';
 import { Button } from './Button';
@@ -16,7 +16,7 @@ export function Pending({ error, onRetry }: { error: unknown; onRetry: () => unk
         icon="alert-circle"
         tone="warning"
         title={messages.failed}
-        text={explainGuestError(error, language)}
+        text={getGuestErrorMessage(error, language)}
       />
       <div class="actions">
         <Button onPress={onRetry}>{messages.retry}</Button>

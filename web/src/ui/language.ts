@@ -14,15 +14,15 @@ export function useWords<T>(catalogue: Record<Language, T>): T {
 
 // The choice is kept in the address, which outlives a reload even where a browser forbids storage.
 
-export function chosenLanguage(): Language {
+export function getSelectedLanguage(): Language {
   return pickLanguage([new URLSearchParams(location.search).get('lang') ?? '', ...navigator.languages]);
 }
 
-export function rememberLanguage(language: Language): void {
+export function storeLanguageInUrl(language: Language): void {
   history.replaceState(null, '', `?lang=${language}${location.hash}`);
 }
 
 /** The address of another of our pages, in the language that was chosen here. */
-export function pageAddress(path: string): string {
+export function buildPageUrl(path: string): string {
   return path + location.search;
 }

@@ -2,11 +2,11 @@ import { LANGUAGE_NAMES } from '@handfast/core/lang/language';
 import { render, type VNode } from 'preact';
 import { useErrorBoundary, useLayoutEffect, useState } from 'preact/hooks';
 import { Icon } from './Icon';
-import { LanguageContext, pageAddress, rememberLanguage, chosenLanguage } from './language';
+import { LanguageContext, buildPageUrl, storeLanguageInUrl, getSelectedLanguage } from './language';
 import { Pending } from './Pending';
 
 function Frame({ children }: { children: VNode }): VNode {
-  const [language, setLanguage] = useState(chosenLanguage);
+  const [language, setLanguage] = useState(getSelectedLanguage);
   const [crash] = useErrorBoundary();
   const other = language === 'en' ? 'fr' : 'en';
 
@@ -15,14 +15,14 @@ function Frame({ children }: { children: VNode }): VNode {
   }, [language]);
 
   function switchLanguage(): void {
-    rememberLanguage(other);
+    storeLanguageInUrl(other);
     setLanguage(other);
   }
 
   return (
     <LanguageContext.Provider value={language}>
       <header>
-        <a class="brand" href={pageAddress('/')}>
+        <a class="brand" href={buildPageUrl('/')}>
           <Icon name="mark" />
           Handfast
         </a>

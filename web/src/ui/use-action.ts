@@ -1,4 +1,4 @@
-import { explainGuestError } from '@handfast/core/lang/errors';
+import { getGuestErrorMessage } from '@handfast/core/lang/errors';
 import { useState } from 'preact/hooks';
 import { useLanguage } from './language';
 
@@ -6,7 +6,7 @@ interface Action<Arguments extends unknown[]> {
   run: (...given: Arguments) => Promise<void>;
   busy: boolean;
   /** Why the last run failed, in words. */
-  fault: string | null;
+  errorMessage: string | null;
 }
 
 export function useAction<Arguments extends unknown[]>(
@@ -25,5 +25,5 @@ export function useAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, busy, fault: error ? explainGuestError(error, language) : null };
+  return { run, busy, errorMessage: error ? getGuestErrorMessage(error, language) : null };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'preact/hooks';
 
-export interface Loaded<T> {
+export interface LoadState<T> {
   value?: T;
   error?: unknown;
   /** The value stays while it loads again, and if that fails. */
@@ -8,7 +8,7 @@ export interface Loaded<T> {
 }
 
 /** Loads at once, and afresh whenever `load` is another function. Only the latest answer counts. */
-export function useLoaded<T>(load: () => Promise<T>): Loaded<T> {
+export function useLoaded<T>(load: () => Promise<T>): LoadState<T> {
   const [result, setResult] = useState<{ from?: typeof load; value?: T; error?: unknown }>({});
   const latest = useRef(0);
 

@@ -36,7 +36,7 @@ export function CheckCopy({ code, onResult }: CheckCopyProps): VNode {
 
   return (
     <>
-      <Notice text={isUnreadable ? words.unreadable : check.fault} />
+      <Notice text={isUnreadable ? words.unreadable : check.errorMessage} />
       <input
         ref={picker}
         type="file"

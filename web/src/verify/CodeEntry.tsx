@@ -1,4 +1,4 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { VNode } from 'preact';
 import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
@@ -9,20 +9,20 @@ import { useWords } from '../ui/language';
 import { Notice } from '../ui/Notice';
 import { NoticeLinks } from '../ui/NoticeLinks';
 import { Scanner } from './Scanner';
-import type { ScanEnd } from './use-scan';
+import type { ScanEndReason } from './use-scan';
 
 interface Props {
   /** The URL's code segment that failed to parse. It prefills the field for correction. */
-  unread: string;
+  invalidCode: string;
   onCode: (code: string) => void;
 }
 
-export function CodeEntry({ unread, onCode }: Props): VNode {
+export function CodeEntry({ invalidCode, onCode }: Props): VNode {
   const words = useWords(verifyWords);
   const input = useRef<HTMLInputElement>(null);
-  const [typed, setTyped] = useState(unread);
-  const [invalid, setInvalid] = useState(unread !== '');
-  const [camera, setCamera] = useState<ScanEnd | 'open' | null>(null);
+  const [typed, setTyped] = useState(invalidCode);
+  const [invalid, setInvalid] = useState(invalidCode !== '');
+  const [camera, setCamera] = useState<ScanEndReason | 'open' | null>(null);
 
   useEffect(() => {
     if (camera && camera !== 'open') input.current?.focus();
@@ -30,13 +30,13 @@ export function CodeEntry({ unread, onCode }: Props): VNode {
 
   // Unmounting the scanner's dialog also reports 'closed', which must not replace the first reason.
   const endScan = useCallback(
-    (reason: ScanEnd) => setCamera((state) => (state === 'open' ? reason : state)),
+    (reason: ScanEndReason) => setCamera((state) => (state === 'open' ? reason : state)),
     [],
   );
 
   function submitCode(event: Event): void {
     event.preventDefault();
-    const code = readVerificationCode(typed);
+    const code = parseVerificationCode(typed);
     if (code) onCode(code);
     else setInvalid(true);
   }

@@ -1,7 +1,7 @@
 import type { CopyCheck, Verification } from '@handfast/core/api/verify-views';
 import { describeCopyCheck, formatStatusLine } from '@handfast/core/checker/describe-result';
 import { isRefusal } from '@handfast/core/errors';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { VNode } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
@@ -15,7 +15,7 @@ import { Pending } from '../ui/Pending';
 import { Segments } from '../ui/Segments';
 import { useLoaded } from '../ui/use-loaded';
 import { CheckCopy } from './CheckCopy';
-import { Checks, Summary } from './Findings';
+import { Checks, Summary } from './ResultDetails';
 
 function RecordResult({ verification }: { verification: Verification }): VNode {
   const language = useLanguage();
@@ -60,7 +60,7 @@ export function Result({ code, onAnother }: { code: string; onAnother: () => voi
     return (
       <>
         <Hero icon="alert-circle" tone="warning" title={title} text={explanation} />
-        <strong class="card mono centred">{showVerificationCode(code)}</strong>
+        <strong class="card mono centred">{formatVerificationCode(code)}</strong>
         <div class="actions">
           <Button onPress={onAnother}>{words.another}</Button>
         </div>

@@ -11,7 +11,7 @@ export function Scanner(handlers: ScanHandlers): VNode {
   const t = useWords(verifyWords);
   const [video, setVideo] = useState<HTMLVideoElement | null>(null);
   const [lit, setLit] = useState(false);
-  const { camera, sawOtherCode } = useScan(video, handlers);
+  const { camera, hasInvalidScan } = useScan(video, handlers);
   const hasTorch = (camera?.getCapabilities?.() as { torch?: boolean } | undefined)?.torch;
   const close = (): void => handlers.onEnd('closed');
 
@@ -35,7 +35,7 @@ export function Scanner(handlers: ScanHandlers): VNode {
         <svg class="brackets" viewBox="0 0 100 100" aria-hidden="true">
           <path d="M2 22v-8Q2 2 14 2h8M78 2h8q12 0 12 12v8M98 78v8q0 12-12 12h-8M22 98h-8Q2 98 2 86v-8" />
         </svg>
-        <p role="status">{sawOtherCode ? t.scan.notOurs : t.scan.hint}</p>
+        <p role="status">{hasInvalidScan ? t.scan.notOurs : t.scan.hint}</p>
       </div>
       <Button onPress={close}>{t.type.open}</Button>
     </Modal>

@@ -1,24 +1,24 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { useEffect, useState } from 'preact/hooks';
 
-export type ScanEnd = 'closed' | 'denied' | 'unavailable';
+export type ScanEndReason = 'closed' | 'denied' | 'unavailable';
 
 export interface ScanHandlers {
   onCode: (code: string) => void;
-  onEnd: (why: ScanEnd) => void;
+  onEnd: (why: ScanEndReason) => void;
 }
 
 interface Scan {
   camera?: MediaStreamTrack;
-  sawOtherCode: boolean;
+  hasInvalidScan: boolean;
 }
 
-const BETWEEN_LOOKS = 150;
+const SCAN_INTERVAL_MS = 150;
 
 /** Runs the camera into `video` until it sees a verification code. A scanned address is never opened. */
 export function useScan(video: HTMLVideoElement | null, { onCode, onEnd }: ScanHandlers): Scan {
   const [camera, setCamera] = useState<MediaStreamTrack>();
-  const [sawOtherCode, setSawOtherCode] = useState(false);
+  const [hasInvalidScan, setHasInvalidScan] = useState(false);
 
   useEffect(() => {
     let wanted = true;
@@ -33,13 +33,13 @@ export function useScan(video: HTMLVideoElement | null, { onCode, onEnd }: ScanH
       const [{ detector }] = await Promise.all([import('./decoder'), screen.play()]);
       while (wanted) {
         const seen = await detector.detect(screen);
-        const code = seen.map(({ rawValue }) => readVerificationCode(rawValue)).find(Boolean);
+        const code = seen.map(({ rawValue }) => parseVerificationCode(rawValue)).find(Boolean);
         if (code && wanted) {
           navigator.vibrate?.(20);
           return onCode(code);
         }
-        if (seen.length) setSawOtherCode(true);
-        await new Promise((resolve) => setTimeout(resolve, BETWEEN_LOOKS));
+        if (seen.length) setHasInvalidScan(true);
+        await new Promise((resolve) => setTimeout(resolve, SCAN_INTERVAL_MS));
       }
     }
 
@@ -54,5 +54,5 @@ export function useScan(video: HTMLVideoElement | null, { onCode, onEnd }: ScanH
     };
   }, [video, onCode, onEnd]);
 
-  return { camera, sawOtherCode };
+  return { camera, hasInvalidScan };
 }

@@ -2,7 +2,7 @@ import { NOTICES } from '@handfast/core/lang/notices';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NoticesScreen } from '@/screens/account/notices-screen';
-import { NotFoundScreen } from '@/screens/dead-ends';
+import { NotFoundScreen } from '@/screens/error-screens';
 
 export default function NoticeRoute(): ReactNode {
   const { notice } = useLocalSearchParams<{ notice: string }>();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { SignedInOnly } from '@/navigation/signed-in-only';
 import { Stack } from '@/navigation/stack';
 
-export { CrashScreen as ErrorBoundary } from '@/screens/dead-ends';
+export { CrashScreen as ErrorBoundary } from '@/screens/error-screens';
 
 export default function AgreementLayout(): ReactNode {
   return (

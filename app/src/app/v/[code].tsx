@@ -1,4 +1,4 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ResultScreen } from '@/screens/verify/result-screen';
@@ -6,7 +6,7 @@ import { VerifyScreen } from '@/screens/verify/verify-screen';
 
 export default function VerifyResultRoute(): ReactNode {
   const params = useLocalSearchParams<{ code: string }>();
-  const code = readVerificationCode(params.code);
+  const code = parseVerificationCode(params.code);
   if (!code) return <VerifyScreen isTab={false} invalidCode={params.code} />;
   return <ResultScreen key={code} code={code} />;
 }

@@ -1,4 +1,4 @@
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { LANGUAGES, LANGUAGE_NAMES } from '@handfast/core/lang/language';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +21,7 @@ import { SignOutPage } from './sign-out-page';
 
 export function AccountScreen(): ReactNode {
   const words = useWords(accountWords);
-  const { appearance, language, choose } = usePreferences();
+  const { appearance, language, updatePreferences } = usePreferences();
   const { legalName, email, birthDate } = useAccount().user;
   const [page, setPage] = useState<ReactNode>(null);
   return (
@@ -35,7 +35,7 @@ export function AccountScreen(): ReactNode {
           </Text>
           {birthDate ? (
             <Text variant="label" color="muted">
-              {words.born(showDate(birthDate, 'day', language, 'UTC'))}
+              {words.born(formatDate(birthDate, 'day', language, 'UTC'))}
             </Text>
           ) : null}
         </View>
@@ -48,7 +48,7 @@ export function AccountScreen(): ReactNode {
           values={APPEARANCES}
           names={words.appearances}
           value={appearance}
-          onChange={(value) => choose({ appearance: value })}
+          onChange={(value) => updatePreferences({ appearance: value })}
         />
         <SettingRow
           icon="globe-outline"
@@ -56,7 +56,7 @@ export function AccountScreen(): ReactNode {
           values={LANGUAGES}
           names={LANGUAGE_NAMES}
           value={language}
-          onChange={(value) => choose({ language: value })}
+          onChange={(value) => updatePreferences({ language: value })}
         />
         <Row icon="help-circle-outline" label={words.notices} onPress={() => router.push('/about/help')} />
       </RowGroup>

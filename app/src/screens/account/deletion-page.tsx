@@ -25,8 +25,8 @@ function Consequences({ title, lines }: { title: string; lines: string[] }): Rea
 
 export function DeletionPage(): ReactNode {
   const words = useWords(accountWords).deletion;
-  const { api, end } = useSession();
-  const action = useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => end('deleted') });
+  const { api, endSession } = useSession();
+  const action = useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession('deleted') });
   return (
     <WithFreshCode action={action}>
       <ConfirmPage {...words} danger action={action}>

@@ -1,7 +1,7 @@
 import type { PasskeyView } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { useState, type ReactNode } from 'react';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { RoundButton } from '@/components/round-button';
 import { Row, RowGroup } from '@/components/rows';
 import { Sheet } from '@/components/sheet';
@@ -31,7 +31,7 @@ export function PasskeyList(): ReactNode {
             key={passkey.id}
             icon="key-outline"
             label={passkey.label}
-            detail={words.added(showDate(passkey.createdAt, 'day', language))}
+            detail={words.added(formatDate(passkey.createdAt, 'day', language))}
             trailing={
               <RoundButton
                 icon="trash-outline"
@@ -52,7 +52,7 @@ export function PasskeyList(): ReactNode {
           <Row icon="information-circle-outline" label={words.unsupported} />
         )}
       </RowGroup>
-      <Problem error={list.error} onRetry={list.refetch} />
+      <ErrorNotice error={list.error} onRetry={list.refetch} />
       <Sheet onClose={() => setSubject(null)}>
         {subject === 'new' ? (
           <RegisterPasskeyPage onDone={finish(words.registered)} />

@@ -1,7 +1,7 @@
 import type { PasskeyView } from '@handfast/core/api/views';
 import { isRefusal } from '@handfast/core/errors';
 import { LIMITS } from '@handfast/core/limits';
-import { readLine } from '@handfast/core/text/clean';
+import { parseSingleLine } from '@handfast/core/text/normalize';
 import { useState, type ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Field } from '@/components/field';
@@ -11,7 +11,7 @@ import { useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { passkeyWords } from '@/lang/passkeys';
 import { usePasskeyChange } from '@/queries/passkeys';
-import { doneIf } from '@/queries/done-if';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
 import { WithFreshCode } from './with-fresh-code';
 
 export function RegisterPasskeyPage({ onDone }: { onDone(): void }): ReactNode {
@@ -20,7 +20,7 @@ export function RegisterPasskeyPage({ onDone }: { onDone(): void }): ReactNode {
   const [typed, setTyped] = useState(passkeys.deviceName() || words.thisDevice);
   const action = usePasskeyChange(async (api) => {
     // Read first: a label that the server refused would leave a passkey on the device that it does not know.
-    const label = readLine(typed, 'label', LIMITS.passkeyLabel);
+    const label = parseSingleLine(typed, 'label', LIMITS.passkeyLabel);
     await api.addPasskey({ label, credential: await passkeys.create(await api.beginPasskey()) });
   }, onDone);
   const errors = useFieldErrors(isRefusal(action.error) ? action.error : null, ['label']);
@@ -31,9 +31,9 @@ export function RegisterPasskeyPage({ onDone }: { onDone(): void }): ReactNode {
         message={words.why}
         icon="key"
         confirm={words.create}
-        action={{ ...action, error: errors.elsewhere }}
+        action={{ ...action, error: errors.formError }}
       >
-        <Field label={words.label} error={errors.at.label} value={typed} onChangeText={setTyped} />
+        <Field label={words.label} error={errors.byField.label} value={typed} onChangeText={setTyped} />
         {action.isError && !isRefusal(action.error) && (
           <Notice alert tone="warning" message={words.notMade} />
         )}
@@ -45,7 +45,7 @@ export function RegisterPasskeyPage({ onDone }: { onDone(): void }): ReactNode {
 export function RemovePasskeyPage({ passkey, onDone }: { passkey: PasskeyView; onDone(): void }): ReactNode {
   const words = useWords(passkeyWords);
   const action = usePasskeyChange(
-    (api) => api.removePasskey({ passkeyId: passkey.id }).catch(doneIf('not_found')),
+    (api) => api.removePasskey({ passkeyId: passkey.id }).catch(ignoreRefusal('not_found')),
     onDone,
   );
   return (

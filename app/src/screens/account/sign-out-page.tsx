@@ -9,18 +9,18 @@ import { useServices } from '@/contexts/services';
 import { useAccount, useSession } from '@/contexts/session';
 import { accountWords } from '@/lang/account';
 import { useDrafts } from '@/queries/drafts';
-import { doneIf } from '@/queries/done-if';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
 
 export function SignOutPage(): ReactNode {
   const words = useWords(accountWords).signOut;
-  const { end } = useSession();
+  const { endSession } = useSession();
   const { token } = useAccount();
   // Not the session's client, which would take a 401 for an expired sign-in and keep the drafts.
   const { api } = useServices();
   const draftCount = useDrafts().data?.filter((draft) => !isDraftEmpty(draft)).length ?? 0;
   const action = useMutation({
-    mutationFn: () => api.as(token).signOut().catch(doneIf('unauthorized')),
-    onSuccess: () => end('signed_out'),
+    mutationFn: () => api.as(token).signOut().catch(ignoreRefusal('unauthorized')),
+    onSuccess: () => endSession('signed_out'),
   });
   return (
     <ConfirmPage
@@ -32,7 +32,7 @@ export function SignOutPage(): ReactNode {
     >
       {draftCount > 0 && <Notice tone="warning" icon="warning" message={words.drafts(draftCount)} />}
       {action.isError && (
-        <Button kind="tinted" danger label={words.hereOnly} onPress={() => end('signed_out')} />
+        <Button kind="tinted" danger label={words.hereOnly} onPress={() => endSession('signed_out')} />
       )}
     </ConfirmPage>
   );

@@ -1,5 +1,5 @@
 import type { AgreementSummary } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
 import { DAY, type Instant } from '@handfast/core/time';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -13,7 +13,7 @@ import { ProgressBars } from '@/components/progress-bars';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
-import { shortNames } from '@/lang/people';
+import { shortNames } from '@/lang/format-names';
 import { layout } from '@/theme';
 import type { Entry } from './use-tabs';
 
@@ -23,7 +23,7 @@ function lastUpdate(at: Instant, language: Language): string {
   if (minutes < 1) return words.justNow;
   if (minutes < 60) return words.minutesAgo(minutes);
   if (isToday(at)) return words.hoursAgo(Math.floor(minutes / 60));
-  return isYesterday(at) ? words.yesterday : showDate(at, 'day', language);
+  return isYesterday(at) ? words.yesterday : formatDate(at, 'day', language);
 }
 
 const EXPIRY_WARNING_DAYS = 3;

@@ -10,7 +10,7 @@ import { EmptyState, Loading, Pending, StaleBanner } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { common } from '@/lang/common';
-import { useResumeCeremonyOnLaunch } from '@/queries/ceremony';
+import { useResumeCeremonyOnLaunch } from '@/navigation/use-resume-ceremony';
 import { useCreateDraft } from '@/queries/new-draft';
 import { AgreementCard } from './agreement-card';
 import { LIST_TABS, useTabs, type Entry } from './use-tabs';

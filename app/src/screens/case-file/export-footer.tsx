@@ -2,7 +2,7 @@ import type { ExportKind } from '@handfast/core/api/verify-views';
 import type { AgreementView } from '@handfast/core/api/views';
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/button';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { useAnnounce } from '@/components/use-announce';
 import { useWords } from '@/contexts/preferences';
 import { caseFileWords } from '@/lang/case-file';
@@ -26,7 +26,7 @@ export function ExportFooter({ agreement }: { agreement: AgreementView }): React
 
   return (
     <>
-      <Problem error={error} onRetry={() => exportFile(lastKind)} />
+      <ErrorNotice error={error} onRetry={() => exportFile(lastKind)} />
       <Button icon="document-outline" {...getButtonProps('pdf')} />
       {agreement.actions.includes('export_evidence') && (
         <Button kind="plain" {...getButtonProps('evidence')} />

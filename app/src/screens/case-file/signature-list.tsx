@@ -1,6 +1,6 @@
 import type { SignatureView } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { formatDate } from '@handfast/core/lang/dates';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Labelled } from '@/components/card';
@@ -16,7 +16,7 @@ import { layout } from '@/theme';
 function SignatureCard({ signature }: { signature: SignatureView }): ReactNode {
   const language = useLanguage();
   const words = caseFileWords[language];
-  const { role, factor, skipReason, voided } = terms[language];
+  const { role, factor, skipReason, voided } = glossary[language];
   const { declaredName, drawnImagePng, versionNumber, factors, skips } = signature;
   const name = getDisplayName(signature.name, language);
   return (
@@ -43,7 +43,7 @@ function SignatureCard({ signature }: { signature: SignatureView }): ReactNode {
           {words.drawingErased}
         </Text>
       )}
-      <Labelled label={words.signedAt}>{showDate(signature.signedAt, 'full', language)}</Labelled>
+      <Labelled label={words.signedAt}>{formatDate(signature.signedAt, 'full', language)}</Labelled>
       {declaredName && declaredName !== name && (
         <Labelled label={words.declaredName}>{declaredName}</Labelled>
       )}

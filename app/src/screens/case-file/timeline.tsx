@@ -1,5 +1,5 @@
 import { buildTimeline, type TimelineEntry, type TimelineStep } from '@handfast/core/history/timeline';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -16,7 +16,7 @@ import { layout, radius, size, space } from '@/theme';
 const PAGE_SIZE = 40;
 
 function EntryText({ sentence, at, detail }: TimelineEntry): ReactNode {
-  const time = showDate(at, 'short', useLanguage());
+  const time = formatDate(at, 'short', useLanguage());
   return (
     <View style={layout.fill}>
       <Text variant="labelStrong" style={styles.sentence}>
@@ -39,7 +39,7 @@ function StepList({ steps }: { steps: TimelineStep[] }): ReactNode {
           <View style={layout.fill}>
             <Text variant="label">{sentence}</Text>
             <Text variant="caption" color="muted">
-              {showDate(at, 'short', language)}
+              {formatDate(at, 'short', language)}
             </Text>
           </View>
         </View>

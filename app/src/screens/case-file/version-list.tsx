@@ -1,7 +1,7 @@
 import type { AgreementView, VersionListing } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { verifyWords } from '@handfast/core/lang/verify';
-import { previousReadable } from '@handfast/core/views/versions';
+import { findPreviousReadableNumber } from '@handfast/core/views/versions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,7 +41,7 @@ export function VersionCard({ agreement, version, hasDiff }: VersionCardProps): 
           <Pill tone="neutral" icon="archive" label={words.versionState[sentAt ? 'replaced' : 'unsent']} />
         )}
       </View>
-      <Labelled label={words.frozenAt}>{showDate(frozenAt, 'full', language)}</Labelled>
+      <Labelled label={words.frozenAt}>{formatDate(frozenAt, 'full', language)}</Labelled>
       <Labelled label={verifyWords[language].versionHash}>
         <Hash value={sha256} />
       </Labelled>
@@ -72,7 +72,7 @@ export function VersionList({ agreement }: { agreement: AgreementView }): ReactN
       key={version.number}
       agreement={agreement}
       version={version}
-      hasDiff={previousReadable(query.data, version.number) !== undefined}
+      hasDiff={findPreviousReadableNumber(query.data, version.number) !== undefined}
     />
   ));
 }

@@ -11,7 +11,7 @@ import { ConfirmStep } from './confirm-step';
 import { PasskeyStep, UnlockStep } from './device-steps';
 import { DrawStep } from './draw-step';
 import { ReceiptScreen } from './receipt-screen';
-import { Stopped } from './stopped';
+import { BlockedScreen } from './blocked-screen';
 
 /** Only Review starts a ceremony. The agreement is refetched because a change to it may have ended this one. */
 function RedirectToReview({ agreementId }: { agreementId: string }): ReactNode {
@@ -56,9 +56,9 @@ export function CeremonyScreen({ agreementId }: { agreementId: string }): ReactN
   }
   if (receipt) return <ReceiptScreen receipt={receipt} wasAlreadySigned={state.wasAlreadySigned} />;
   if (!reviewed || stage === 'review') return <RedirectToReview agreementId={agreementId} />;
-  if (view?.blocked) return <Stopped reason={new Refusal(view.blocked)} onLeave={flow.backToReview} />;
+  if (view?.blocked) return <BlockedScreen reason={new Refusal(view.blocked)} onLeave={flow.backToReview} />;
   if (isRefusal(problem, 'not_found', 'link_revoked', 'link_corrected'))
-    return <Stopped reason={problem} onLeave={flow.backToReview} />;
+    return <BlockedScreen reason={problem} onLeave={flow.backToReview} />;
   if (stage === 'otp') return <CodeStep {...ceremony} />;
   if (!view) return <NewCodeStep {...ceremony} />;
   if (stage === 'passkey') return <PasskeyStep {...ceremony} view={view} />;

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Hero } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { ceremonyWords } from '@/lang/ceremony';
-import { orReject, type Ceremony } from '@/queries/ceremony';
+import { throwOnStepError, type CeremonyProps } from '@/queries/ceremony';
 import { CodeEntry } from '../sign-in/code-entry';
 import { StepScreen } from './step-screen';
 
-export function AwaitedCode({ flow, state: { code }, level }: Ceremony & { level?: number }): ReactNode {
+export function AwaitedCode({ flow, state: { code }, level }: CeremonyProps & { level?: number }): ReactNode {
   const words = useWords(signing);
   if (!code) return null;
   return (
@@ -20,14 +20,14 @@ export function AwaitedCode({ flow, state: { code }, level }: Ceremony & { level
       />
       <CodeEntry
         expiresAt={new Date(code.deadline).toISOString()}
-        check={(typed) => orReject(flow, flow.enterCode(typed))}
-        resend={() => orReject(flow, flow.sendCode())}
+        check={(typed) => throwOnStepError(flow, flow.enterCode(typed))}
+        resend={() => throwOnStepError(flow, flow.sendCode())}
       />
     </>
   );
 }
 
-export function CodeStep(ceremony: Ceremony): ReactNode {
+export function CodeStep(ceremony: CeremonyProps): ReactNode {
   return (
     <StepScreen {...ceremony}>
       <AwaitedCode {...ceremony} />
@@ -36,7 +36,7 @@ export function CodeStep(ceremony: Ceremony): ReactNode {
 }
 
 /** The code or the ceremony ran out while nothing happened. */
-export function NewCodeStep({ flow, state }: Ceremony): ReactNode {
+export function NewCodeStep({ flow, state }: CeremonyProps): ReactNode {
   const words = useWords(ceremonyWords);
   return (
     <StepScreen

@@ -1,5 +1,5 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-import { nameAndRole, partiesOf, yourRow } from '@handfast/core/ceremony/standing';
+import { nameAndRole, listParties, findOwnParticipant } from '@handfast/core/review/describe-agreement';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import type { ReactNode } from 'react';
@@ -11,16 +11,16 @@ import { Heading, Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { useAgreement } from '@/queries/agreement';
-import type { Ceremony } from '@/queries/ceremony';
+import type { CeremonyProps } from '@/queries/ceremony';
 import { FactorList } from './factor-list';
 import { StepScreen } from './step-screen';
 
-export function ConfirmStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+export function ConfirmStep({ flow, state, view }: CeremonyProps & { view: CeremonyView }): ReactNode {
   const language = useLanguage();
   const messages = signing[language];
   const { haptics } = useServices();
   const query = useAgreement(view.agreementId);
-  const participant = query.data && yourRow(query.data);
+  const participant = query.data && findOwnParticipant(query.data);
   const { reviewed, busy } = state;
 
   async function submitSignature(): Promise<void> {
@@ -34,7 +34,7 @@ export function ConfirmStep({ flow, state, view }: Ceremony & { view: CeremonyVi
       </StepScreen>
     );
   }
-  const parties = partiesOf(query.data).map((party) => nameAndRole(party, language));
+  const parties = listParties(query.data).map((party) => nameAndRole(party, language));
   return (
     <StepScreen flow={flow} state={state} action={{ label: messages.confirm, onPress: submitSignature }}>
       <Heading center>{messages.confirmTitle(reviewed.number)}</Heading>

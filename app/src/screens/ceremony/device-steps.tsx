@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { Hero } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { ceremonyWords } from '@/lang/ceremony';
-import type { Ceremony } from '@/queries/ceremony';
+import type { CeremonyProps } from '@/queries/ceremony';
 import { FactorList } from './factor-list';
 import { StepHint } from './step-hint';
 import { StepScreen } from './step-screen';
@@ -18,7 +18,7 @@ function FactorChecklist({ view: { factors, skips, surface } }: { view: Ceremony
 }
 
 /** After a failed attempt, surface `web` can skip the passkey. Surface `app` must remove it from the account. */
-export function PasskeyStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+export function PasskeyStep({ flow, state, view }: CeremonyProps & { view: CeremonyView }): ReactNode {
   const messages = { ...useWords(signing), ...useWords(ceremonyWords) };
   const [hasFailed, setFailed] = useState(false);
   const isBrowser = flow.surface === 'web';
@@ -41,7 +41,7 @@ export function PasskeyStep({ flow, state, view }: Ceremony & { view: CeremonyVi
   );
 }
 
-export function UnlockStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+export function UnlockStep({ flow, state, view }: CeremonyProps & { view: CeremonyView }): ReactNode {
   const messages = useWords(ceremonyWords);
   return (
     <StepScreen flow={flow} state={state} action={{ label: messages.unlock, onPress: flow.unlock }}>

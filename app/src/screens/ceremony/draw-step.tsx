@@ -1,5 +1,5 @@
 import type { CeremonyView } from '@handfast/core/api/ceremony-views';
-import { passkeySkipNote } from '@handfast/core/ceremony/summary';
+import { passkeySkipNote } from '@handfast/core/ceremony/describe-ceremony';
 import { signing } from '@handfast/core/lang/signing';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Hero } from '@/components/states';
 import { Heading } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
-import type { Ceremony } from '@/queries/ceremony';
+import type { CeremonyProps } from '@/queries/ceremony';
 import { layout } from '@/theme';
 import { StepHint } from './step-hint';
 import { Pad } from './pad';
@@ -17,7 +17,7 @@ import { StepScreen } from './step-screen';
 const MIN_HEIGHT_FOR_ICON = 700;
 const MIN_HEIGHT_FOR_TITLE = 480;
 
-export function DrawStep({ flow, state, view }: Ceremony & { view: CeremonyView }): ReactNode {
+export function DrawStep({ flow, state, view }: CeremonyProps & { view: CeremonyView }): ReactNode {
   const language = useLanguage();
   const messages = signing[language];
   const { height, fontScale } = useWindowDimensions();

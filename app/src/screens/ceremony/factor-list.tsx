@@ -1,4 +1,4 @@
-import { listFactorRows, type FactorProgress } from '@handfast/core/ceremony/summary';
+import { listFactorRows, type FactorProgress } from '@handfast/core/ceremony/describe-ceremony';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/icon';
 import { Row, RowGroup } from '@/components/rows';

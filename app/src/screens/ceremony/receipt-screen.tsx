@@ -1,9 +1,9 @@
 import type { Receipt } from '@handfast/core/api/views';
-import { standingOf } from '@handfast/core/ceremony/standing';
+import { getStatusNotice } from '@handfast/core/review/describe-agreement';
 import { Refusal } from '@handfast/core/errors';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
-import { explain } from '@handfast/core/lang/errors';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import { router } from 'expo-router';
@@ -43,11 +43,12 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
     receipt.versionNumber,
   );
   // Until the refresh arrives, the agreement is still the one from before the signature.
-  const statusText = agreement && !agreement.yourTurn ? standingOf(agreement, language)?.text : undefined;
+  const statusText =
+    agreement && !agreement.yourTurn ? getStatusNotice(agreement, language)?.text : undefined;
   const fields = [
     [messages.agreement, receipt.title],
-    [messages.signedAt, showDate(receipt.signedAt, 'full', language)],
-    [messages.verificationCode, showVerificationCode(receipt.verificationCode)],
+    [messages.signedAt, formatDate(receipt.signedAt, 'full', language)],
+    [messages.verificationCode, formatVerificationCode(receipt.verificationCode)],
   ] as const;
   const hashes = [
     [review[language].hash, receipt.versionSha256],
@@ -82,7 +83,7 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
           <Pill
             tone="success"
             icon="checkmark-circle"
-            label={explain(new Refusal('already_signed'), language)}
+            label={getErrorMessage(new Refusal('already_signed'), language)}
           />
         )}
       </Hero>

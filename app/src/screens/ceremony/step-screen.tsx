@@ -1,7 +1,7 @@
 import { getStepProgress } from '@handfast/core/ceremony/state';
-import { explainProblem } from '@handfast/core/ceremony/summary';
+import { formatCeremonyError } from '@handfast/core/ceremony/describe-ceremony';
 import { isTransient } from '@handfast/core/api/transient';
-import { shortHash } from '@handfast/core/evidence/show-hash';
+import { shortHash } from '@handfast/core/evidence/format-hash';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -15,10 +15,10 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { useAndroidBack } from '@/navigation/use-android-back';
-import type { Ceremony } from '@/queries/ceremony';
+import type { CeremonyProps } from '@/queries/ceremony';
 import { font } from '@/theme';
 
-interface StepScreenProps extends Ceremony {
+interface StepScreenProps extends CeremonyProps {
   /** The primary button, with `state.problem` above it. A step without `action` shows its own errors. */
   action?: { label: string; onPress(): void };
   secondaryAction?: ReactNode;
@@ -38,7 +38,7 @@ export function StepScreen({ flow, state, action, secondaryAction, children }: S
   const footer = action && (
     <>
       {problem && (
-        <Notice alert tone="danger" icon="alert-circle" message={explainProblem(problem, language)} />
+        <Notice alert tone="danger" icon="alert-circle" message={formatCeremonyError(problem, language)} />
       )}
       <Button
         label={isTransient(problem) ? messages.retry : action.label}

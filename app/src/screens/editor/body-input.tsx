@@ -1,5 +1,5 @@
 import type { Observable } from '@handfast/core/observable';
-import { replacePasteArtifacts } from '@handfast/core/text/clean';
+import { replacePasteArtifacts } from '@handfast/core/text/normalize';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useColors, useWords } from '@/contexts/preferences';

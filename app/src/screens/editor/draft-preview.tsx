@@ -1,8 +1,8 @@
 import type { Observable } from '@handfast/core/observable';
-import { normalizeText } from '@handfast/core/text/clean';
+import { normalizeText } from '@handfast/core/text/normalize';
 import { joinJurisdiction } from '@handfast/core/text/draft';
 import type { ReactNode } from 'react';
-import { MarkedText } from '@/components/diff-view';
+import { AgreementBody } from '@/components/diff-view';
 import { Heading, Text } from '@/components/text';
 import { useLanguage } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
@@ -17,7 +17,7 @@ export function DraftPreview({ draftState }: { draftState: Observable<DraftState
     <>
       <Heading>{draft.title.trim() || agreementsWords[language].untitled}</Heading>
       {body ? (
-        <MarkedText body={body} />
+        <AgreementBody body={body} />
       ) : (
         <Text color="muted">{editorWords[language].nothingToPreview}</Text>
       )}

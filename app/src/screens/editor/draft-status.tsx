@@ -1,7 +1,7 @@
 import { LOCALES } from '@handfast/core/lang/language';
 import { LIMITS } from '@handfast/core/limits';
 import type { Observable } from '@handfast/core/observable';
-import { countCharacters, normalizeText } from '@handfast/core/text/clean';
+import { countCharacters, normalizeText } from '@handfast/core/text/normalize';
 import { joinJurisdiction } from '@handfast/core/text/draft';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,13 +1,13 @@
 import type { AgreementView } from '@handfast/core/api/views';
-import { terms } from '@handfast/core/lang/terms';
-import { matchesVersionText, readDraft, type DraftText } from '@handfast/core/text/draft';
+import { glossary } from '@handfast/core/lang/glossary';
+import { matchesVersionText, parseDraft, type DraftText } from '@handfast/core/text/draft';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmPage } from '@/components/confirm-page';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
@@ -63,7 +63,7 @@ export function Editor({
   const exitToParticipants = createExitHandler(() => router.dismissTo(`/agreements/${initial.id}`));
   const directFreeze = useFreeze(getDraft, exitToParticipants);
   const confirmedFreeze = useMutation({
-    mutationFn: async () => readDraft(getDraft(), language),
+    mutationFn: async () => parseDraft(getDraft(), language),
     onSuccess: () => setSheet('new-version'),
   });
   const freezeMutation = agreement?.phase === 'revising' ? confirmedFreeze : directFreeze;
@@ -84,13 +84,13 @@ export function Editor({
   );
   const disclaimer = (
     <Text variant="caption" color="muted" center>
-      {terms[language].disclaimer}
+      {glossary[language].disclaimer}
     </Text>
   );
   const footer = !isKeyboardShown && (
     <>
       {isDisclaimerFixed && disclaimer}
-      <Problem error={errors.elsewhere} onRetry={freezeMutation.mutate} />
+      <ErrorNotice error={errors.formError} onRetry={freezeMutation.mutate} />
       <Button
         icon="lock-closed"
         label={messages.freeze}
@@ -122,7 +122,7 @@ export function Editor({
       ) : (
         <DraftFields
           draftState={draftState}
-          errors={errors.at}
+          errors={errors.byField}
           readOnly={freezeMutation.isPending}
           onChange={updateText}
         >

@@ -1,11 +1,11 @@
 import { isTransient } from '@handfast/core/api/transient';
-import { readDraft } from '@handfast/core/text/draft';
+import { parseDraft } from '@handfast/core/text/draft';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/components/toast';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { editorWords } from '@/lang/editor';
-import { joinNames } from '@/lang/people';
+import { joinNames } from '@/lang/format-names';
 import { useAgreementChange } from '@/queries/agreement';
 import type { Draft } from '@/queries/drafts';
 
@@ -23,7 +23,7 @@ export function useFreeze(
     agreementId,
     async (api) => {
       const draft = getDraft();
-      const text = readDraft(draft, language);
+      const text = parseDraft(draft, language);
       const { currentVersion: last, phase } = await (draft.baseVersion === 0
         ? api.createAgreement({ id: agreementId, title: text.title })
         : api.getAgreement({ agreementId }));

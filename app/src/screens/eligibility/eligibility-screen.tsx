@@ -1,15 +1,15 @@
 import { validateEligibility, type EligibilityAnswers } from '@handfast/core/accounts/validate-eligibility';
 import { CONFIRMATIONS, eligibility } from '@handfast/core/lang/eligibility';
-import { explain } from '@handfast/core/lang/errors';
-import { terms } from '@handfast/core/lang/terms';
-import { localDay } from '@handfast/core/people/age';
+import { getErrorMessage } from '@handfast/core/lang/errors';
+import { glossary } from '@handfast/core/lang/glossary';
+import { formatLocalIsoDate } from '@handfast/core/people/age';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { BirthDateField } from '@/components/birth-date-field';
 import { Button } from '@/components/button';
 import { ChoiceRow } from '@/components/choice-row';
 import { Field } from '@/components/field';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { RoundButton } from '@/components/round-button';
 import { RowGroup } from '@/components/rows';
 import { Screen } from '@/components/screen';
@@ -31,10 +31,10 @@ const INITIAL_VALUES: EligibilityAnswers = {
 export function EligibilityScreen(): ReactNode {
   const language = useLanguage();
   const messages = useWords(eligibility);
-  const { disclaimer } = useWords(terms);
+  const { disclaimer } = useWords(glossary);
   const signOutLabel = useWords(accountWords).signOut.title;
   const { locale } = useServices();
-  const { api, updateUser, end: endSession } = useSession();
+  const { api, updateUser, endSession } = useSession();
   const [values, setValues] = useState(INITIAL_VALUES);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const saveMutation = useMutation({
@@ -42,9 +42,9 @@ export function EligibilityScreen(): ReactNode {
       updateUser(await api.confirmEligibility({ ...values, timeZone: locale.timeZone() })),
   });
   const serverErrors = useFieldErrors(saveMutation.error, ['legalName', 'birthDate']);
-  const { errors } = validateEligibility(values, localDay(new Date()));
+  const { errors } = validateEligibility(values, formatLocalIsoDate(new Date()));
   const getFieldError = (field: string): string | undefined =>
-    wasSubmitted && errors.has(field) ? explain(errors.get(field), language) : undefined;
+    wasSubmitted && errors.has(field) ? getErrorMessage(errors.get(field), language) : undefined;
   const confirmationError = CONFIRMATIONS.map(getFieldError).find(Boolean);
   const submitForm = (): void => {
     setWasSubmitted(true);
@@ -60,7 +60,7 @@ export function EligibilityScreen(): ReactNode {
   const footer = (
     <>
       {confirmationError && <Notice alert tone="danger" icon="alert-circle" message={confirmationError} />}
-      <Problem error={serverErrors.elsewhere} onRetry={saveMutation.mutate} />
+      <ErrorNotice error={serverErrors.formError} onRetry={saveMutation.mutate} />
       <Button label={messages.submit} busy={saveMutation.isPending} onPress={submitForm} />
     </>
   );
@@ -74,7 +74,7 @@ export function EligibilityScreen(): ReactNode {
       <Field
         label={messages.legalName}
         hint={messages.legalNameHint}
-        error={getFieldError('legalName') ?? serverErrors.at.legalName}
+        error={getFieldError('legalName') ?? serverErrors.byField.legalName}
         value={values.legalName}
         onChangeText={(legalName) => updateValues({ legalName })}
         autoComplete="name"
@@ -83,7 +83,7 @@ export function EligibilityScreen(): ReactNode {
       />
       <BirthDateField
         label={messages.birthDate}
-        error={getFieldError('birthDate') ?? serverErrors.at.birthDate}
+        error={getFieldError('birthDate') ?? serverErrors.byField.birthDate}
         value={values.birthDate}
         onChange={(birthDate) => updateValues({ birthDate })}
       />

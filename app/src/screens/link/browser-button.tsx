@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/button';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 
@@ -19,7 +19,7 @@ export function BrowserButton({
   });
   return (
     <>
-      <Problem error={opening.error} onRetry={opening.mutate} />
+      <ErrorNotice error={opening.error} onRetry={opening.mutate} />
       <Button {...look} icon="open-outline" busy={opening.isPending} onPress={opening.mutate} />
     </>
   );

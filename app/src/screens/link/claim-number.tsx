@@ -1,10 +1,10 @@
 import { links } from '@handfast/core/lang/links';
-import { endsAccess } from '@handfast/core/ceremony/session';
+import { isAccessLostError } from '@handfast/core/ceremony/session';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { BackButton, CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Hero } from '@/components/states';
@@ -34,7 +34,7 @@ export function ClaimNumber({
       void refresh(agreementId);
       router.replace(`/agreements/${agreementId}`);
     },
-    onError: (error) => endsAccess(error) && flow.report(error),
+    onError: (error) => isAccessLostError(error) && flow.reportError(error),
   });
 
   if (code) {
@@ -47,7 +47,7 @@ export function ClaimNumber({
   if (!token) {
     return (
       <Invitation {...invitation}>
-        <Problem error={state.problem} onRetry={flow.sendCode} />
+        <ErrorNotice error={state.problem} onRetry={flow.sendCode} />
         <Button label={words.sendCode(maskedContact)} busy={state.busy} onPress={flow.sendCode} />
         <BrowserButton kind="plain" label={words.useBrowser} linkToken={linkToken} />
       </Invitation>
@@ -55,7 +55,7 @@ export function ClaimNumber({
   }
   const footer = (
     <>
-      <Problem
+      <ErrorNotice
         error={claiming.variables === token && claiming.error}
         onRetry={() => claiming.mutate(token)}
       />

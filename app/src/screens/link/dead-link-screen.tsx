@@ -1,9 +1,9 @@
-import { DEAD_LINKS, type DeadLink } from '@handfast/core/ceremony/landing';
+import { DEAD_LINKS, type DeadLink } from '@handfast/core/review/landing';
 import { links } from '@handfast/core/lang/links';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Hero } from '@/components/states';
@@ -17,7 +17,7 @@ export function DeadLinkScreen({ why, linkToken }: { why: DeadLink; linkToken: s
   const { icon, renewable } = DEAD_LINKS[why];
   const footer = renewable && !renewal.data && (
     <>
-      <Problem error={renewal.error} onRetry={renewal.mutate} />
+      <ErrorNotice error={renewal.error} onRetry={renewal.mutate} />
       <Button label={words.renew} busy={renewal.isPending} onPress={renewal.mutate} />
     </>
   );

@@ -1,9 +1,9 @@
 import type { Landing } from '@handfast/core/api/views';
-import { getLandingIcon, greetingOf } from '@handfast/core/ceremony/landing';
-import { showDate } from '@handfast/core/lang/dates';
+import { getLandingIcon, getLandingText } from '@handfast/core/review/landing';
+import { formatDate } from '@handfast/core/lang/dates';
 import { links } from '@handfast/core/lang/links';
 import { signing } from '@handfast/core/lang/signing';
-import { getDisplayName } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/glossary';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card, Labelled } from '@/components/card';
@@ -31,7 +31,7 @@ export function Invitation({
   const language = useLanguage();
   const messages = links[language];
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { title, note } = greetingOf(landing, language);
+  const { title, note } = getLandingText(landing, language);
   return (
     <Screen leading={<CloseButton />} footer={children}>
       <Hero
@@ -44,7 +44,7 @@ export function Invitation({
       <Card>
         <Labelled label={signing[language].agreement}>{landing.title}</Labelled>
         <Labelled label={messages.invitationFor}>{getDisplayName(landing.name, language)}</Labelled>
-        <Labelled label={messages.validUntil}>{showDate(landing.linkExpiresAt, 'day', language)}</Labelled>
+        <Labelled label={messages.validUntil}>{formatDate(landing.linkExpiresAt, 'day', language)}</Labelled>
       </Card>
       {advice && <Notice message={advice} />}
       {!note && disown && <Button kind="plain" label={messages.notMe} onPress={() => setSheetOpen(true)} />}

@@ -1,4 +1,4 @@
-import { deadLinkOf } from '@handfast/core/ceremony/landing';
+import { deadLinkOf } from '@handfast/core/review/landing';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';

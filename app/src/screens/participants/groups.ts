@@ -3,13 +3,13 @@ import type { Language } from '@handfast/core/lang/language';
 import type { Tone } from '@handfast/core/palette';
 import type { IconName } from '@/components/icon';
 import { participantsWords } from '@/lang/participants';
-import { shortNames } from '@/lang/people';
-import { stepsOf } from './order/steps';
+import { shortNames } from '@/lang/format-names';
+import { groupBySigningStep } from './order/steps';
 
 export interface Group {
   title: string;
   /** A step's number, or an icon. */
-  mark: { text: string } | { icon: IconName };
+  badge: { text: string } | { icon: IconName };
   tone: Tone;
   note?: string;
   people: ParticipantView[];
@@ -19,15 +19,15 @@ function haveAllSigned(people: ParticipantView[]): boolean {
   return people.every(({ signedAt }) => signedAt);
 }
 
-function toneOf(people: ParticipantView[]): Tone {
+function getGroupTone(people: ParticipantView[]): Tone {
   if (haveAllSigned(people)) return 'success';
   return people.some(({ theirTurn }) => theirTurn) ? 'primary' : 'neutral';
 }
 
 /** People by signing step, with viewers apart. Some groups may be empty. */
-export function groupsOf(participants: ParticipantView[], language: Language): Group[] {
+export function groupParticipants(participants: ParticipantView[], language: Language): Group[] {
   const words = participantsWords[language].step;
-  const steps = stepsOf(participants);
+  const steps = groupBySigningStep(participants);
 
   function noteOf(people: ParticipantView[], before: ParticipantView[] = []): string | undefined {
     const inTurn = people.filter(({ theirTurn }) => theirTurn);
@@ -40,8 +40,8 @@ export function groupsOf(participants: ParticipantView[], language: Language): G
     const position = index === 0 ? 'first' : index === steps.length - 1 ? 'last' : 'next';
     return {
       title: haveAllSigned(people) ? words.signed[position] : words[position](people.length),
-      mark: { text: String(index + 1) },
-      tone: toneOf(people),
+      badge: { text: String(index + 1) },
+      tone: getGroupTone(people),
       note: noteOf(people, steps[index - 1]),
       people,
     };
@@ -53,10 +53,10 @@ export function groupsOf(participants: ParticipantView[], language: Language): G
     ...ordered,
     {
       title: steps.length === 0 && haveAllSigned(rest) ? words.signed.only : restTitle,
-      mark: { icon: 'create' },
-      tone: steps.length > 0 ? 'warning' : toneOf(rest),
+      badge: { icon: 'create' },
+      tone: steps.length > 0 ? 'warning' : getGroupTone(rest),
       people: rest,
     },
-    { title: words.viewers, mark: { icon: 'eye' }, tone: 'neutral', people: viewers },
+    { title: words.viewers, badge: { icon: 'eye' }, tone: 'neutral', people: viewers },
   ];
 }

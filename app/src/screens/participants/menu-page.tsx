@@ -8,40 +8,40 @@ import { orderWords } from '@/lang/order';
 import { participantsWords } from '@/lang/participants';
 import { sendingWords } from '@/lang/sending';
 import { useCopyToDraft } from '@/queries/new-draft';
-import type { PageProps } from './pages';
+import type { PageProps } from './sheet-page-types';
 
-export function MenuPage({ agreement, show }: PageProps): ReactNode {
+export function MenuPage({ agreement, showPage }: PageProps): ReactNode {
   const messages = useWords(participantsWords);
   const orderMessages = useWords(orderWords);
   const sendingMessages = useWords(sendingWords);
   const copyMutation = useCopyToDraft();
   const isAllowed = (action: AgreementAction): boolean => agreement.actions.includes(action);
   const openCaseFile = (): void => {
-    show(null);
+    showPage(null);
     router.push(`/agreements/${agreement.id}/case-file`);
   };
   const copyAgreement = (): void => {
-    show(null);
+    showPage(null);
     copyMutation.mutate(agreement);
   };
   return (
     <SheetPage title={agreement.title}>
       <RowGroup>
         {isAllowed('add_participant') && agreement.requiredCount > 1 && (
-          <Row icon="swap-vertical" label={orderMessages.title} onPress={() => show({ name: 'order' })} />
+          <Row icon="swap-vertical" label={orderMessages.title} onPress={() => showPage({ name: 'order' })} />
         )}
         {isAllowed('revise') && (
           <Row
             icon="create-outline"
             label={sendingMessages.revise.open}
-            onPress={() => show({ name: 'revise' })}
+            onPress={() => showPage({ name: 'revise' })}
           />
         )}
         {isAllowed('resume') && (
           <Row
             icon="play-outline"
             label={sendingMessages.resume.open}
-            onPress={() => show({ name: 'resume' })}
+            onPress={() => showPage({ name: 'resume' })}
           />
         )}
         {isAllowed('export_pdf') && (
@@ -53,7 +53,7 @@ export function MenuPage({ agreement, show }: PageProps): ReactNode {
             icon="close-circle-outline"
             tone="danger"
             label={sendingMessages.cancel.open}
-            onPress={() => show({ name: 'cancel' })}
+            onPress={() => showPage({ name: 'cancel' })}
           />
         )}
         {isAllowed('delete') && (
@@ -61,7 +61,7 @@ export function MenuPage({ agreement, show }: PageProps): ReactNode {
             icon="trash-outline"
             tone="danger"
             label={sendingMessages.delete.open}
-            onPress={() => show({ name: 'delete' })}
+            onPress={() => showPage({ name: 'delete' })}
           />
         )}
       </RowGroup>

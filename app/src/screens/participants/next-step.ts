@@ -1,16 +1,16 @@
 import type { AgreementView, Blocker } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
 import type { IconName } from '@/components/icon';
 import { nextStepWords } from '@/lang/next-step';
 import { participantsWords } from '@/lang/participants';
-import { shortNames } from '@/lang/people';
+import { shortNames } from '@/lang/format-names';
 import { sendingWords } from '@/lang/sending';
-import type { Page } from './pages';
+import type { Page } from './sheet-page-types';
 
 /** What holds the agreement up, and the one button that fits. */
 interface NextStep {
-  line: string;
+  statusText: string;
   label: string;
   icon: IconName;
   /** A page of the sheet, a screen of this agreement, or a copy of it. */
@@ -19,7 +19,7 @@ interface NextStep {
   optional?: boolean;
 }
 
-function aboutSomeone(
+function getParticipantNextStep(
   agreement: AgreementView,
   { participantId, remedy }: Extract<Blocker, { kind: 'participant' }>,
   language: Language,
@@ -31,7 +31,7 @@ function aboutSomeone(
   const trouble =
     person?.isYou && person.label === 'declined' ? words.youDeclined : troubles[person?.label ?? '']?.(name);
   const step = {
-    line: trouble ?? words.waitingFor(shortNames(agreement.waitingFor, language)),
+    statusText: trouble ?? words.waitingFor(shortNames(agreement.waitingFor, language)),
     optional: !trouble,
   };
   switch (remedy) {
@@ -56,13 +56,24 @@ function aboutSomeone(
   }
 }
 
-function onceClosed({ status, closedAt, updatedAt }: AgreementView, language: Language): NextStep {
+function getClosedNextStep({ status, closedAt, updatedAt }: AgreementView, language: Language): NextStep {
   const { closed, openCaseFile } = nextStepWords[language];
-  const day = showDate(closedAt ?? updatedAt, 'day', language);
+  const day = formatDate(closedAt ?? updatedAt, 'day', language);
   if (status === 'completed')
-    return { line: closed.completed(day), label: openCaseFile, icon: 'folder-outline', to: 'case-file' };
-  const line = status === 'expired' ? closed.expired(day) : closed.cancelled(day);
-  return { line, label: participantsWords[language].copy, icon: 'copy-outline', to: 'copy', optional: true };
+    return {
+      statusText: closed.completed(day),
+      label: openCaseFile,
+      icon: 'folder-outline',
+      to: 'case-file',
+    };
+  const statusText = status === 'expired' ? closed.expired(day) : closed.cancelled(day);
+  return {
+    statusText,
+    label: participantsWords[language].copy,
+    icon: 'copy-outline',
+    to: 'copy',
+    optional: true,
+  };
 }
 
 /** `hasTextEdits` is local state, so `agreement.blocker` does not account for it. */
@@ -70,10 +81,10 @@ export function getNextStep(agreement: AgreementView, hasTextEdits: boolean, lan
   const messages = nextStepWords[language];
   const { send, resume, newVersion } = sendingWords[language];
   const { blocker } = agreement;
-  if (!blocker) return onceClosed(agreement, language);
-  if (blocker.kind === 'participant') return aboutSomeone(agreement, blocker, language);
+  if (!blocker) return getClosedNextStep(agreement, language);
+  if (blocker.kind === 'participant') return getParticipantNextStep(agreement, blocker, language);
 
-  const line = messages[blocker.kind];
+  const statusText = messages[blocker.kind];
   const freeze = {
     label: newVersion.open((agreement.versionNumber ?? 0) + 1),
     icon: 'lock-closed',
@@ -81,34 +92,34 @@ export function getNextStep(agreement: AgreementView, hasTextEdits: boolean, lan
   } as const;
   switch (blocker.kind) {
     case 'no_version':
-      return { line, label: participantsWords[language].editText, icon: 'create-outline', to: 'edit' };
+      return { statusText, label: participantsWords[language].editText, icon: 'create-outline', to: 'edit' };
     case 'participant_erased': {
       const participantId = agreement.participants.find(({ label }) => label === 'erased')?.id ?? '';
       return {
-        line,
+        statusText,
         label: messages.removeErased,
         icon: 'person-remove-outline',
         to: { name: 'remove', participantId },
       };
     }
     case 'no_signer':
-      return { line, label: messages.addSigner, icon: 'person-add-outline', to: { name: 'add' } };
+      return { statusText, label: messages.addSigner, icon: 'person-add-outline', to: { name: 'add' } };
     case 'order_incomplete':
-      return { line, label: messages.setOrder, icon: 'swap-vertical', to: { name: 'order' } };
+      return { statusText, label: messages.setOrder, icon: 'swap-vertical', to: { name: 'order' } };
     case 'not_sent':
       return hasTextEdits
-        ? { ...freeze, line: messages.textChanged, to: 'edit' }
-        : { line, label: send.open, icon: 'paper-plane', to: { name: 'send' } };
+        ? { ...freeze, statusText: messages.textChanged, to: 'edit' }
+        : { statusText, label: send.open, icon: 'paper-plane', to: { name: 'send' } };
     case 'your_turn':
-      return { line, label: messages.reviewAndSign, icon: 'create', to: 'review' };
+      return { statusText, label: messages.reviewAndSign, icon: 'create', to: 'review' };
     case 'roster_changed':
-      return { ...freeze, line };
+      return { ...freeze, statusText };
     case 'being_revised':
-      if (hasTextEdits) return { ...freeze, line: messages.textChanged };
+      if (hasTextEdits) return { ...freeze, statusText: messages.textChanged };
       if (agreement.isOwner)
-        return { line, label: resume.open, icon: 'play', to: { name: 'resume' }, optional: true };
+        return { statusText, label: resume.open, icon: 'play', to: { name: 'resume' }, optional: true };
       return {
-        line: messages.revisedBy(shortNames([agreement.ownerName], language)),
+        statusText: messages.revisedBy(shortNames([agreement.ownerName], language)),
         label: messages.read,
         icon: 'reader-outline',
         to: 'review',

@@ -1,5 +1,5 @@
 import type { AgreementView } from '@handfast/core/api/views';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { participantsWords } from '@/lang/participants';
 import { layout, space } from '@/theme';
-import type { PageProps } from './pages';
+import type { PageProps } from './sheet-page-types';
 
 function LinkButton({ href, ...button }: Pick<ButtonProps, 'icon' | 'label'> & { href: string }): ReactNode {
   return (
@@ -41,7 +41,7 @@ function SigningProgress({ agreement }: { agreement: AgreementView }): ReactNode
         </Text>
         {phase === 'pending' && expiresAt ? (
           <Text variant="label" color="muted">
-            {participantsWords[language].expires(showDate(expiresAt, 'day', language))}
+            {participantsWords[language].expires(formatDate(expiresAt, 'day', language))}
           </Text>
         ) : null}
       </View>
@@ -49,7 +49,7 @@ function SigningProgress({ agreement }: { agreement: AgreementView }): ReactNode
   );
 }
 
-export function Overview({ agreement, show }: PageProps): ReactNode {
+export function Overview({ agreement, showPage }: PageProps): ReactNode {
   const messages = useWords(participantsWords);
   const { id, phase, currentVersion, actions, isOwner, ownerName } = agreement;
   return (
@@ -92,7 +92,7 @@ export function Overview({ agreement, show }: PageProps): ReactNode {
           <RoundButton
             icon="ellipsis-horizontal"
             label={messages.more}
-            onPress={() => show({ name: 'menu' })}
+            onPress={() => showPage({ name: 'menu' })}
           />
         )}
       </View>

@@ -8,7 +8,7 @@ import { personWords } from '@/lang/person';
 import { useAgreement } from '@/queries/agreement';
 import { NextStepFooter } from './next-step-footer';
 import { Overview } from './overview';
-import type { Page } from './pages';
+import type { Page } from './sheet-page-types';
 import { ParticipantsSheet } from './participants-sheet';
 import { PeopleList } from './people-list';
 import { RosterTools } from './roster-tools';
@@ -36,12 +36,16 @@ export function ParticipantsScreen({ agreementId }: { agreementId: string }): Re
     />
   );
   return (
-    <Screen title={words.title} trailing={add} footer={<NextStepFooter agreement={agreement} show={show} />}>
+    <Screen
+      title={words.title}
+      trailing={add}
+      footer={<NextStepFooter agreement={agreement} showPage={show} />}
+    >
       <StaleBanner query={query} />
-      <Overview agreement={agreement} show={show} />
-      <PeopleList agreement={agreement} show={show} />
-      {rosterOpen && <RosterTools agreement={agreement} show={show} />}
-      <ParticipantsSheet agreement={agreement} page={page} show={show} />
+      <Overview agreement={agreement} showPage={show} />
+      <PeopleList agreement={agreement} showPage={show} />
+      {rosterOpen && <RosterTools agreement={agreement} showPage={show} />}
+      <ParticipantsSheet agreement={agreement} page={page} showPage={show} />
     </Screen>
   );
 }

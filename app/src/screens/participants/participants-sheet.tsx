@@ -3,7 +3,7 @@ import { Sheet } from '@/components/sheet';
 import { useTextEdits } from '@/queries/drafts';
 import { MenuPage } from './menu-page';
 import { OrderPage } from './order/order-page';
-import type { AgreementPageName, Page, PageProps, PersonPageName, PersonPageProps } from './pages';
+import type { AgreementPageName, Page, PageProps, PersonPageName, PersonPageProps } from './sheet-page-types';
 import { RemovePage, ResendPage, RevokePage } from './person/confirmations';
 import { PersonForm } from './person/person-form';
 import { PersonPage } from './person/person-page';
@@ -11,8 +11,10 @@ import { CancelPage, DeletePage, ResumePage, RevisePage } from './sending/confir
 import { NewVersionPage } from './sending/new-version-page';
 import { SendPage } from './sending/send-page';
 
-function NewVersionOfSavedEdits({ agreement, show }: PageProps): ReactNode {
-  return <NewVersionPage agreement={agreement} edits={useTextEdits(agreement)} onDone={() => show(null)} />;
+function NewVersionOfSavedEdits({ agreement, showPage }: PageProps): ReactNode {
+  return (
+    <NewVersionPage agreement={agreement} edits={useTextEdits(agreement)} onDone={() => showPage(null)} />
+  );
 }
 
 const AGREEMENT_PAGES: Record<AgreementPageName, ComponentType<PageProps>> = {
@@ -47,5 +49,5 @@ function render(page: Page, props: PageProps): ReactNode {
 }
 
 export function ParticipantsSheet({ page, ...props }: PageProps & { page: Page | null }): ReactNode {
-  return <Sheet onClose={() => props.show(null)}>{page && render(page, props)}</Sheet>;
+  return <Sheet onClose={() => props.showPage(null)}>{page && render(page, props)}</Sheet>;
 }

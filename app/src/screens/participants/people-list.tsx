@@ -8,9 +8,9 @@ import { Heading, Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
 import { layout, space } from '@/theme';
-import { groupsOf, type Group } from './groups';
-import { matches } from './matches';
-import type { PageProps } from './pages';
+import { groupParticipants, type Group } from './groups';
+import { matchesSearchText } from './search';
+import type { PageProps } from './sheet-page-types';
 import { STATE_FILTERS, matchesStateFilter, type StateFilter } from './participant-filter';
 import { PersonRow } from './person/person-row';
 
@@ -23,7 +23,7 @@ function ParticipantGroup({ group, ...props }: PageProps & { group: Group }): Re
   return (
     <View style={styles.group}>
       <View style={styles.header}>
-        <Disc size={24} tone={group.tone} {...group.mark} />
+        <Disc size={24} tone={group.tone} {...group.badge} />
         <View style={[layout.fill, layout.spread]}>
           <Heading level={3} variant="labelStrong">
             {group.title}
@@ -62,11 +62,11 @@ export function PeopleList(props: PageProps): ReactNode {
 
   const hasSearch = participants.length >= MIN_COUNT_FOR_FILTERS;
   const hasStateFilter = hasSearch && phase === 'pending';
-  const groups = groupsOf(participants, language).map((group) => ({
+  const groups = groupParticipants(participants, language).map((group) => ({
     ...group,
     people: group.people
       .filter((person) => participants.indexOf(person) < rowCount)
-      .filter((person) => !hasSearch || matches(searchText, person))
+      .filter((person) => !hasSearch || matchesSearchText(searchText, person))
       .filter((person) => !hasStateFilter || matchesStateFilter(person, stateFilter)),
   }));
   const filterOptions = STATE_FILTERS.map((value) => {

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { Row, RowGroup } from '@/components/rows';
 import { useWords } from '@/contexts/preferences';
 import { orderWords } from '@/lang/order';
 import { participantsWords } from '@/lang/participants';
-import { stepsOf } from './order/steps';
-import type { PageProps } from './pages';
+import { groupBySigningStep } from './order/steps';
+import type { PageProps } from './sheet-page-types';
 import { useAddMe } from './person/use-save-person';
 
-export function RosterTools({ agreement, show }: PageProps): ReactNode {
+export function RosterTools({ agreement, showPage }: PageProps): ReactNode {
   const messages = useWords(participantsWords);
   const orderMessages = useWords(orderWords);
   const addMeMutation = useAddMe(agreement);
-  const stepCount = stepsOf(agreement.participants).length;
+  const stepCount = groupBySigningStep(agreement.participants).length;
   return (
     <>
-      <Problem error={addMeMutation.error} onRetry={addMeMutation.mutate} />
+      <ErrorNotice error={addMeMutation.error} onRetry={addMeMutation.mutate} />
       <RowGroup>
         {!agreement.participants.some(({ isYou }) => isYou) && (
           <Row
@@ -32,14 +32,14 @@ export function RosterTools({ agreement, show }: PageProps): ReactNode {
           icon="add-circle-outline"
           tone="primary"
           label={messages.addOther}
-          onPress={() => show({ name: 'add' })}
+          onPress={() => showPage({ name: 'add' })}
         />
         {agreement.requiredCount > 1 && (
           <Row
             icon="swap-vertical"
             label={orderMessages.title}
             value={stepCount ? orderMessages.stepCount(stepCount) : orderMessages.off}
-            onPress={() => show({ name: 'order' })}
+            onPress={() => showPage({ name: 'order' })}
           />
         )}
       </RowGroup>

@@ -3,11 +3,11 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/components/toast';
 import { useServices } from '@/contexts/services';
 import { useAgreementChange } from '@/queries/agreement';
-import type { PageProps } from './pages';
+import type { PageProps } from './sheet-page-types';
 
 /** A change that closes the sheet once it is made. `done` is for a result that the screen does not make plain. */
 export function usePageChange(
-  { agreement, show }: PageProps,
+  { agreement, showPage }: PageProps,
   change: (api: ApiClient) => Promise<unknown>,
   done?: string,
 ): UseMutationResult<unknown, Error, void> {
@@ -16,6 +16,6 @@ export function usePageChange(
   return useAgreementChange(agreement.id, change, () => {
     haptics.tap();
     toast(done ? { message: done } : null);
-    show(null);
+    showPage(null);
   });
 }

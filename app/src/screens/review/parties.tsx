@@ -1,7 +1,7 @@
 import type { AgreementView } from '@handfast/core/api/views';
-import { partiesOf } from '@handfast/core/ceremony/standing';
+import { listParties } from '@handfast/core/review/describe-agreement';
 import { review } from '@handfast/core/lang/review';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import type { ReactNode } from 'react';
 import { ParticipantPill } from '@/components/pill';
 import { Row, RowGroup } from '@/components/rows';
@@ -12,11 +12,11 @@ export function Parties({ agreement }: { agreement: AgreementView }): ReactNode 
   const language = useLanguage();
   return (
     <RowGroup title={`${words.parties} · ${words.progress(agreement.signedCount, agreement.requiredCount)}`}>
-      {partiesOf(agreement).map(({ id, name, role, label, isYou }) => (
+      {listParties(agreement).map(({ id, name, role, label, isYou }) => (
         <Row
           key={id}
           label={`${getDisplayName(name, language)}${isYou ? ` (${words.you})` : ''}`}
-          detail={terms[language].role[role]}
+          detail={glossary[language].role[role]}
           trailing={<ParticipantPill label={label} />}
         />
       ))}

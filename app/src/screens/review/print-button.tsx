@@ -6,7 +6,7 @@ import { useToast } from '@/components/toast';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { ceremonyWords } from '@/lang/ceremony';
-import { readingCopy } from './reading-copy';
+import { renderReadingCopyHtml } from './reading-copy';
 
 export function PrintButton({
   agreement,
@@ -20,7 +20,7 @@ export function PrintButton({
   const { print } = useServices();
   const toast = useToast();
   const printing = useMutation({
-    mutationFn: async () => print(await readingCopy(agreement, version, language)),
+    mutationFn: async () => print(await renderReadingCopyHtml(agreement, version, language)),
     onError: () => toast({ message: words.printFailed }),
   });
   return (

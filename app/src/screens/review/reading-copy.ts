@@ -1,13 +1,13 @@
 import type { AgreementView, VersionView } from '@handfast/core/api/views';
-import { nameAndRole, partiesOf } from '@handfast/core/ceremony/standing';
+import { nameAndRole, listParties } from '@handfast/core/review/describe-agreement';
 import { refuse } from '@handfast/core/errors';
-import { hashGroups } from '@handfast/core/evidence/show-hash';
-import { showVerificationCode } from '@handfast/core/evidence/verification-code';
-import { showDate } from '@handfast/core/lang/dates';
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
+import { formatVerificationCode } from '@handfast/core/evidence/verification-code';
+import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import { palette } from '@handfast/core/palette';
 import { toBlocks } from '@handfast/core/text/blocks';
 import QRCode from 'qrcode';
@@ -30,12 +30,12 @@ small { display: block; margin-top: 4pt; color: ${muted} }
 footer { display: flex; gap: 12pt; margin-top: 16pt; padding-top: 8pt; border-top: 1pt solid ${line}; break-inside: avoid }
 svg { flex: none; width: 34mm; height: 34mm }`;
 
-function element(tag: string, text: string): string {
+function renderElement(tag: string, text: string): string {
   return `<${tag} dir="auto">${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
 }
 
 /** A page to print and read. The QR code is drawn in the HTML itself, since iOS drops local image files. */
-export async function readingCopy(
+export async function renderReadingCopyHtml(
   agreement: AgreementView,
   version: VersionView,
   language: Language,
@@ -44,30 +44,30 @@ export async function readingCopy(
   if (!verifyUrl || !verificationCode || !currentVersion) refuse('no_version');
   const words = { ...review[language], ...ceremonyWords[language] };
   const isCurrent = version.id === currentVersion.id;
-  const parties = isCurrent ? partiesOf(agreement) : [];
+  const parties = isCurrent ? listParties(agreement) : [];
   return [
     `<!doctype html><html lang="${language}"><head><meta charset="utf-8">`,
-    element('title', version.title),
+    renderElement('title', version.title),
     `<style>${STYLE}</style></head><body><header>Handfast</header>`,
-    element('aside', words.readingCopy),
-    isCurrent ? '' : element('aside', words.superseded(currentVersion.number)),
-    element('h1', version.title),
-    element(
+    renderElement('aside', words.readingCopy),
+    isCurrent ? '' : renderElement('aside', words.superseded(currentVersion.number)),
+    renderElement('h1', version.title),
+    renderElement(
       'small',
-      `${words.version(version.number)} · ${words.frozen(showDate(version.frozenAt, 'full', language))}`,
+      `${words.version(version.number)} · ${words.frozen(formatDate(version.frozenAt, 'full', language))}`,
     ),
     '<main>',
-    ...toBlocks(version.body).map(({ level, text }) => element(level ? `h${level + 1}` : 'p', text)),
+    ...toBlocks(version.body).map(({ level, text }) => renderElement(level ? `h${level + 1}` : 'p', text)),
     '</main>',
-    parties.length ? element('h2', words.parties) : '',
-    ...parties.map((party) => element('p', nameAndRole(party, language))),
+    parties.length ? renderElement('h2', words.parties) : '',
+    ...parties.map((party) => renderElement('p', nameAndRole(party, language))),
     `<footer>${await QRCode.toString(verifyUrl, { type: 'svg' })}<div>`,
-    element('small', signing[language].verificationCode),
-    element('code', showVerificationCode(verificationCode)),
-    element('small', words.hash),
-    element('code', hashGroups(version.sha256).join(' ')),
-    element('small', `${words.readingCopy} ${words.verifyAt} ${verifyUrl}`),
-    element('small', terms[language].disclaimer),
+    renderElement('small', signing[language].verificationCode),
+    renderElement('code', formatVerificationCode(verificationCode)),
+    renderElement('small', words.hash),
+    renderElement('code', splitHashIntoGroups(version.sha256).join(' ')),
+    renderElement('small', `${words.readingCopy} ${words.verifyAt} ${verifyUrl}`),
+    renderElement('small', glossary[language].disclaimer),
     '</div></footer></body></html>',
   ].join('');
 }

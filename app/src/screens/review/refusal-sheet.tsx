@@ -9,7 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { AGREEMENT_LISTS_KEY } from '@/queries/agreement-list';
-import { agreementKey, useAgreementChange } from '@/queries/agreement';
+import { getAgreementQueryKey, useAgreementChange } from '@/queries/agreement';
 
 export type RefusalKind = 'decline' | 'disown';
 
@@ -43,7 +43,7 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
     await api.disown({ agreementId });
     onClose();
     router.dismissTo('/');
-    cache.removeQueries({ queryKey: agreementKey(agreementId) });
+    cache.removeQueries({ queryKey: getAgreementQueryKey(agreementId) });
     await cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
   }
 

@@ -6,11 +6,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useAnnounce } from '@/components/use-announce';
 import { useWords } from '@/contexts/preferences';
-import { orReject, useFlowOpener } from '@/queries/ceremony';
+import { throwOnStepError, useFlowOpener } from '@/queries/ceremony';
 import { layout } from '@/theme';
 import type { RefusalKind } from './refusal-sheet';
 
@@ -40,8 +40,8 @@ export function ReviewActions({
   const startMutation = useMutation({
     async mutationFn() {
       const flow = openFlow({ agreementId });
-      if (!flow.getState().ready) await orReject(flow, flow.resume());
-      await orReject(flow, flow.begin(version));
+      if (!flow.getState().isRestored) await throwOnStepError(flow, flow.resume());
+      await throwOnStepError(flow, flow.beginSigning(version));
     },
   });
   const startSigning = (): void =>
@@ -49,7 +49,7 @@ export function ReviewActions({
 
   return (
     <>
-      <Problem error={startMutation.error} onRetry={startSigning} />
+      <ErrorNotice error={startMutation.error} onRetry={startSigning} />
       {canSign && (
         <>
           <Text role="status" variant="label" color="muted" center>

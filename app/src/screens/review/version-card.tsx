@@ -1,6 +1,6 @@
 import type { VersionView } from '@handfast/core/api/views';
-import { shortHash } from '@handfast/core/evidence/show-hash';
-import { showDate } from '@handfast/core/lang/dates';
+import { shortHash } from '@handfast/core/evidence/format-hash';
+import { formatDate } from '@handfast/core/lang/dates';
 import { review } from '@handfast/core/lang/review';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -36,7 +36,7 @@ export function VersionCard({ version, computed }: { version: VersionView; compu
             <View style={[layout.lead, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
               <Text variant="strong">{messages.version(version.number)}</Text>
               <Text variant="caption" color="muted">
-                {messages.frozen(showDate(version.frozenAt, 'short', language))}
+                {messages.frozen(formatDate(version.frozenAt, 'short', language))}
               </Text>
             </View>
             <Text variant="mono" color="muted">

@@ -1,7 +1,7 @@
 import type { AgreementView, VersionView } from '@handfast/core/api/views';
-import { standingOf, yourRow } from '@handfast/core/ceremony/standing';
+import { getStatusNotice, findOwnParticipant } from '@handfast/core/review/describe-agreement';
 import { review } from '@handfast/core/lang/review';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, type ScrollView } from 'react-native';
@@ -36,8 +36,8 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
   const isCurrent = version.id === agreement.currentVersion?.id;
   const canRespond =
     isCurrent && agreement.actions.some((action) => ['sign', 'decline', 'disown'].includes(action));
-  const standing = standingOf(agreement, language);
-  const participant = yourRow(agreement);
+  const standing = getStatusNotice(agreement, language);
+  const participant = findOwnParticipant(agreement);
   const hasDeclined = participant?.inviteState === 'declined';
 
   // The notice that explains why signing stopped is at the top.
@@ -88,7 +88,7 @@ export function VersionReview({ agreement, version, banner }: VersionReviewProps
           {isCurrent && <Parties agreement={agreement} />}
         </VersionText>
         <Text variant="caption" color="muted">
-          {terms[language].disclaimer}
+          {glossary[language].disclaimer}
         </Text>
         <Text variant="label" color="muted" center>
           {review[language].end(version.number)}

@@ -1,9 +1,9 @@
-import type { ComparisonRequest } from '@handfast/core/ceremony/comparisons';
+import type { ComparisonRequest } from '@handfast/core/review/comparisons';
 import { review } from '@handfast/core/lang/review';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { MarkedText, OtherChanges } from '@/components/diff-view';
+import { AgreementBody, OtherChanges } from '@/components/diff-view';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
 import { useWords } from '@/contexts/preferences';
@@ -55,9 +55,9 @@ export function VersionText({ children, onRenderProgress, ...request }: VersionT
         </View>
       )}
       {visibleDiff && <OtherChanges diff={visibleDiff} />}
-      <MarkedText body={visibleDiff?.body ?? version.body} onRenderProgress={onRenderProgress}>
+      <AgreementBody body={visibleDiff?.body ?? version.body} onRenderProgress={onRenderProgress}>
         {children}
-      </MarkedText>
+      </AgreementBody>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { isTransient } from '@handfast/core/api/transient';
-import { codeIsDead } from '@handfast/core/ceremony/summary';
-import { explain } from '@handfast/core/lang/errors';
+import { needsNewCode } from '@handfast/core/ceremony/describe-ceremony';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import type { Instant } from '@handfast/core/time';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { CodeCountdown, CodeField } from '@/components/code-field';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
 import { signInWords } from '@/lang/sign-in';
@@ -40,13 +40,14 @@ export function CodeEntry({ expiresAt, check, resend }: CodeEntryProps): ReactNo
     checking.mutate(whole);
   };
 
-  const refusal = checking.error && !isTransient(checking.error) ? explain(checking.error, language) : null;
+  const refusal =
+    checking.error && !isTransient(checking.error) ? getErrorMessage(checking.error, language) : null;
   return (
     <>
       <CodeField value={code} onChange={setCode} onComplete={submit} error={refusal} />
-      {!codeIsDead(checking.error) && <CodeCountdown key={expiresAt} expiresAt={expiresAt} />}
-      {!refusal && <Problem error={checking.error} onRetry={() => submit(code)} />}
-      <Problem error={resending.error} onRetry={resending.mutate} />
+      {!needsNewCode(checking.error) && <CodeCountdown key={expiresAt} expiresAt={expiresAt} />}
+      {!refusal && <ErrorNotice error={checking.error} onRetry={() => submit(code)} />}
+      <ErrorNotice error={resending.error} onRetry={resending.mutate} />
       {resending.isSuccess && (
         <Notice alert tone="success" icon="checkmark-circle" message={words.codeSent} />
       )}

@@ -1,14 +1,14 @@
 import { notices } from '@handfast/core/lang/notices';
-import { terms } from '@handfast/core/lang/terms';
-import { readEmail } from '@handfast/core/people/email';
+import { glossary } from '@handfast/core/lang/glossary';
+import { parseEmail } from '@handfast/core/people/email';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
-import { Mark } from '@/components/mark';
-import { Notice, Problem } from '@/components/notice';
+import { Logo } from '@/components/logo';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
 import { useFieldErrors } from '@/components/use-field-errors';
@@ -25,25 +25,25 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, requestCode }: EmailStepProps): ReactNode {
   const messages = useWords(signInWords);
   const noticeMessages = useWords(notices);
-  const { tagline } = useWords(terms);
-  const { ended } = useSession();
+  const { tagline } = useWords(glossary);
+  const { endReason } = useSession();
   const [email, setEmail] = useState(initialEmail);
-  const codeMutation = useMutation({ mutationFn: () => requestCode(readEmail(email, 'email')) });
+  const codeMutation = useMutation({ mutationFn: () => requestCode(parseEmail(email, 'email')) });
   const errors = useFieldErrors(codeMutation.error, ['email']);
   return (
     <Screen leading={null}>
       <View style={styles.form}>
-        <Mark size={68} />
+        <Logo size={68} />
         <Heading level={1} variant="display">
           {tagline.replace('. ', '.\n')}
         </Heading>
         <Text color="muted" style={styles.pitch}>
           {messages.pitch}
         </Text>
-        {ended && <Notice alert message={messages.ended[ended]} />}
+        {endReason && <Notice alert message={messages.ended[endReason]} />}
         <Field
           label={messages.email}
-          error={errors.at.email}
+          error={errors.byField.email}
           value={email}
           onChangeText={setEmail}
           onSubmitEditing={() => codeMutation.isPending || codeMutation.mutate()}
@@ -53,7 +53,7 @@ export function EmailStep({ initialEmail, requestCode }: EmailStepProps): ReactN
           autoCorrect={false}
           enterKeyHint="send"
         />
-        <Problem error={errors.elsewhere} onRetry={codeMutation.mutate} />
+        <ErrorNotice error={errors.formError} onRetry={codeMutation.mutate} />
         <Button label={messages.sendCode} busy={codeMutation.isPending} onPress={codeMutation.mutate} />
         <Button
           kind="plain"

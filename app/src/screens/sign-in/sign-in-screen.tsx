@@ -5,7 +5,7 @@ import { Hero } from '@/components/states';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { signInWords } from '@/lang/sign-in';
-import { Onward } from '@/navigation/signed-in-only';
+import { RedirectAfterSignIn } from '@/navigation/signed-in-only';
 import { useAndroidBack } from '@/navigation/use-android-back';
 import { useSendSignInCode } from '@/queries/sign-in-code';
 import { EligibilityScreen } from '../eligibility/eligibility-screen';
@@ -32,7 +32,7 @@ function CodeStep({ email, onBack, children }: CodeStepProps): ReactNode {
 
 function SignInSteps(): ReactNode {
   const language = useLanguage();
-  const { api, start: startSession } = useSession();
+  const { api, startSession } = useSession();
   const sendSignInCode = useSendSignInCode();
   const [pendingCode, setPendingCode] = useAwaitedCode();
   const [previousEmail, setPreviousEmail] = useState('');
@@ -61,5 +61,5 @@ function SignInSteps(): ReactNode {
 export function SignInScreen(): ReactNode {
   const { account } = useSession();
   if (!account) return <SignInSteps />;
-  return account.user.eligibilityConfirmedAt ? <Onward /> : <EligibilityScreen />;
+  return account.user.eligibilityConfirmedAt ? <RedirectAfterSignIn /> : <EligibilityScreen />;
 }

@@ -4,7 +4,7 @@ import { verifyWords } from '@handfast/core/lang/verify';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
@@ -35,7 +35,7 @@ export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useC
   const words = useWords(verifyWords).copy;
   return (
     <>
-      <Problem error={mutation.error} onRetry={mutation.mutate} />
+      <ErrorNotice error={mutation.error} onRetry={mutation.mutate} />
       {mutation.data === 'unreadable' && (
         <Notice alert tone="danger" icon="alert-circle" message={words.unreadable} />
       )}

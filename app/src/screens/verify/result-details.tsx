@@ -1,6 +1,6 @@
 import type { Verification } from '@handfast/core/api/verify-views';
-import { showDate } from '@handfast/core/lang/dates';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { formatDate } from '@handfast/core/lang/dates';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { verifyWords } from '@handfast/core/lang/verify';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,8 +57,8 @@ export function Summary({ signers, sha256, result }: Verification): ReactNode {
             key={index}
             state={signedAt ? signedState : 'pending'}
             title={getDisplayName(initials, language)}
-            value={terms[language].role[role]}
-            detail={signedAt ? showDate(signedAt, 'full', language) : words.notSigned}
+            value={glossary[language].role[role]}
+            detail={signedAt ? formatDate(signedAt, 'full', language) : words.notSigned}
           />
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import type { Verification } from '@handfast/core/api/verify-views';
 import { formatStatusLine } from '@handfast/core/checker/describe-result';
 import { isRefusal } from '@handfast/core/errors';
-import { showVerificationCode, verifyUrl } from '@handfast/core/evidence/verification-code';
+import { formatVerificationCode, buildVerificationUrl } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -91,7 +91,7 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
   }
   if (!query.data) {
     return (
-      <Screen title={showVerificationCode(code)} leading={closeButton}>
+      <Screen title={formatVerificationCode(code)} leading={closeButton}>
         <Pending query={query} />
       </Screen>
     );
@@ -108,7 +108,7 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
   return (
     <Screen
       leading={closeButton}
-      trailing={service && <ShareLinkButton url={verifyUrl(service.publicUrl, code)} />}
+      trailing={service && <ShareLinkButton url={buildVerificationUrl(service.publicUrl, code)} />}
       footer={footer}
     >
       <Result verification={query.data} />

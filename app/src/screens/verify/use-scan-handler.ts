@@ -1,4 +1,4 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/services';
@@ -35,7 +35,7 @@ export function useScanHandler(onCode: (code: string) => void): ScanHandler {
   }, [hasInvalidScan]);
 
   function handleScan({ data }: { data: string }): void {
-    const code = readVerificationCode(data);
+    const code = parseVerificationCode(data);
     if (!code) return setHasInvalidScan(true);
     if (hasScanned.current || code === ignoredCode.current) return;
     hasScanned.current = true;

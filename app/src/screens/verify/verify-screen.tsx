@@ -1,4 +1,4 @@
-import { readVerificationCode } from '@handfast/core/evidence/verification-code';
+import { parseVerificationCode } from '@handfast/core/evidence/verification-code';
 import { verifyWords } from '@handfast/core/lang/verify';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function VerifyScreen({ isTab, invalidCode = '' }: VerifyScreenProps): Re
   const [isSheetOpen, setIsSheetOpen] = useState(invalidCode !== '');
 
   function submitCode(): void {
-    const code = readVerificationCode(input.text);
+    const code = parseVerificationCode(input.text);
     if (!code) return setInput({ ...input, isInvalid: true });
     Keyboard.dismiss();
     setIsSheetOpen(false);

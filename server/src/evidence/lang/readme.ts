@@ -1,5 +1,5 @@
 import { catalogue } from '@handfast/core/lang/language';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 
 interface Facts {
   status: string;
@@ -60,7 +60,7 @@ Handfast's own checker also tests the history, the parties and each passkey:
 
   npm run verify -- FILE.zip --fingerprint FINGERPRINT
 
-${terms.en.disclaimer}
+${glossary.en.disclaimer}
 `,
   ({ status, versionNumber, sha256, url, fingerprint }) => `DOSSIER DE PREUVES HANDFAST (format 1)
 
@@ -108,6 +108,6 @@ clé d’accès :
 
   npm run verify -- FICHIER.zip --fingerprint EMPREINTE
 
-${terms.fr.disclaimer}
+${glossary.fr.disclaimer}
 `,
 );

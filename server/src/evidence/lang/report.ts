@@ -1,10 +1,10 @@
 import type { FaultCode } from '@handfast/core/checker/faults';
-import { MAX_PACKAGE_BYTES, type NotCheckable } from '@handfast/core/checker/package-files';
+import { MAX_PACKAGE_BYTES, type UncheckablePackageError } from '@handfast/core/checker/package-files';
 import { catalogue } from '@handfast/core/lang/language';
 
 interface ReportWords {
   usage: string;
-  refusal: Record<NotCheckable['reason'] | 'unreadable' | 'bad_fingerprint', string>;
+  refusal: Record<UncheckablePackageError['reason'] | 'unreadable' | 'bad_fingerprint', string>;
   check: Record<'files' | 'certificate', { title: string; passed: string }>;
   fault: Record<FaultCode, (subject: string) => string>;
   intact: string;

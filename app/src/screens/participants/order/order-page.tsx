@@ -1,11 +1,11 @@
 import type { ParticipantView } from '@handfast/core/api/views';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ChoiceRow } from '@/components/choice-row';
-import { Problem } from '@/components/notice';
+import { ErrorNotice } from '@/components/notice';
 import { RoundButton } from '@/components/round-button';
 import { Row, RowGroup } from '@/components/rows';
 import { SheetPage } from '@/components/sheet';
@@ -15,25 +15,25 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { orderWords } from '@/lang/order';
 import { useAgreementChange } from '@/queries/agreement';
 import { layout, space } from '@/theme';
-import type { PageProps } from '../pages';
-import { completeSteps, idsOf, moved, stepsOf } from './steps';
+import type { PageProps } from '../sheet-page-types';
+import { assignMissingSteps, toStepIds, moveParticipant, groupBySigningStep } from './steps';
 
-export function OrderPage({ agreement, show }: PageProps): ReactNode {
+export function OrderPage({ agreement, showPage }: PageProps): ReactNode {
   const language = useLanguage();
   const words = useWords(orderWords);
-  const [inSteps, setInSteps] = useState(stepsOf(agreement.participants).length > 0);
-  const [steps, setSteps] = useState(() => completeSteps(agreement.participants));
+  const [inSteps, setInSteps] = useState(groupBySigningStep(agreement.participants).length > 0);
+  const [steps, setSteps] = useState(() => assignMissingSteps(agreement.participants));
   const [lastMove, setLastMove] = useState<string>();
   useAnnounce(lastMove);
   const saving = useAgreementChange(
     agreement.id,
-    (api) => api.setOrder({ agreementId: agreement.id, steps: inSteps ? idsOf(steps) : null }),
-    () => show(null),
+    (api) => api.setOrder({ agreementId: agreement.id, steps: inSteps ? toStepIds(steps) : null }),
+    () => showPage(null),
   );
 
   function arrow(person: ParticipantView, by: -1 | 1): ReactNode {
     const name = getDisplayName(person.name, language);
-    const next = moved(steps, person, by);
+    const next = moveParticipant(steps, person, by);
     const move = (): void => {
       if (!next) return;
       setSteps(next);
@@ -59,7 +59,7 @@ export function OrderPage({ agreement, show }: PageProps): ReactNode {
       <Card key={person.id} style={styles.person}>
         <Row
           label={getDisplayName(person.name, language)}
-          detail={terms[language].role[person.role]}
+          detail={glossary[language].role[person.role]}
           trailing={
             <>
               {arrow(person, -1)}
@@ -77,7 +77,7 @@ export function OrderPage({ agreement, show }: PageProps): ReactNode {
           {lastMove ?? words.hint}
         </Text>
       )}
-      <Problem error={saving.error} onRetry={saving.mutate} />
+      <ErrorNotice error={saving.error} onRetry={saving.mutate} />
       <Button label={words.save} busy={saving.isPending} onPress={saving.mutate} />
     </>
   );

@@ -1,12 +1,12 @@
-import { getDisplayName } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/glossary';
 import type { ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { personWords } from '@/lang/person';
-import { doneIf } from '@/queries/done-if';
-import { contactOf } from '../contact-of';
-import type { PersonPageProps } from '../pages';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
+import { formatParticipantContact } from '../format-contact';
+import type { PersonPageProps } from '../sheet-page-types';
 import { usePageChange } from '../use-page-change';
 import { useRemove } from './use-remove';
 
@@ -20,7 +20,11 @@ export function ResendPage(props: PersonPageProps): ReactNode {
     words.invited(name),
   );
   return (
-    <ConfirmPage {...words.resend(name, contactOf(person, agreement))} icon="paper-plane" action={action} />
+    <ConfirmPage
+      {...words.resend(name, formatParticipantContact(person, agreement))}
+      icon="paper-plane"
+      action={action}
+    />
   );
 }
 
@@ -33,7 +37,7 @@ export function RevokePage(props: PersonPageProps): ReactNode {
     (api) =>
       api
         .revoke({ agreementId: agreement.id, participantId: person.id })
-        .catch(doneIf('participant_revoked')),
+        .catch(ignoreRefusal('participant_revoked')),
     words.revoked(name),
   );
   return (

@@ -1,8 +1,8 @@
 import { CHANNELS, type Channel } from '@handfast/core/agreement/model';
 import { Refusal, isRefusal } from '@handfast/core/errors';
-import { explain } from '@handfast/core/lang/errors';
-import { terms } from '@handfast/core/lang/terms';
-import { readContact, showContact } from '@handfast/core/people/contact';
+import { getErrorMessage } from '@handfast/core/lang/errors';
+import { glossary } from '@handfast/core/lang/glossary';
+import { parseContact, formatContact } from '@handfast/core/people/contact';
 import { splitPastedContact } from '@handfast/core/people/email';
 import type { ReactNode } from 'react';
 import { Field } from '@/components/field';
@@ -15,9 +15,9 @@ import { CHANNEL_ICONS } from './icons';
 import type { PersonValues } from './use-save-person';
 
 /** The contact as the server will read it, once it is whole. */
-function understood(channel: Channel, typed: string, region?: string): string | null {
+function previewContact(channel: Channel, typed: string, region?: string): string | null {
   try {
-    return showContact(channel, readContact(channel, typed, region));
+    return formatContact(channel, parseContact(channel, typed, region));
   } catch (error) {
     if (isRefusal(error)) return null;
     throw error;
@@ -47,20 +47,20 @@ export function ContactFields({
         readOnly
         label={words.contact[channel]}
         value={contact}
-        hint={explain(new Refusal('contact_locked'), language)}
+        hint={getErrorMessage(new Refusal('contact_locked'), language)}
       />
     );
 
   const channels = CHANNELS.filter((value) => value === 'email' || value === channel || !noSms);
-  const shownBack = understood(channel, contact, locale.region());
+  const shownBack = previewContact(channel, contact, locale.region());
   return (
     <>
       <PickerField
         label={words.channel}
-        hint={noSms ? explain(new Refusal('sms_unavailable'), language) : undefined}
+        hint={noSms ? getErrorMessage(new Refusal('sms_unavailable'), language) : undefined}
         options={channels.map((value) => ({
           value,
-          label: terms[language].channel[value],
+          label: glossary[language].channel[value],
           icon: CHANNEL_ICONS[value],
         }))}
         value={channel}

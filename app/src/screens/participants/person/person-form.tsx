@@ -1,11 +1,11 @@
 import { ROLES } from '@handfast/core/agreement/model';
 import type { ParticipantView } from '@handfast/core/api/views';
-import { terms } from '@handfast/core/lang/terms';
+import { glossary } from '@handfast/core/lang/glossary';
 import { splitPastedContact } from '@handfast/core/people/email';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { PickerField } from '@/components/picker-field';
 import { SheetPage } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -14,14 +14,14 @@ import { useFieldErrors } from '@/components/use-field-errors';
 import { useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { personWords } from '@/lang/person';
-import { contactOf } from '../contact-of';
-import { PlaceField } from '../order/place-field';
-import { slotOf, stepsOf, usualSlot } from '../order/steps';
-import type { PageProps } from '../pages';
+import { formatParticipantContact } from '../format-contact';
+import { SigningPositionField } from '../order/signing-position-field';
+import { findSlotIndex, groupBySigningStep, getDefaultSlot } from '../order/steps';
+import type { PageProps } from '../sheet-page-types';
 import { ContactFields } from './contact-fields';
 import { ROLE_ICONS } from './icons';
 import { Suggestions } from './suggestions';
-import { stepsAround, useSavePerson, type PersonValues } from './use-save-person';
+import { getOtherSigningSteps, useSavePerson, type PersonValues } from './use-save-person';
 
 /** Splits `Name <contact>` pasted into the name field. Any other text is only a name. */
 function parseNameInput(text: string): Partial<PersonValues> {
@@ -30,9 +30,13 @@ function parseNameInput(text: string): Partial<PersonValues> {
 }
 
 /** Adds a participant, or edits the fields of `person` that the agreement's phase allows. */
-export function PersonForm({ agreement, person, show }: PageProps & { person?: ParticipantView }): ReactNode {
+export function PersonForm({
+  agreement,
+  person,
+  showPage,
+}: PageProps & { person?: ParticipantView }): ReactNode {
   const messages = useWords(personWords);
-  const { role: roleNames, roleExplained } = useWords(terms);
+  const { role: roleNames, roleExplained } = useWords(glossary);
   const { crypto } = useServices();
   const toast = useToast();
   const isRosterEditable = agreement.actions.includes('add_participant');
@@ -41,14 +45,14 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
     name: person?.name ?? '',
     role: person?.role ?? (isRosterEditable ? 'signer' : 'viewer'),
     channel: person?.channel ?? 'email',
-    contact: person ? contactOf(person, agreement) : '',
-    slot: person ? slotOf(stepsOf(agreement.participants), person.id) : null,
+    contact: person ? formatParticipantContact(person, agreement) : '',
+    slot: person ? findSlotIndex(groupBySigningStep(agreement.participants), person.id) : null,
   }));
   const [values, setValues] = useState(initialValues);
   const saveMutation = useSavePerson(agreement, values, ({ name }) => {
     const savedMessage = person ? messages.saved : messages.added(name ?? '');
     toast({ message: isRosterEditable ? savedMessage : messages.invited(name ?? '') });
-    show(null);
+    showPage(null);
   });
   const errors = useFieldErrors(saveMutation.error, ['name', 'contact']);
   const updateValues = (changes: Partial<PersonValues>): void => {
@@ -56,13 +60,13 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
     if (saveMutation.isError) saveMutation.reset();
   };
 
-  const others = stepsAround(agreement, values);
+  const others = getOtherSigningSteps(agreement, values);
   const [submitLabel, inviteLabel] = person
     ? [messages.save, messages.saveAndInvite]
     : [messages.add[values.role], messages.addAndInvite];
   const footer = (
     <>
-      <Problem error={errors.elsewhere} onRetry={saveMutation.mutate} />
+      <ErrorNotice error={errors.formError} onRetry={saveMutation.mutate} />
       <Button
         label={isRosterEditable ? submitLabel : inviteLabel}
         busy={saveMutation.isPending}
@@ -82,7 +86,7 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
       {(!person || isRosterEditable) && (
         <Field
           label={messages.name}
-          error={errors.at.name}
+          error={errors.byField.name}
           value={values.name}
           onChangeText={(name) => updateValues(person ? { name } : parseNameInput(name))}
           autoCapitalize="words"
@@ -104,7 +108,7 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
       )}
       <ContactFields
         values={values}
-        error={errors.at.contact}
+        error={errors.byField.contact}
         locked={person?.actions.includes('correct_contact') === false}
         onChange={updateValues}
       />
@@ -112,9 +116,9 @@ export function PersonForm({ agreement, person, show }: PageProps & { person?: P
         <Notice message={messages.oldLinkDies} />
       )}
       {isRosterEditable && others.length > 0 && (
-        <PlaceField
+        <SigningPositionField
           others={others}
-          slot={values.slot ?? usualSlot(others, values.role)}
+          slot={values.slot ?? getDefaultSlot(others, values.role)}
           onChange={(slot) => updateValues({ slot })}
         />
       )}

@@ -1,6 +1,6 @@
 import type { AgreementView } from '@handfast/core/api/views';
 import { buildTimeline } from '@handfast/core/history/timeline';
-import { showDate } from '@handfast/core/lang/dates';
+import { formatDate } from '@handfast/core/lang/dates';
 import { useEffect, type ReactNode } from 'react';
 import { Disc } from '@/components/disc';
 import { Row, RowGroup } from '@/components/rows';
@@ -33,7 +33,7 @@ export function PersonHistory({
           key={seq}
           leading={<Disc size={30} icon={icon} tone={tone} />}
           label={sentence}
-          detail={[showDate(at, 'short', language), detail].filter(Boolean).join(' · ')}
+          detail={[formatDate(at, 'short', language), detail].filter(Boolean).join(' · ')}
         />
       ))}
     </RowGroup>

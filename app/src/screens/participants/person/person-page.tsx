@@ -1,9 +1,9 @@
 import type { ParticipantAction } from '@handfast/core/api/views';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Labelled } from '@/components/card';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { getLabelStyle, ParticipantPill } from '@/components/pill';
 import { Row, RowGroup } from '@/components/rows';
 import { SheetPage } from '@/components/sheet';
@@ -11,11 +11,11 @@ import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { personWords } from '@/lang/person';
 import { layout } from '@/theme';
-import { contactOf } from '../contact-of';
-import { stepsOf } from '../order/steps';
-import type { PersonPageProps } from '../pages';
+import { formatParticipantContact } from '../format-contact';
+import { groupBySigningStep } from '../order/steps';
+import type { PersonPageProps } from '../sheet-page-types';
 import { PersonHistory } from './person-history';
-import { describeProblem } from './remark';
+import { describeProblem } from './participant-problem';
 import { useRemove } from './use-remove';
 
 const ACTION_LOOKS = {
@@ -27,12 +27,12 @@ const ACTION_LOOKS = {
 } as const;
 
 export function PersonPage(props: PersonPageProps): ReactNode {
-  const { agreement, person, show } = props;
+  const { agreement, person, showPage } = props;
   const language = useLanguage();
   const words = useWords(personWords);
   const removing = useRemove(props);
-  const { role, roleExplained } = terms[language];
-  const steps = stepsOf(agreement.participants);
+  const { role, roleExplained } = glossary[language];
+  const steps = groupBySigningStep(agreement.participants);
   const step = steps.findIndex((people) => people.includes(person)) + 1;
   const trouble = (agreement.isOwner || person.declineNote) && describeProblem(person, language);
   // Editing covers the contact too.
@@ -42,7 +42,7 @@ export function PersonPage(props: PersonPageProps): ReactNode {
   const run = (action: ParticipantAction): void =>
     action === 'remove' && !person.wasInvited
       ? removing.mutate()
-      : show({ name: action, participantId: person.id });
+      : showPage({ name: action, participantId: person.id });
 
   return (
     <SheetPage title={getDisplayName(person.name, language)}>
@@ -59,7 +59,9 @@ export function PersonPage(props: PersonPageProps): ReactNode {
           </Text>
         </View>
         {person.contact ? (
-          <Labelled label={words.contact[person.channel]}>{contactOf(person, agreement)}</Labelled>
+          <Labelled label={words.contact[person.channel]}>
+            {formatParticipantContact(person, agreement)}
+          </Labelled>
         ) : null}
       </Card>
       {trouble ? <Notice {...getLabelStyle(person.label)} message={trouble} /> : null}
@@ -74,7 +76,7 @@ export function PersonPage(props: PersonPageProps): ReactNode {
           />
         ))}
       </RowGroup>
-      <Problem error={removing.error} onRetry={removing.mutate} />
+      <ErrorNotice error={removing.error} onRetry={removing.mutate} />
       {agreement.actions.includes('read_history') && (
         <PersonHistory agreement={agreement} participantId={person.id} />
       )}

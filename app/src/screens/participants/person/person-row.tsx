@@ -1,5 +1,5 @@
-import { showDate } from '@handfast/core/lang/dates';
-import { getDisplayName, terms } from '@handfast/core/lang/terms';
+import { formatDate } from '@handfast/core/lang/dates';
+import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
@@ -10,15 +10,15 @@ import { Text } from '@/components/text';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
 import { layout, radius, space } from '@/theme';
-import { contactOf } from '../contact-of';
-import type { PersonPageProps } from '../pages';
+import { formatParticipantContact } from '../format-contact';
+import type { PersonPageProps } from '../sheet-page-types';
 import { CHANNEL_ICONS } from './icons';
-import { findFixAction, describeProblem } from './remark';
+import { findFixAction, describeProblem } from './participant-problem';
 
 const MIN_WIDTH_FOR_AVATAR = 350;
 
 /** Shows why this participant cannot sign, with the action that resolves it. */
-function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode {
+function BlockedReason({ person, agreement, showPage }: PersonPageProps): ReactNode {
   const language = useLanguage();
   const { background } = useColors();
   const isRelevantToOwner = !agreement.closedAt || person.deliveryFailure !== null;
@@ -39,7 +39,7 @@ function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode 
           small
           label={action.label}
           spokenLabel={`${action.label}, ${getDisplayName(person.name, language)}`}
-          onPress={() => show(action.page)}
+          onPress={() => showPage(action.page)}
         />
       )}
     </View>
@@ -47,20 +47,20 @@ function BlockedReason({ person, agreement, show }: PersonPageProps): ReactNode 
 }
 
 export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactNode {
-  const { person, agreement, show } = props;
+  const { person, agreement, showPage } = props;
   const language = useLanguage();
   const messages = useWords(participantsWords);
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   const name = getDisplayName(person.name, language);
   const signatureStatus = person.signedAt
-    ? messages.signedOn(showDate(person.signedAt, 'short', language))
-    : person.voidedVersion && terms[language].voided(person.voidedVersion);
+    ? messages.signedOn(formatDate(person.signedAt, 'short', language))
+    : person.voidedVersion && glossary[language].voided(person.voidedVersion);
   return (
     <View>
       <Pressable
         role="button"
-        onPress={() => show({ name: 'person', participantId: person.id })}
+        onPress={() => showPage({ name: 'person', participantId: person.id })}
         style={({ pressed }) => [styles.row, pressed && layout.pressed]}
       >
         {hasAvatar && <Avatar name={person.name} tone={getLabelStyle(person.label).tone} />}
@@ -73,7 +73,7 @@ export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactN
           </View>
           <View style={styles.details}>
             <Text variant="captionStrong" color="muted">
-              {terms[language].role[person.role]}
+              {glossary[language].role[person.role]}
             </Text>
             {person.contact ? (
               <View style={styles.contact}>
@@ -85,7 +85,7 @@ export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactN
                   ellipsizeMode="middle"
                   style={layout.shrink}
                 >
-                  {contactOf(person, agreement)}
+                  {formatParticipantContact(person, agreement)}
                 </Text>
               </View>
             ) : null}

@@ -1,5 +1,5 @@
 import type { AgreementView, Suggestion } from '@handfast/core/api/views';
-import { showContact } from '@handfast/core/people/contact';
+import { formatContact } from '@handfast/core/people/contact';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -9,9 +9,9 @@ import { useColors, useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { personWords } from '@/lang/person';
 import { layout, radius, space } from '@/theme';
-import { matches } from '../matches';
+import { matchesSearchText } from '../search';
 
-const MOST_SHOWN = 8;
+const MAX_SUGGESTION_COUNT = 8;
 
 interface SuggestionsProps {
   agreement: AgreementView;
@@ -28,10 +28,11 @@ export function Suggestions({ agreement, typed, onChoose }: SuggestionsProps): R
   const shown = (data?.items ?? [])
     .filter(
       (known) =>
-        matches(typed, known) && !agreement.participants.some(({ contact }) => contact === known.contact),
+        matchesSearchText(typed, known) &&
+        !agreement.participants.some(({ contact }) => contact === known.contact),
     )
-    .slice(0, MOST_SHOWN)
-    .map((known) => ({ ...known, contact: showContact(known.channel, known.contact) }));
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((known) => ({ ...known, contact: formatContact(known.channel, known.contact) }));
   if (shown.length === 0) return null;
   return (
     <View style={layout.tight}>

@@ -1,19 +1,19 @@
-import { getDisplayName } from '@handfast/core/lang/terms';
-import { explain } from '@handfast/core/lang/errors';
+import { getDisplayName } from '@handfast/core/lang/glossary';
+import { getErrorMessage } from '@handfast/core/lang/errors';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/components/toast';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { personWords } from '@/lang/person';
 import { useAgreementChange } from '@/queries/agreement';
-import { doneIf } from '@/queries/done-if';
-import type { PersonPageProps } from '../pages';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
+import type { PersonPageProps } from '../sheet-page-types';
 
 /** Someone who was not invited yet knows nothing of it, so their removal can be undone. */
 export function useRemove({
   agreement: { id: agreementId },
   person,
-  show,
+  showPage,
 }: PersonPageProps): UseMutationResult<unknown, Error, void> {
   const language = useLanguage();
   const words = useWords(personWords);
@@ -28,16 +28,17 @@ export function useRemove({
     toast({
       message,
       undo: () =>
-        restoring.mutateAsync(id).catch((error: unknown) => offerUndo(explain(error, language), id)),
+        restoring.mutateAsync(id).catch((error: unknown) => offerUndo(getErrorMessage(error, language), id)),
     });
   }
 
   return useAgreementChange(
     agreementId,
-    (api) => api.removeParticipant({ agreementId, participantId: person.id }).catch(doneIf('not_found')),
+    (api) =>
+      api.removeParticipant({ agreementId, participantId: person.id }).catch(ignoreRefusal('not_found')),
     () => {
       const message = words.removed(getDisplayName(name, language));
-      show(null);
+      showPage(null);
       if (!person.wasInvited && person.willBeInvited) offerUndo(message, crypto.randomId());
       else toast({ message });
     },

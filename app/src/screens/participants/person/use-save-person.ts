@@ -9,7 +9,15 @@ import { useServices } from '@/contexts/services';
 import { useAccount } from '@/contexts/session';
 import { participantsWords } from '@/lang/participants';
 import { useAgreementChange } from '@/queries/agreement';
-import { completeSteps, idsOf, placeAt, slotOf, stepsOf, usualSlot, without } from '../order/steps';
+import {
+  assignMissingSteps,
+  toStepIds,
+  insertAtSlot,
+  findSlotIndex,
+  groupBySigningStep,
+  getDefaultSlot,
+  removeFromSteps,
+} from '../order/steps';
 
 export interface PersonValues {
   /** Chosen on the device for someone new, so that a retry cannot add them twice. */
@@ -22,15 +30,15 @@ export interface PersonValues {
   slot: number | null;
 }
 
-type Saving = UseMutationResult<ParticipantView, Error, void>;
+type SaveMutation = UseMutationResult<ParticipantView, Error, void>;
 
 /** The steps among which this person takes a place. Empty while the order is off, and for a viewer. */
-export function stepsAround(
+export function getOtherSigningSteps(
   { participants }: AgreementView,
   { id, role }: PersonValues,
 ): ParticipantView[][] {
-  const ordered = role !== 'viewer' && stepsOf(participants).length > 0;
-  return ordered ? without(completeSteps(participants), id) : [];
+  const ordered = role !== 'viewer' && groupBySigningStep(participants).length > 0;
+  return ordered ? removeFromSteps(assignMissingSteps(participants), id) : [];
 }
 
 async function saveParticipant(
@@ -50,10 +58,10 @@ async function saveParticipant(
     return api.resend({ agreementId, participantId: id });
   }
 
-  const others = stepsAround(agreement, values);
-  const slot = chosenSlot ?? usualSlot(others, values.role);
-  if (others.length > 0 && slot !== slotOf(stepsOf(participants), id)) {
-    await api.setOrder({ agreementId, steps: idsOf(placeAt(others, saved, slot)) });
+  const others = getOtherSigningSteps(agreement, values);
+  const slot = chosenSlot ?? getDefaultSlot(others, values.role);
+  if (others.length > 0 && slot !== findSlotIndex(groupBySigningStep(participants), id)) {
+    await api.setOrder({ agreementId, steps: toStepIds(insertAtSlot(others, saved, slot)) });
   }
   return saved;
 }
@@ -62,7 +70,7 @@ export function useSavePerson(
   agreement: AgreementView,
   values: PersonValues,
   onSaved: (person: ParticipantView) => void,
-): Saving {
+): SaveMutation {
   const { locale } = useServices();
   // Fixed on mount: after a lost response, a newly added participant is in `agreement` too.
   const [isEdit] = useState(agreement.participants.some(({ id }) => id === values.id));
@@ -73,7 +81,7 @@ export function useSavePerson(
   );
 }
 
-export function useAddMe(agreement: AgreementView): Saving {
+export function useAddMe(agreement: AgreementView): SaveMutation {
   const { user } = useAccount();
   const { crypto } = useServices();
   const words = useWords(participantsWords);

@@ -7,10 +7,10 @@ import { useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { sendingWords } from '@/lang/sending';
 import { AGREEMENT_LISTS_KEY } from '@/queries/agreement-list';
-import { agreementKey } from '@/queries/agreement';
+import { getAgreementQueryKey } from '@/queries/agreement';
 import { useDraftStore, useTextEdits } from '@/queries/drafts';
-import { doneIf } from '@/queries/done-if';
-import type { PageProps } from '../pages';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
+import type { PageProps } from '../sheet-page-types';
 import { usePageChange } from '../use-page-change';
 import { useDeadline } from './use-deadline';
 
@@ -20,7 +20,7 @@ function DropsEdits(): ReactNode {
 
 export function RevisePage(props: PageProps): ReactNode {
   const action = usePageChange(props, (api) =>
-    api.revise({ agreementId: props.agreement.id }).catch(doneIf('being_revised')),
+    api.revise({ agreementId: props.agreement.id }).catch(ignoreRefusal('being_revised')),
   );
   return <ConfirmPage {...useWords(sendingWords).revise} action={action} />;
 }
@@ -32,7 +32,7 @@ export function ResumePage(props: PageProps): ReactNode {
   const edits = useTextEdits(props.agreement);
   const { expiresAt, field } = useDeadline();
   const action = usePageChange(props, async (api) => {
-    await api.resume({ agreementId, expiresAt }).catch(doneIf('out_for_signature'));
+    await api.resume({ agreementId, expiresAt }).catch(ignoreRefusal('out_for_signature'));
     await drafts.remove(agreementId);
   });
   return (
@@ -54,7 +54,7 @@ export function CancelPage(props: PageProps): ReactNode {
   const drafts = useDraftStore();
   const edits = useTextEdits(props.agreement);
   const action = usePageChange(props, async (api) => {
-    await api.cancel({ agreementId }).catch(doneIf('agreement_cancelled'));
+    await api.cancel({ agreementId }).catch(ignoreRefusal('agreement_cancelled'));
     await drafts.remove(agreementId);
   });
   return (
@@ -64,18 +64,18 @@ export function CancelPage(props: PageProps): ReactNode {
   );
 }
 
-export function DeletePage({ agreement: { id: agreementId }, show }: PageProps): ReactNode {
+export function DeletePage({ agreement: { id: agreementId }, showPage }: PageProps): ReactNode {
   const { api, cache } = useSession();
   const drafts = useDraftStore();
   const action = useMutation({
     async mutationFn() {
-      await api.deleteAgreement({ agreementId }).catch(doneIf('not_found'));
+      await api.deleteAgreement({ agreementId }).catch(ignoreRefusal('not_found'));
       await drafts.remove(agreementId);
     },
     onSuccess() {
-      show(null);
+      showPage(null);
       router.dismissTo('/');
-      cache.removeQueries({ queryKey: agreementKey(agreementId) });
+      cache.removeQueries({ queryKey: getAgreementQueryKey(agreementId) });
       void cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
     },
   });

@@ -1,14 +1,14 @@
-import { getDisplayName } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/glossary';
 import type { AgreementView } from '@handfast/core/api/views';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/disc';
-import { Notice, Problem } from '@/components/notice';
+import { Notice, ErrorNotice } from '@/components/notice';
 import { Row, RowGroup } from '@/components/rows';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
-import { joinNames } from '@/lang/people';
+import { joinNames } from '@/lang/format-names';
 import { sendingWords } from '@/lang/sending';
-import { contactOf } from '../contact-of';
+import { formatParticipantContact } from '../format-contact';
 import { useAddMe } from '../person/use-save-person';
 
 /** Who gets what and where, after a word on anyone who is left out. */
@@ -36,7 +36,7 @@ export function Invitees({
           action={me ? undefined : { label: participantsWords[language].addMe, onPress: addMe.mutate }}
         />
       )}
-      <Problem error={addMe.error} onRetry={addMe.mutate} />
+      <ErrorNotice error={addMe.error} onRetry={addMe.mutate} />
       {leftOut.length > 0 && agreement.status === 'draft' && (
         <Notice tone="warning" message={words.notInvited(joinNames(leftOut, language))} />
       )}
@@ -49,7 +49,7 @@ export function Invitees({
               key={person.id}
               leading={<Avatar name={person.name} size={36} />}
               label={getDisplayName(person.name, language)}
-              detail={`${words.asked[person.role]} · ${words.by[person.channel]} ${contactOf(person, agreement)}`}
+              detail={`${words.asked[person.role]} · ${words.by[person.channel]} ${formatParticipantContact(person, agreement)}`}
             />
           ))}
       </RowGroup>

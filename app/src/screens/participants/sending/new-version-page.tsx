@@ -1,11 +1,11 @@
-import { getDisplayName } from '@handfast/core/lang/terms';
+import { getDisplayName } from '@handfast/core/lang/glossary';
 import type { AgreementView } from '@handfast/core/api/views';
 import { EMPTY_DRAFT_TEXT, type DraftText } from '@handfast/core/text/draft';
 import { useState, type ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice } from '@/components/notice';
 import { useLanguage, useWords } from '@/contexts/preferences';
-import { joinNames } from '@/lang/people';
+import { joinNames } from '@/lang/format-names';
 import { sendingWords } from '@/lang/sending';
 import { useDraftStore } from '@/queries/drafts';
 import { usePageChange } from '../use-page-change';
@@ -29,7 +29,7 @@ export function NewVersionPage({ agreement, edits, onDone }: NewVersionPageProps
   const [number] = useState((agreement.versionNumber ?? 0) + 1);
   const { title, body } = edits ?? agreement.currentVersion ?? EMPTY_DRAFT_TEXT;
   const action = usePageChange(
-    { agreement, show: onDone },
+    { agreement, showPage: onDone },
     async (api) => {
       await api.freeze({
         agreementId: agreement.id,

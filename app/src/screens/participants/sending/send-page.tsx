@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ConfirmPage } from '@/components/confirm-page';
 import { useWords } from '@/contexts/preferences';
 import { sendingWords } from '@/lang/sending';
-import { doneIf } from '@/queries/done-if';
-import type { PageProps } from '../pages';
+import { ignoreRefusal } from '@/queries/ignore-refusal';
+import type { PageProps } from '../sheet-page-types';
 import { usePageChange } from '../use-page-change';
 import { Invitees } from './invitees';
 import { useDeadline } from './use-deadline';
@@ -14,7 +14,7 @@ export function SendPage(props: PageProps): ReactNode {
   const { expiresAt, field } = useDeadline();
   const action = usePageChange(
     props,
-    (api) => api.send({ agreementId: agreement.id, expiresAt }).catch(doneIf('out_for_signature')),
+    (api) => api.send({ agreementId: agreement.id, expiresAt }).catch(ignoreRefusal('out_for_signature')),
     words.send.done,
   );
   return (

@@ -1,8 +1,0 @@
-import { isRefusal, type ErrorCode } from '@handfast/core/errors';
-
-/** For `catch`. A call whose answer was lost meets `code` when it is retried, and that is success. */
-export function doneIf(code: ErrorCode): (error: unknown) => void {
-  return (error) => {
-    if (!isRefusal(error, code)) throw error;
-  };
-}

@@ -1,7 +1,0 @@
-import type { AgreementView, ParticipantView } from '@handfast/core/api/views';
-import { showContact } from '@handfast/core/people/contact';
-
-/** A whole number gets its spaces; a masked one is shown as it came. */
-export function contactOf({ channel, contact, isYou }: ParticipantView, { isOwner }: AgreementView): string {
-  return contact && (isOwner || isYou) ? showContact(channel, contact) : (contact ?? '');
-}

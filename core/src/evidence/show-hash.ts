@@ -1,8 +1,0 @@
-export function shortHash(hash: string): string {
-  return hash.slice(0, 8);
-}
-
-/** Groups of eight, which people can compare by eye. */
-export function hashGroups(hash: string): string[] {
-  return hash.match(/.{1,8}/g) ?? [];
-}
