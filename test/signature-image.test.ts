@@ -21,8 +21,8 @@ test('a stroke is unbroken dark ink on a clear ground, cropped to its extent', a
       [300, 50],
     ],
   ]);
-  expect([image.width, image.height]).toEqual([448, 48]);
-  for (let x = 24; x <= 424; x++) expect(image.at(x, 24)).toEqual([0x10, 0x26, 0x4a, 255]);
+  expect([image.width, image.height]).toEqual([336, 36]);
+  for (let x = 18; x <= 318; x++) expect(image.at(x, 18)).toEqual([0x10, 0x26, 0x4a, 255]);
   expect(image.at(200, 10)[3]).toBe(0);
 });
 

@@ -2,6 +2,9 @@
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// Only an optional import of the gesture handler, which `runOnJS` gestures do not use. It has 1,100 files to transform.
+jest.mock('react-native-reanimated', () => ({}));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -67,17 +67,13 @@ test('a witness invited by SMS waits on Review, then signs when the turn comes',
   await expect(getHeading(page, 'You signed version 1 as a witness')).toBeVisible();
 });
 
-test('a new version replaces an open receipt with the changes since the signed version', async ({
-  page,
-  backend,
-}) => {
+test('a new version replaces an open receipt with a pointer to the newer link', async ({ page, backend }) => {
   const { owner, guest, agreementId } = await createLoan(backend, { participants: [createPerson('Sam')] });
   await page.clock.install();
   await signOnGuestPages(page, backend, guest);
   await sendNextVersion(backend, owner, agreementId, buildLoanBody('€200', 'twelve'));
   await page.clock.fastForward(5_000);
-  await expect(page.getByRole('insertion')).toHaveText('Added: €200');
-  await expect(page.getByText('Since the version you signed')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'There is a newer link' })).toBeVisible();
 });
 
 test('a guest whose address has a passkey signs with it', async ({ page, backend }) => {

@@ -15,6 +15,22 @@ export function getAgreementQueryKey(agreementId: string, ...rest: unknown[]): u
   return ['agreement', agreementId, ...rest];
 }
 
+function buildAgreementQuery(
+  api: ApiClient,
+  agreementId: string,
+): { queryKey: unknown[]; queryFn(): Promise<AgreementView> } {
+  return { queryKey: getAgreementQueryKey(agreementId), queryFn: () => api.getAgreement({ agreementId }) };
+}
+
+/** Starts the request before navigating, so that it overlaps the rendering of the next screen. */
+export function usePrefetchAgreement(): (agreementId: string) => void {
+  const { api, cache } = useSession();
+  return useCallback(
+    (agreementId) => void cache.prefetchQuery(buildAgreementQuery(api, agreementId)),
+    [api, cache],
+  );
+}
+
 type AgreementQuery = Pick<UseQueryResult<AgreementView>, 'data' | 'error' | 'refetch'>;
 
 /**
@@ -25,8 +41,7 @@ export function useAgreement(agreementId: string, { live = false } = {}): Agreem
   const { api } = useSession();
   const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
-    queryKey: getAgreementQueryKey(agreementId),
-    queryFn: () => api.getAgreement({ agreementId }),
+    ...buildAgreementQuery(api, agreementId),
     refetchInterval: ({ state }) =>
       live && isFocused && !state.data?.closedAt && !isRefusal(state.error, 'not_found') && POLL_INTERVAL_MS,
   });

@@ -37,11 +37,12 @@ const PHASE_REASON: Record<Phase, ErrorCode> = {
 
 const checkPhase = ({ phase }: GuardContext, ...phases: Phase[]): GuardResult =>
   phases.includes(phase) ? null : PHASE_REASON[phase];
-const checkOwnerInPhase = (at: GuardContext, ...phases: Phase[]): GuardResult =>
-  at.isOwner ? checkPhase(at, ...phases) : 'owner_only';
+const checkOwnerInPhase = (guardContext: GuardContext, ...phases: Phase[]): GuardResult =>
+  guardContext.isOwner ? checkPhase(guardContext, ...phases) : 'owner_only';
 const checkSigningRole = ({ role }: GuardContext): GuardResult =>
   role === 'signer' || role === 'witness' ? null : 'role_forbids';
-const checkOwnerOrSigningRole = (at: GuardContext): GuardResult => (at.isOwner ? null : checkSigningRole(at));
+const checkOwnerOrSigningRole = (guardContext: GuardContext): GuardResult =>
+  guardContext.isOwner ? null : checkSigningRole(guardContext);
 const checkVersionExists = ({ state }: GuardContext): GuardResult => (state.version ? null : 'no_version');
 const checkNotErased = (row: Participant): GuardResult => (row.erasedAt ? 'participant_erased' : null);
 
@@ -67,48 +68,61 @@ function checkContactUnlocked({ state }: GuardContext, row: Participant): GuardR
   return signers.some(({ id }) => id === row.id) || reliedOn ? 'contact_locked' : null;
 }
 
-export const AGREEMENT_GUARDS: Record<AgreementAction, (at: GuardContext) => GuardResult> = {
-  freeze: (at) => checkOwnerInPhase(at, 'draft', 'revising'),
-  add_participant: (at) => checkOwnerInPhase(at, 'draft', 'revising'),
-  add_viewer: (at) => checkOwnerInPhase(at, 'draft', 'revising', 'pending'),
-  send: (at) => checkOwnerInPhase(at, 'draft') ?? checkVersionExists(at) ?? findRosterError(at.state),
-  revise: (at) => checkOwnerInPhase(at, 'pending'),
-  resume: (at) => checkOwnerInPhase(at, 'revising') ?? (rosterChanged(at.state) ? 'roster_changed' : null),
-  cancel: (at) => checkOwnerInPhase(at, 'pending', 'revising'),
-  delete: (at) => checkOwnerInPhase(at, 'draft'),
-  copy: (at) => checkPhase(at, 'completed', 'cancelled', 'expired'),
-  sign: (at) =>
-    (at.row && findCurrentSignature(at.state, at.row.id) ? 'already_signed' : null) ??
-    checkSigningRole(at) ??
-    checkPhase(at, 'pending') ??
-    checkActiveInvitation(at) ??
-    (listPartiesInTurn(at.state).some(({ id }) => id === at.row?.id) ? null : 'not_your_turn'),
-  decline: (at) => checkSigningRole(at) ?? checkPhase(at, 'pending') ?? checkActiveInvitation(at),
-  disown: (at) => (at.isOwner ? 'role_forbids' : checkActiveInvitation(at)),
+export const AGREEMENT_GUARDS: Record<AgreementAction, (guardContext: GuardContext) => GuardResult> = {
+  freeze: (guardContext) => checkOwnerInPhase(guardContext, 'draft', 'revising'),
+  add_participant: (guardContext) => checkOwnerInPhase(guardContext, 'draft', 'revising'),
+  add_viewer: (guardContext) => checkOwnerInPhase(guardContext, 'draft', 'revising', 'pending'),
+  send: (guardContext) =>
+    checkOwnerInPhase(guardContext, 'draft') ??
+    checkVersionExists(guardContext) ??
+    findRosterError(guardContext.state),
+  revise: (guardContext) => checkOwnerInPhase(guardContext, 'pending'),
+  resume: (guardContext) =>
+    checkOwnerInPhase(guardContext, 'revising') ??
+    (rosterChanged(guardContext.state) ? 'roster_changed' : null),
+  cancel: (guardContext) => checkOwnerInPhase(guardContext, 'pending', 'revising'),
+  delete: (guardContext) => checkOwnerInPhase(guardContext, 'draft'),
+  copy: (guardContext) => checkPhase(guardContext, 'completed', 'cancelled', 'expired'),
+  sign: (guardContext) =>
+    (guardContext.row && findCurrentSignature(guardContext.state, guardContext.row.id)
+      ? 'already_signed'
+      : null) ??
+    checkSigningRole(guardContext) ??
+    checkPhase(guardContext, 'pending') ??
+    checkActiveInvitation(guardContext) ??
+    (listPartiesInTurn(guardContext.state).some(({ id }) => id === guardContext.row?.id)
+      ? null
+      : 'not_your_turn'),
+  decline: (guardContext) =>
+    checkSigningRole(guardContext) ??
+    checkPhase(guardContext, 'pending') ??
+    checkActiveInvitation(guardContext),
+  disown: (guardContext) => (guardContext.isOwner ? 'role_forbids' : checkActiveInvitation(guardContext)),
   read_history: checkOwnerOrSigningRole,
   export_pdf: checkVersionExists,
-  export_evidence: (at) => checkOwnerOrSigningRole(at) ?? (at.phase === 'draft' ? 'not_sent_yet' : null),
+  export_evidence: (guardContext) =>
+    checkOwnerOrSigningRole(guardContext) ?? (guardContext.phase === 'draft' ? 'not_sent_yet' : null),
 };
 
 export const PARTICIPANT_GUARDS: Record<
   ParticipantAction,
-  (at: GuardContext, row: Participant) => GuardResult
+  (guardContext: GuardContext, row: Participant) => GuardResult
 > = {
-  edit: (at, row) => checkOwnerInPhase(at, 'draft', 'revising') ?? checkNotErased(row),
-  correct_contact: (at, row) =>
-    checkOwnerInPhase(at, 'draft', 'revising', 'pending') ??
+  edit: (guardContext, row) => checkOwnerInPhase(guardContext, 'draft', 'revising') ?? checkNotErased(row),
+  correct_contact: (guardContext, row) =>
+    checkOwnerInPhase(guardContext, 'draft', 'revising', 'pending') ??
     checkNotErased(row) ??
-    checkContactUnlocked(at, row),
-  remove: (at) => checkOwnerInPhase(at, 'draft', 'revising'),
-  resend: (at, row) =>
-    checkOwnerInPhase(at, 'pending') ??
+    checkContactUnlocked(guardContext, row),
+  remove: (guardContext) => checkOwnerInPhase(guardContext, 'draft', 'revising'),
+  resend: (guardContext, row) =>
+    checkOwnerInPhase(guardContext, 'pending') ??
     checkNotErased(row) ??
     (row.bar && `participant_${row.bar}`) ??
     checkInviteState(row, 'declined', 'revoked'),
-  revoke: (at, row) =>
-    (sentRole(at.state, row) === 'viewer'
-      ? checkOwnerInPhase(at, at.phase)
-      : checkOwnerInPhase(at, 'pending', 'revising')) ??
+  revoke: (guardContext, row) =>
+    (sentRole(guardContext.state, row) === 'viewer'
+      ? checkOwnerInPhase(guardContext, guardContext.phase)
+      : checkOwnerInPhase(guardContext, 'pending', 'revising')) ??
     checkNotErased(row) ??
     checkInviteState(row, 'declined'),
 };
@@ -117,37 +131,39 @@ export function createGuardContext({ state, now }: AgreementSnapshot, standing: 
   return { state, now, ...standing, phase: phaseOf(state.agreement, now) };
 }
 
-export function requireGuardContext(moment: AgreementSnapshot, caller: Caller): GuardContext {
-  return createGuardContext(moment, requireCallerAccess(moment.state, caller));
+export function requireGuardContext(snapshot: AgreementSnapshot, caller: Caller): GuardContext {
+  return createGuardContext(snapshot, requireCallerAccess(snapshot.state, caller));
 }
 
 export function authorizeAction(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   action: AgreementAction,
 ): GuardContext {
-  const situation = requireGuardContext(moment, caller);
-  refuseIf(AGREEMENT_GUARDS[action](situation));
-  return situation;
+  const guardContext = requireGuardContext(snapshot, caller);
+  refuseIf(AGREEMENT_GUARDS[action](guardContext));
+  return guardContext;
 }
 
 /** One of the owner's rows, for an action whose guard comes next. */
 export function getParticipantAsOwner(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   participantId: string,
 ): Participant {
-  if (!requireCallerAccess(moment.state, caller).isOwner) refuse('owner_only');
-  return listCurrentParticipants(moment.state).find(({ id }) => id === participantId) ?? refuse('not_found');
+  if (!requireCallerAccess(snapshot.state, caller).isOwner) refuse('owner_only');
+  return (
+    listCurrentParticipants(snapshot.state).find(({ id }) => id === participantId) ?? refuse('not_found')
+  );
 }
 
 export function authorizeParticipantAction(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   action: ParticipantAction,
   participantId: string,
 ): Participant {
-  const row = getParticipantAsOwner(moment, caller, participantId);
-  refuseIf(PARTICIPANT_GUARDS[action](requireGuardContext(moment, caller), row));
+  const row = getParticipantAsOwner(snapshot, caller, participantId);
+  refuseIf(PARTICIPANT_GUARDS[action](requireGuardContext(snapshot, caller), row));
   return row;
 }

@@ -26,12 +26,16 @@ export function newLink(id: string, row: Participant, now: Instant): Link {
 
 /** The holder of a link or a ceremony. If they have lost access, the refusal says why. */
 export function requireInvitee(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   held: Pick<Link, 'participantId' | 'accessEpoch'>,
 ): InviteeContext {
-  const row = moment.state.participants.find(({ id }) => id === held.participantId) ?? refuse('not_found');
+  const row = snapshot.state.participants.find(({ id }) => id === held.participantId) ?? refuse('not_found');
   refuseIf(findAccessError(row, held.accessEpoch));
-  const situation = createGuardContext(moment, { isOwner: false, row, role: sentRole(moment.state, row) });
+  const situation = createGuardContext(snapshot, {
+    isOwner: false,
+    row,
+    role: sentRole(snapshot.state, row),
+  });
   return { ...situation, row, contact: row.contact ?? refuse('not_found') };
 }
 
@@ -40,19 +44,19 @@ function findLinkError({ row, now }: InviteeContext, link: Link): ErrorCode | nu
   return link.expiresAt <= now ? 'link_expired' : null;
 }
 
-export function requireValidLink(moment: AgreementSnapshot, link: Link): InviteeContext {
-  const invitee = requireInvitee(moment, link);
+export function requireValidLink(snapshot: AgreementSnapshot, link: Link): InviteeContext {
+  const invitee = requireInvitee(snapshot, link);
   refuseIf(findLinkError(invitee, link));
   return invitee;
 }
 
 /** Changes nothing and logs nothing: mail scanners load links. */
 export function buildLandingView(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   link: Link,
   account: AccountCaller | null,
 ): Landing {
-  const { state, row, contact, phase } = requireValidLink(moment, link);
+  const { state, row, contact, phase } = requireValidLink(snapshot, link);
   return {
     title: state.agreement.title,
     phase,

@@ -1,7 +1,8 @@
 import { buildCurves, PAD, type Curve, type Drawing, type Point } from './drawing';
 import { encodeIndexedPng, MAX_ALPHA_LEVEL, type Deflate, type AlphaBitmap } from './png-encoder';
 
-const PIXELS_PER_UNIT = 2;
+/** About two pixels per point of a phone's pad, and more than the PDF prints. */
+const PIXELS_PER_UNIT = 1.5;
 const MARGIN = 12;
 const RADIUS = (PAD.penWidth * PIXELS_PER_UNIT) / 2;
 

@@ -16,12 +16,12 @@ import { throwIfSigningRefused } from './steps';
 // How a ceremony begins and ends. What lies between is in steps.ts and sign.ts.
 
 /** A link opens a ceremony in any status, since a guest needs one to read. An account needs one only to sign. */
-function resolveInvitee(moment: AgreementSnapshot, from: Link | AccountCaller): InviteeContext {
-  if (!('kind' in from)) return requireValidLink(moment, from);
-  const situation = requireGuardContext(moment, from);
+function resolveInvitee(snapshot: AgreementSnapshot, from: Link | AccountCaller): InviteeContext {
+  if (!('kind' in from)) return requireValidLink(snapshot, from);
+  const situation = requireGuardContext(snapshot, from);
   const row = situation.row ?? refuse('role_forbids');
-  throwIfSigningRefused(moment, row.id, AGREEMENT_GUARDS.sign(situation));
-  return requireInvitee(moment, { participantId: row.id, accessEpoch: row.accessEpoch });
+  throwIfSigningRefused(snapshot, row.id, AGREEMENT_GUARDS.sign(situation));
+  return requireInvitee(snapshot, { participantId: row.id, accessEpoch: row.accessEpoch });
 }
 
 export function startCeremony(

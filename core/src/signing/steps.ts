@@ -43,9 +43,9 @@ export function logSkips(change: Change, ceremony: Ceremony, skips: Skip[]): Cer
 }
 
 /** Why this ceremony cannot sign now. */
-export function findSigningError(moment: AgreementSnapshot, ceremony: Ceremony): ErrorCode | null {
-  const invitee = requireInvitee(moment, ceremony);
-  const ended = ceremony.abandonedAt || ceremony.round !== moment.state.agreement.round;
+export function findSigningError(snapshot: AgreementSnapshot, ceremony: Ceremony): ErrorCode | null {
+  const invitee = requireInvitee(snapshot, ceremony);
+  const ended = ceremony.abandonedAt || ceremony.round !== snapshot.state.agreement.round;
   return (
     AGREEMENT_GUARDS.sign(invitee) ??
     (ended ? 'ceremony_ended' : null) ??
@@ -55,15 +55,15 @@ export function findSigningError(moment: AgreementSnapshot, ceremony: Ceremony):
 
 /** "Already signed" carries the receipt, so that a retry after a time-out ends well. */
 export function throwIfSigningRefused(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   participantId: string,
   reason: ErrorCode | null,
 ): void {
-  if (reason) refuse(reason, { receipt: findReceipt(moment, participantId) ?? undefined });
+  if (reason) refuse(reason, { receipt: findReceipt(snapshot, participantId) ?? undefined });
 }
 
-export function requireCanSign(moment: AgreementSnapshot, ceremony: Ceremony): void {
-  throwIfSigningRefused(moment, ceremony.participantId, findSigningError(moment, ceremony));
+export function requireCanSign(snapshot: AgreementSnapshot, ceremony: Ceremony): void {
+  throwIfSigningRefused(snapshot, ceremony.participantId, findSigningError(snapshot, ceremony));
 }
 
 export function getStatementSource(
@@ -84,10 +84,10 @@ export function getStatementSource(
 }
 
 /** The statement that the passkey is to sign, if that is the next step. */
-export function passkeyStatement(moment: AgreementSnapshot, attempt: CeremonyContext): StatementSource {
-  requireCanSign(moment, attempt.ceremony);
+export function passkeyStatement(snapshot: AgreementSnapshot, attempt: CeremonyContext): StatementSource {
+  requireCanSign(snapshot, attempt.ceremony);
   if (nextFactor(attempt) !== 'passkey') refuse('step_out_of_order');
-  return getStatementSource(moment, attempt.ceremony);
+  return getStatementSource(snapshot, attempt.ceremony);
 }
 
 // Each step gives the ceremony as it stands afterwards.

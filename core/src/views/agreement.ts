@@ -13,10 +13,10 @@ import { findBlocker, findBlockedParticipant } from './blocker';
 import { listParticipantStatuses, toParticipantView, type ParticipantStatus } from './participants';
 import { versionView } from './versions';
 
-function summarize(at: GuardContext, places: ParticipantStatus[]): AgreementSummary {
-  const { state, now, phase, isOwner } = at;
+function summarize(guardContext: GuardContext, statuses: ParticipantStatus[]): AgreementSummary {
+  const { state, now, phase, isOwner } = guardContext;
   const { id, title, updatedAt, expiresAt } = state.agreement;
-  const required = places.filter(({ row }) => row.role !== 'viewer');
+  const required = statuses.filter(({ row }) => row.role !== 'viewer');
   return {
     id,
     title,
@@ -26,34 +26,36 @@ function summarize(at: GuardContext, places: ParticipantStatus[]): AgreementSumm
     versionNumber: state.version?.number ?? null,
     signedCount: required.filter(({ row }) => findCurrentSignature(state, row.id)).length,
     requiredCount: required.length,
-    yourTurn: !AGREEMENT_GUARDS.sign(at),
-    waitingFor: places.filter(({ theirTurn }) => theirTurn).map(({ row }) => row.name),
-    trouble: (phase === 'pending' && findBlockedParticipant(at, places)?.label) || null,
+    yourTurn: !AGREEMENT_GUARDS.sign(guardContext),
+    waitingFor: statuses.filter(({ theirTurn }) => theirTurn).map(({ row }) => row.name),
+    trouble: (phase === 'pending' && findBlockedParticipant(guardContext, statuses)?.label) || null,
     updatedAt,
     expiresAt,
   };
 }
 
-export function agreementSummary(moment: AgreementSnapshot, caller: Caller): AgreementSummary {
-  const at = requireGuardContext(moment, caller);
-  return summarize(at, listParticipantStatuses(at));
+export function agreementSummary(snapshot: AgreementSnapshot, caller: Caller): AgreementSummary {
+  const guardContext = requireGuardContext(snapshot, caller);
+  return summarize(guardContext, listParticipantStatuses(guardContext));
 }
 
 export function agreementView(change: Change, caller: Caller): AgreementView {
-  const at = requireGuardContext(change, caller);
-  const { agreement, owner, version } = at.state;
-  const places = listParticipantStatuses(at);
+  const guardContext = requireGuardContext(change, caller);
+  const { agreement, owner, version } = guardContext.state;
+  const statuses = listParticipantStatuses(guardContext);
   const actions = Object.keys(AGREEMENT_GUARDS) as AgreementAction[];
   return {
-    ...summarize(at, places),
+    ...summarize(guardContext, statuses),
     ownerName: owner.legalName,
     verificationCode: version && agreement.verificationCode,
     verifyUrl: version && buildVerificationUrl(change.context.publicUrl, agreement.verificationCode),
     createdAt: agreement.createdAt,
-    closedAt: closedAt(agreement, at.now),
+    closedAt: closedAt(agreement, guardContext.now),
     currentVersion: version && versionView(version),
-    participants: places.map((place) => toParticipantView(at, caller, place)),
-    actions: actions.filter((action) => !AGREEMENT_GUARDS[action](at)),
-    blocker: findBlocker(at, places),
+    participants: statuses.map((participantStatus) =>
+      toParticipantView(guardContext, caller, participantStatus),
+    ),
+    actions: actions.filter((action) => !AGREEMENT_GUARDS[action](guardContext)),
+    blocker: findBlocker(guardContext, statuses),
   };
 }

@@ -6,27 +6,33 @@ import { listAllowedRemedies, type ParticipantStatus } from './participants';
 
 /** The first signer or witness who cannot sign as things stand. Someone in the app needs no link of their own. */
 export function findBlockedParticipant(
-  at: GuardContext,
-  places: ParticipantStatus[],
+  guardContext: GuardContext,
+  statuses: ParticipantStatus[],
 ): ParticipantStatus | undefined {
-  const canSignHere = AGREEMENT_GUARDS.sign(at) ? null : at.row?.id;
-  return places.find(
+  const canSignHere = AGREEMENT_GUARDS.sign(guardContext) ? null : guardContext.row?.id;
+  return statuses.find(
     ({ row, label }) => row.role !== 'viewer' && row.id !== canSignHere && isBlockedLabel(label),
   );
 }
 
-function getRemedy(at: GuardContext, place: ParticipantStatus): Remedy | null {
+function getRemedy(guardContext: GuardContext, participantStatus: ParticipantStatus): Remedy | null {
   // For a participant who is not blocked, resending serves as a reminder.
-  return at.isOwner ? (listAllowedRemedies(at, place)[0] ?? 'resend') : null;
+  return guardContext.isOwner ? (listAllowedRemedies(guardContext, participantStatus)[0] ?? 'resend') : null;
 }
 
-function pendingBlocker(at: GuardContext, places: ParticipantStatus[]): Blocker | null {
-  const trouble = findBlockedParticipant(at, places);
+function pendingBlocker(guardContext: GuardContext, statuses: ParticipantStatus[]): Blocker | null {
+  const trouble = findBlockedParticipant(guardContext, statuses);
   // A signature made now would be voided by the revision that the owner has to make.
-  const mustRevise = trouble && getRemedy(at, trouble) === 'revise';
-  if (!AGREEMENT_GUARDS.sign(at) && !mustRevise) return { kind: 'your_turn' };
-  const place = trouble ?? places.find(({ theirTurn }) => theirTurn);
-  return place ? { kind: 'participant', participantId: place.row.id, remedy: getRemedy(at, place) } : null;
+  const mustRevise = trouble && getRemedy(guardContext, trouble) === 'revise';
+  if (!AGREEMENT_GUARDS.sign(guardContext) && !mustRevise) return { kind: 'your_turn' };
+  const participantStatus = trouble ?? statuses.find(({ theirTurn }) => theirTurn);
+  return participantStatus
+    ? {
+        kind: 'participant',
+        participantId: participantStatus.row.id,
+        remedy: getRemedy(guardContext, participantStatus),
+      }
+    : null;
 }
 
 function findDraftBlocker({ state, phase }: GuardContext): Blocker {
@@ -37,8 +43,8 @@ function findDraftBlocker({ state, phase }: GuardContext): Blocker {
   return { kind: rosterChanged(state) ? 'roster_changed' : 'being_revised' };
 }
 
-export function findBlocker(situation: GuardContext, places: ParticipantStatus[]): Blocker | null {
-  if (situation.phase === 'pending') return pendingBlocker(situation, places);
-  if (situation.state.agreement.status !== 'draft') return null;
-  return situation.isOwner ? findDraftBlocker(situation) : { kind: 'being_revised' };
+export function findBlocker(guardContext: GuardContext, statuses: ParticipantStatus[]): Blocker | null {
+  if (guardContext.phase === 'pending') return pendingBlocker(guardContext, statuses);
+  if (guardContext.state.agreement.status !== 'draft') return null;
+  return guardContext.isOwner ? findDraftBlocker(guardContext) : { kind: 'being_revised' };
 }

@@ -5,11 +5,11 @@ import { glossary } from '../lang/glossary';
 import { impliedSkips, nextFactor, findSigningError, type CeremonyContext } from '../signing/steps';
 import { findReceipt } from './receipt';
 
-export function ceremonyView(moment: AgreementSnapshot, attempt: CeremonyContext): CeremonyView {
+export function ceremonyView(snapshot: AgreementSnapshot, attempt: CeremonyContext): CeremonyView {
   const { ceremony } = attempt;
   const { agreementId, participantId, versionId, surface, language, factors } = ceremony;
-  const { row, role } = requireInvitee(moment, ceremony);
-  const receipt = findReceipt(moment, participantId);
+  const { row, role } = requireInvitee(snapshot, ceremony);
+  const receipt = findReceipt(snapshot, participantId);
   const unsignedStep = row.declaredName ? nextFactor(attempt) : 'eligibility';
   return {
     ceremonyId: ceremony.id,
@@ -23,7 +23,7 @@ export function ceremonyView(moment: AgreementSnapshot, attempt: CeremonyContext
     skips: [...ceremony.skips, ...impliedSkips(attempt)],
     declaredName: row.declaredName,
     consent: role === 'signer' || role === 'witness' ? glossary[language].consent[role] : null,
-    blocked: findSigningError(moment, ceremony),
+    blocked: findSigningError(snapshot, ceremony),
     receipt,
   };
 }

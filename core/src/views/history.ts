@@ -16,22 +16,22 @@ function getVisibleNames({ state, isOwner }: GuardContext): History['people'] {
   );
 }
 
-export function historyView(moment: AgreementSnapshot, caller: Caller, events: AgreementEvent[]): History {
-  const at = authorizeAction(moment, caller, 'read_history');
-  const notes = at.state.participants.flatMap((row) => row.declineNotes).filter(({ text }) => text);
+export function historyView(snapshot: AgreementSnapshot, caller: Caller, events: AgreementEvent[]): History {
+  const guardContext = authorizeAction(snapshot, caller, 'read_history');
+  const notes = guardContext.state.participants.flatMap((row) => row.declineNotes).filter(({ text }) => text);
   return {
     items: events,
-    people: getVisibleNames(at),
+    people: getVisibleNames(guardContext),
     notes: Object.fromEntries(notes.map(({ seq, text }) => [seq, text])),
   };
 }
 
 export function buildSignatureViews(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   signatures: (Signature & Pick<SignatureView, 'drawnImagePng'>)[],
 ): SignatureView[] {
-  const people = getVisibleNames(authorizeAction(moment, caller, 'read_history'));
+  const people = getVisibleNames(authorizeAction(snapshot, caller, 'read_history'));
   return signatures.map((signature) => {
     const name = people[signature.participantId] ?? null;
     return {

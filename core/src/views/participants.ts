@@ -29,9 +29,9 @@ function isEditing({ isOwner, state }: GuardContext): boolean {
 }
 
 /** The owner of a draft sees the rows being edited. Everyone else sees the roster that was sent. */
-function listVisibleParticipants(at: GuardContext): Participant[] {
-  const { state } = at;
-  if (isEditing(at))
+function listVisibleParticipants(guardContext: GuardContext): Participant[] {
+  const { state } = guardContext;
+  if (isEditing(guardContext))
     return [...draftRoster(state), ...listCurrentParticipants(state).filter(({ role }) => role === 'viewer')];
   const parties = sealedRoster(state).flatMap(({ id, name, role, order }) => {
     const row = state.participants.find((participant) => participant.id === id);
@@ -50,43 +50,52 @@ function findVoidedVersionNumber({ state }: GuardContext, { id }: Participant): 
   return numbers.length === 0 || findCurrentSignature(state, id) ? null : Math.max(...numbers);
 }
 
-function getParticipantLabel(at: GuardContext, row: Participant, theirTurn: boolean): ParticipantLabel {
+function getParticipantLabel(
+  guardContext: GuardContext,
+  row: Participant,
+  theirTurn: boolean,
+): ParticipantLabel {
   if (row.erasedAt && row.inviteState !== 'signed') return 'erased';
   if (!hasActiveInvitation(row)) return row.bar ?? row.inviteState;
   if (row.deliveryFailure) return 'not_delivered';
-  if (at.phase !== 'pending') return row.inviteState;
+  if (guardContext.phase !== 'pending') return row.inviteState;
   if (row.role !== 'viewer' && !theirTurn) return 'waiting';
-  if (row.linkSentAt && addMilliseconds(row.linkSentAt, LIFETIME.link) <= at.now) return 'link_expired';
-  return theirTurn && findVoidedVersionNumber(at, row) ? 'must_sign_again' : row.inviteState;
+  if (row.linkSentAt && addMilliseconds(row.linkSentAt, LIFETIME.link) <= guardContext.now)
+    return 'link_expired';
+  return theirTurn && findVoidedVersionNumber(guardContext, row) ? 'must_sign_again' : row.inviteState;
 }
 
-export function listParticipantStatuses(at: GuardContext): ParticipantStatus[] {
-  const turn = new Set(at.phase === 'pending' ? listPartiesInTurn(at.state).map(({ id }) => id) : []);
-  return listVisibleParticipants(at).map((row) => ({
+export function listParticipantStatuses(guardContext: GuardContext): ParticipantStatus[] {
+  const turn = new Set(
+    guardContext.phase === 'pending' ? listPartiesInTurn(guardContext.state).map(({ id }) => id) : [],
+  );
+  return listVisibleParticipants(guardContext).map((row) => ({
     row,
     theirTurn: turn.has(row.id),
-    label: getParticipantLabel(at, row, turn.has(row.id)),
+    label: getParticipantLabel(guardContext, row, turn.has(row.id)),
   }));
 }
 
-export function listAllowedRemedies(at: GuardContext, { row, label }: ParticipantStatus): Remedy[] {
+export function listAllowedRemedies(guardContext: GuardContext, { row, label }: ParticipantStatus): Remedy[] {
   const isTemporaryFailure = label === 'not_delivered' && row.deliveryFailure === 'unreachable';
   const remedies: Remedy[] = isTemporaryFailure ? ['resend'] : (REMEDIES_BY_LABEL[label] ?? []);
   return remedies.filter((remedy) =>
-    remedy === 'revise' ? !AGREEMENT_GUARDS.revise(at) : !PARTICIPANT_GUARDS[remedy](at, row),
+    remedy === 'revise'
+      ? !AGREEMENT_GUARDS.revise(guardContext)
+      : !PARTICIPANT_GUARDS[remedy](guardContext, row),
   );
 }
 
 export function toParticipantView(
-  at: GuardContext,
+  guardContext: GuardContext,
   caller: Caller,
-  place: ParticipantStatus,
+  participantStatus: ParticipantStatus,
 ): ParticipantView {
-  const { row, theirTurn, label } = place;
+  const { row, theirTurn, label } = participantStatus;
   const { id, role, channel, order, inviteState, deliveryFailure } = row;
   const isYou =
     caller.kind === 'account' ? belongsTo(row, caller) && !row.removedAt : id === caller.participantId;
-  const seesPeople = at.isOwner || at.role !== 'viewer';
+  const seesPeople = guardContext.isOwner || guardContext.role !== 'viewer';
   const contact = row.erasedAt ? null : row.contact;
   const othersContact = seesPeople && contact ? maskContact(channel, contact) : null;
   const actions = Object.keys(PARTICIPANT_GUARDS) as ParticipantAction[];
@@ -95,32 +104,32 @@ export function toParticipantView(
     name: row.erasedAt ? null : row.name,
     role,
     channel,
-    contact: at.isOwner || isYou ? contact : othersContact,
+    contact: guardContext.isOwner || isYou ? contact : othersContact,
     order,
     inviteState,
     label,
     isYou,
     theirTurn,
-    signedAt: findCurrentSignature(at.state, id)?.signedAt ?? null,
-    voidedVersion: findVoidedVersionNumber(at, row),
+    signedAt: findCurrentSignature(guardContext.state, id)?.signedAt ?? null,
+    voidedVersion: findVoidedVersionNumber(guardContext, row),
     declineNote: (seesPeople && label === 'declined' && row.declineNotes.at(-1)?.text) || null,
     deliveryFailure,
     wasInvited: row.linkSentAt !== null,
-    willBeInvited: at.isOwner && canBeInvited(row),
-    actions: actions.filter((action) => !PARTICIPANT_GUARDS[action](at, row)),
-    remedies: listAllowedRemedies(at, place),
+    willBeInvited: guardContext.isOwner && canBeInvited(row),
+    actions: actions.filter((action) => !PARTICIPANT_GUARDS[action](guardContext, row)),
+    remedies: listAllowedRemedies(guardContext, participantStatus),
   };
 }
 
 export function participantView(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   participantId: string,
 ): ParticipantView {
-  const at = requireGuardContext(moment, caller);
+  const guardContext = requireGuardContext(snapshot, caller);
   return toParticipantView(
-    at,
+    guardContext,
     caller,
-    listParticipantStatuses(at).find(({ row }) => row.id === participantId) ?? refuse('not_found'),
+    listParticipantStatuses(guardContext).find(({ row }) => row.id === participantId) ?? refuse('not_found'),
   );
 }

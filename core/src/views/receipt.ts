@@ -25,7 +25,7 @@ export function buildReceipt(
 }
 
 /** Null unless the person has a signature that counts. */
-export function findReceipt(moment: AgreementSnapshot, participantId: string): Receipt | null {
-  const signature = findCurrentSignature(moment.state, participantId);
-  return signature ? buildReceipt(moment, signature) : null;
+export function findReceipt(snapshot: AgreementSnapshot, participantId: string): Receipt | null {
+  const signature = findCurrentSignature(snapshot.state, participantId);
+  return signature ? buildReceipt(snapshot, signature) : null;
 }

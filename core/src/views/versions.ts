@@ -11,11 +11,11 @@ export function versionView({ createdBy, roster, ...view }: Version): VersionVie
 
 /** The text of a version that was never sent is the owner's alone. */
 export function listVersions(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   versions: Listed[],
 ): VersionListing[] {
-  const { isOwner } = authorizeAction(moment, caller, 'read_history');
+  const { isOwner } = authorizeAction(snapshot, caller, 'read_history');
   return versions.map(({ number, sha256, title, frozenAt, sentAt }) => ({
     number,
     sha256,
@@ -27,14 +27,14 @@ export function listVersions(
 
 /** Everyone with access reads the current version; earlier ones are history. */
 export function requireReadableVersion(
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   version: Version | undefined,
 ): Version {
-  const isCurrent = version?.id === moment.state.agreement.currentVersionId;
+  const isCurrent = version?.id === snapshot.state.agreement.currentVersionId;
   const { isOwner } = isCurrent
-    ? requireGuardContext(moment, caller)
-    : authorizeAction(moment, caller, 'read_history');
+    ? requireGuardContext(snapshot, caller)
+    : authorizeAction(snapshot, caller, 'read_history');
   return version && (isOwner || version.sentAt) ? version : refuse('not_found');
 }
 

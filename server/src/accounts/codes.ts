@@ -6,14 +6,13 @@ import type { Language } from '@handfast/core/lang/language';
 import { CODE_LENGTH } from '@handfast/core/people/one-time-code';
 import type { QuotaUse } from '@handfast/core/quotas';
 import type { Instant } from '@handfast/core/time';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { codes } from '../db/schema';
 import { composeCodeMessage } from '../messages/compose-code';
 import { sendMessage } from '../messages/send-message';
 import { getNetworkPrefix, refundQuota, requireQuota, spendQuotas } from '../quotas';
 import { hmac } from '../secrets';
+import { deleteCode, lockCode, saveCode, setAttemptsLeft } from './code-store';
 
 export interface CodeRecipient {
   purpose: CodePurpose;
@@ -59,10 +58,7 @@ export async function sendCode(
     refuse('code_not_delivered');
   }
   const stored = newCode(hashCode(context, to, code), to.ceremonyId, context.now());
-  await context.db
-    .insert(codes)
-    .values({ key: getCodeKey(context, to), ...stored })
-    .onConflictDoUpdate({ target: codes.key, set: stored });
+  await saveCode(context.db, getCodeKey(context, to), stored);
   return stored.expiresAt;
 }
 
@@ -74,15 +70,14 @@ export async function consumeCode(
   typed: string,
 ): Promise<Refusal | null> {
   const guess = { digest: hashCode(context, to, parseOneTimeCode(typed)), ceremonyId: to.ceremonyId };
-  const thisCode = eq(codes.key, getCodeKey(context, to));
-  const [stored] = await tx.select().from(codes).where(thisCode).for('update');
-  const miss = checkCodeAttempt(stored, guess, context.now());
+  const key = getCodeKey(context, to);
+  const miss = checkCodeAttempt(await lockCode(tx, key), guess, context.now());
   if (miss) {
     await spendQuotas(context, tx, [quotaUse('codeMisses', to)]);
-    await tx.update(codes).set({ attemptsLeft: miss.attemptsLeft }).where(thisCode);
+    await setAttemptsLeft(tx, key, miss.attemptsLeft);
     return miss.refusal;
   }
   await requireQuota(context, tx, quotaUse('codeMisses', to));
-  await tx.delete(codes).where(thisCode);
+  await deleteCode(tx, key);
   return null;
 }

@@ -19,25 +19,25 @@ import { findVersion, loadAgreementSnapshot } from './store';
 
 async function loadVersionListings(
   db: Db,
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
 ): Promise<VersionListing[]> {
   const { number, sha256, title, frozenAt, sentAt } = versions;
   const rows = await db
     .select({ number, sha256, title, frozenAt, sentAt })
     .from(versions)
-    .where(eq(versions.agreementId, moment.state.agreement.id))
+    .where(eq(versions.agreementId, snapshot.state.agreement.id))
     .orderBy(number);
-  return listVersions(moment, caller, rows);
+  return listVersions(snapshot, caller, rows);
 }
 
 async function getReadableVersion(
   db: Db,
-  moment: AgreementSnapshot,
+  snapshot: AgreementSnapshot,
   caller: Caller,
   number: number,
 ): Promise<Version> {
-  return requireReadableVersion(moment, caller, await findVersion(db, moment.state.agreement.id, number));
+  return requireReadableVersion(snapshot, caller, await findVersion(db, snapshot.state.agreement.id, number));
 }
 
 /** Refuses before anything large is fetched. */
@@ -46,9 +46,9 @@ async function authorizeHistoryAccess(
   caller: Caller,
   agreementId: string,
 ): Promise<AgreementSnapshot> {
-  const moment = await loadAgreementSnapshot(context, agreementId);
-  authorizeAction(moment, caller, 'read_history');
-  return moment;
+  const snapshot = await loadAgreementSnapshot(context, agreementId);
+  authorizeAction(snapshot, caller, 'read_history');
+  return snapshot;
 }
 
 export const historyHandlers = {
@@ -75,11 +75,11 @@ export const historyHandlers = {
 
   async getDiff(context, { caller, input }) {
     const { db } = context;
-    const moment = await authorizeHistoryAccess(context, caller, input.agreementId);
-    const to = await getReadableVersion(db, moment, caller, input.number);
+    const snapshot = await authorizeHistoryAccess(context, caller, input.agreementId);
+    const to = await getReadableVersion(db, snapshot, caller, input.number);
     const from =
-      input.from ?? findPreviousReadableNumber(await loadVersionListings(db, moment, caller), to.number);
-    return { diff: from ? diffVersions(await getReadableVersion(db, moment, caller, from), to) : null };
+      input.from ?? findPreviousReadableNumber(await loadVersionListings(db, snapshot, caller), to.number);
+    return { diff: from ? diffVersions(await getReadableVersion(db, snapshot, caller, from), to) : null };
   },
 
   async getHistory(context, { caller, input: { agreementId } }) {
@@ -91,7 +91,7 @@ export const historyHandlers = {
   },
 
   async listSignatures(context, { caller, input: { agreementId } }) {
-    const moment = await authorizeHistoryAccess(context, caller, agreementId);
+    const snapshot = await authorizeHistoryAccess(context, caller, agreementId);
     const rows = await context.db
       .select()
       .from(signatures)
@@ -101,6 +101,6 @@ export const historyHandlers = {
       ...row,
       drawnImagePng: row.drawnImagePng?.toString('base64') ?? null,
     }));
-    return { items: buildSignatureViews(moment, caller, encoded) };
+    return { items: buildSignatureViews(snapshot, caller, encoded) };
   },
 } satisfies Partial<Handlers>;

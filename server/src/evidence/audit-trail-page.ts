@@ -29,14 +29,14 @@ function createSection(heading: string, facts: Fact[], tag: string | null = null
   return { heading: toDirectionalText(heading), tag, facts: facts.filter(({ lines }) => lines.length > 0) };
 }
 
-function signingFacts(edition: ExportSource, signature: Signature): Fact[] {
-  const { language } = edition;
+function signingFacts(source: ExportSource, signature: Signature): Fact[] {
+  const { language } = source;
   const say = pdfWords[language];
   const { factor, skipReason } = glossary[language];
   const { channel, contact, factors } = signature;
   const passedCode = say.passedCode[channel](contact ? maskContact(channel, contact) : say.erased);
   return [
-    createFact(say.signed, formatUtcTime(edition, signature.signedAt)),
+    createFact(say.signed, formatUtcTime(source, signature.signedAt)),
     createFact(say.checked, passedCode, factors.includes('passkey') && say.passkey),
     createFact(say.reported, say.surface[signature.surface], factors.includes('device_auth') && say.unlocked),
     createFact(say.declared, say.eligible, timelineWords[language].quote(signature.consent)),
@@ -48,27 +48,27 @@ function signingFacts(edition: ExportSource, signature: Signature): Fact[] {
   ];
 }
 
-function partySection(edition: ExportSource, { id, name, role, signature }: Party): Section {
-  const { record, language } = edition;
+function partySection(source: ExportSource, { id, name, role, signature }: Party): Section {
+  const { record, language } = source;
   const say = pdfWords[language];
   const corrections = record.events.filter(
     (event) => event.type === 'contact_corrected' && event.payload.participantId === id,
   );
   const voided = record.signatures.filter(({ participantId, voidedAt }) => participantId === id && voidedAt);
   const facts = [
-    ...(signature ? signingFacts(edition, signature) : [createFact(say.status, say.notSigned)]),
-    createFact(say.corrected, ...corrections.map(({ at }) => formatUtcTime(edition, at))),
+    ...(signature ? signingFacts(source, signature) : [createFact(say.status, say.notSigned)]),
+    createFact(say.corrected, ...corrections.map(({ at }) => formatUtcTime(source, at))),
     createFact(say.earlier, ...voided.map(({ versionNumber }) => glossary[language].voided(versionNumber))),
   ];
   return createSection(name.text, facts, glossary[language].role[role]);
 }
 
 /** The PDF's last part: who signed, when and how, for a reader who knows nothing of Handfast. */
-export function buildAuditTrailPage(edition: ExportSource): PdfContent['certificate'] {
-  const { version, verifyUrl } = edition;
-  const { status, expiresAt, headSeq, headHash } = edition.record.agreement;
-  const say = pdfWords[edition.language];
-  const parties = listExportParties(edition);
+export function buildAuditTrailPage(source: ExportSource): PdfContent['certificate'] {
+  const { version, verifyUrl } = source;
+  const { status, expiresAt, headSeq, headHash } = source.record.agreement;
+  const say = pdfWords[source.language];
+  const parties = listExportParties(source);
   const progress = say.progress(parties.filter(({ signature }) => signature).length, parties.length);
   return {
     heading: say.certificate,
@@ -78,18 +78,18 @@ export function buildAuditTrailPage(edition: ExportSource): PdfContent['certific
         createFact(say.title, version.title),
         createFact(
           say.status,
-          parties.length > 0 ? `${formatExportStatus(edition)} · ${progress}` : formatExportStatus(edition),
+          parties.length > 0 ? `${formatExportStatus(source)} · ${progress}` : formatExportStatus(source),
         ),
-        createFact(say.sent, version.sentAt && formatUtcTime(edition, version.sentAt)),
-        createFact(say.deadline, status === 'pending' && expiresAt && formatUtcTime(edition, expiresAt)),
-        createFact(say.made, formatUtcTime(edition, edition.madeAt)),
+        createFact(say.sent, version.sentAt && formatUtcTime(source, version.sentAt)),
+        createFact(say.deadline, status === 'pending' && expiresAt && formatUtcTime(source, expiresAt)),
+        createFact(say.made, formatUtcTime(source, source.madeAt)),
       ]),
-      ...parties.map((party) => partySection(edition, party)),
+      ...parties.map((party) => partySection(source, party)),
       createSection(say.record, [
         hashFact(say.textHash, version.sha256),
         hashFact(say.rosterHash, version.rosterSha256),
         hashFact(say.head(headSeq), headHash),
-        hashFact(say.fingerprint, edition.sealFingerprint),
+        hashFact(say.fingerprint, source.sealFingerprint),
       ]),
       createSection(say.meaning, [
         createFact(say.shows, say.showsText),

@@ -1,9 +1,11 @@
 import type { AgreementState } from '@handfast/core/agreement/model';
 import type { ExportedFile, ExportKind } from '@handfast/core/api/verify-views';
 import { refuse } from '@handfast/core/errors';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
+import { cachePerConnection } from '../db/database';
+import { buildPlaceholders } from '../db/placeholders';
 import { sealedFiles } from '../db/schema';
 import { sha256 } from '../secrets';
 import { findExport, recordExport } from './export-records';
@@ -15,18 +17,31 @@ import { renderPdf } from './render-pdf';
 type SealedFileBytes = Record<ExportKind, Uint8Array>;
 type Files = Record<ExportKind, ExportedFile>;
 
-/** Kept files are handed out only while each is the one that its sealed export record names. */
+const getStatements = cachePerConnection((db) => ({
+  select: db
+    .select()
+    .from(sealedFiles)
+    .where(eq(sealedFiles.agreementId, sql.placeholder('agreementId')))
+    .prepare('read_sealed_files'),
+  insert: db
+    .insert(sealedFiles)
+    .values(buildPlaceholders(sealedFiles))
+    .onConflictDoNothing()
+    .prepare('insert_sealed_files'),
+}));
+
+/** Refuses with `integrity_error` unless each stored file's hash is in a sealed export record. */
 async function loadSealedFiles(
   context: Context,
   { agreement }: AgreementState,
 ): Promise<SealedFileBytes | undefined> {
-  const [kept] = await context.db.select().from(sealedFiles).where(eq(sealedFiles.agreementId, agreement.id));
-  if (!kept) return undefined;
+  const [storedFiles] = await getStatements(context.db).select.execute({ agreementId: agreement.id });
+  if (!storedFiles) return undefined;
   for (const kind of ['pdf', 'evidence'] as const) {
-    const made = await findExport(context, agreement.verificationCode, sha256(kept[kind]));
-    if (made?.kind !== kind || made.status !== 'completed') refuse('integrity_error');
+    const exportRecord = await findExport(context, agreement.verificationCode, sha256(storedFiles[kind]));
+    if (exportRecord?.kind !== kind || exportRecord.status !== 'completed') refuse('integrity_error');
   }
-  return kept;
+  return storedFiles;
 }
 
 /** Gives nothing if another server kept its files first. Those are then the only ones that anyone sees. */
@@ -34,15 +49,12 @@ async function createSealedFiles(
   context: Context,
   { agreement, owner }: AgreementState,
 ): Promise<SealedFileBytes | undefined> {
-  const edition = await loadExportSource(context, agreement, owner.language);
-  const pdf = Buffer.from(await renderPdf(context, edition));
-  const evidence = Buffer.from(await makePackage(edition, pdf, context.seal));
-  const subject = { agreement, version: edition.version, now: edition.madeAt };
+  const source = await loadExportSource(context, agreement, owner.language);
+  const pdf = Buffer.from(await renderPdf(context, source));
+  const evidence = Buffer.from(await makePackage(source, pdf, context.seal));
+  const subject = { agreement, version: source.version, now: source.madeAt };
   return context.transaction(async (db) => {
-    const { rowCount } = await db
-      .insert(sealedFiles)
-      .values({ agreementId: agreement.id, pdf, evidence })
-      .onConflictDoNothing();
+    const { rowCount } = await getStatements(db).insert.execute({ agreementId: agreement.id, pdf, evidence });
     if (!rowCount) return undefined;
     await recordExport({ ...context, db }, subject, 'pdf', pdf);
     await recordExport({ ...context, db }, subject, 'evidence', evidence);

@@ -13,17 +13,17 @@ import { renderPdf } from './render-pdf';
 /** Made afresh, in the caller's language. Null if the agreement is completed, even if only since it was read. */
 async function exportUnfinished(
   context: Context,
-  at: GuardContext,
+  guardContext: GuardContext,
   kind: ExportKind,
 ): Promise<ExportedFile | null> {
-  if (at.phase === 'completed') return null;
-  const language = (!at.isOwner && at.row?.language) || at.state.owner.language;
-  const edition = await loadExportSource(context, at.state.agreement, language);
-  const { agreement } = edition.record;
+  if (guardContext.phase === 'completed') return null;
+  const language = (!guardContext.isOwner && guardContext.row?.language) || guardContext.state.owner.language;
+  const source = await loadExportSource(context, guardContext.state.agreement, language);
+  const { agreement } = source.record;
   if (agreement.status === 'completed') return null;
-  const pdf = await renderPdf(context, edition);
-  const bytes = kind === 'pdf' ? pdf : await makePackage(edition, pdf, context.seal);
-  const subject = { agreement, version: edition.version, now: edition.madeAt };
+  const pdf = await renderPdf(context, source);
+  const bytes = kind === 'pdf' ? pdf : await makePackage(source, pdf, context.seal);
+  const subject = { agreement, version: source.version, now: source.madeAt };
   // The PDF inside a package is a true copy too.
   await recordExport(context, subject, 'pdf', pdf);
   if (kind === 'evidence') await recordExport(context, subject, kind, bytes);
@@ -32,25 +32,27 @@ async function exportUnfinished(
 
 async function exportCompleted(
   context: Context,
-  situation: GuardContext,
+  guardContext: GuardContext,
   kind: ExportKind,
 ): Promise<ExportedFile> {
-  const agreementId = situation.state.agreement.id;
+  const agreementId = guardContext.state.agreement.id;
   const file = (await getOrCreateSealedFiles(context, agreementId))[kind];
-  // `situation` is stale if the agreement completed after it was read.
+  // `guardContext` is stale if the agreement completed after it was read.
   const { state, now } =
-    situation.phase === 'completed' ? situation : await loadAgreementSnapshot(context, agreementId);
+    guardContext.phase === 'completed' ? guardContext : await loadAgreementSnapshot(context, agreementId);
   await recordExport(context, { ...state, now }, kind, file.bytes);
   return file;
 }
 
 export const exportHandlers = {
   async exportFile(context, { caller, input: { agreementId, kind } }) {
-    const situation = authorizeAction(
+    const guardContext = authorizeAction(
       await loadAgreementSnapshot(context, agreementId),
       caller,
       `export_${kind}`,
     );
-    return (await exportUnfinished(context, situation, kind)) ?? exportCompleted(context, situation, kind);
+    return (
+      (await exportUnfinished(context, guardContext, kind)) ?? exportCompleted(context, guardContext, kind)
+    );
   },
 } satisfies Partial<Handlers>;

@@ -34,11 +34,11 @@ export function formatUtcTime({ language }: ExportSource, instant: Instant): str
   return formatDate(instant, 'full', language, 'UTC');
 }
 
-export function formatExportStatus(edition: ExportSource): string {
-  const { record, language, madeAt } = edition;
+export function formatExportStatus(source: ExportSource): string {
+  const { record, language, madeAt } = source;
   const phase = phaseOf(record.agreement, madeAt);
   return phase === 'completed' && record.agreement.closedAt
-    ? pdfWords[language].completed(formatUtcTime(edition, record.agreement.closedAt))
+    ? pdfWords[language].completed(formatUtcTime(source, record.agreement.closedAt))
     : pdfWords[language].notCompleted(glossary[language].phase[phase]);
 }
 

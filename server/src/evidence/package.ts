@@ -22,18 +22,18 @@ function createZip(contents: Contents, mtime: string): Promise<Uint8Array> {
   return promisify<AsyncZippable, Uint8Array>(zip)(files);
 }
 
-export function makePackage(edition: ExportSource, pdf: Uint8Array, seal: Seal): Promise<Uint8Array> {
-  const { record, version, madeAt } = edition;
+export function makePackage(source: ExportSource, pdf: Uint8Array, seal: Seal): Promise<Uint8Array> {
+  const { record, version, madeAt } = source;
   // The head is sealed again, so that one certificate checks the whole package even after a change of key.
   const { sealSignature: signature, sealFingerprint: fingerprint } = seal.sealHead(record.agreement);
   const evidence = redactEvidence(
     buildEvidence(sha256, { ...record, seal: { signature, fingerprint } }, madeAt),
   );
-  const explanation = readme[edition.language]({
-    status: formatExportStatus(edition),
+  const explanation = readme[source.language]({
+    status: formatExportStatus(source),
     versionNumber: version.number,
     sha256: version.sha256,
-    url: edition.verifyUrl,
+    url: source.verifyUrl,
     fingerprint,
   });
   const listed: Contents = [
@@ -44,7 +44,7 @@ export function makePackage(edition: ExportSource, pdf: Uint8Array, seal: Seal):
     [FILES.events, formatJson(evidence.events)],
     [FILES.signatures, formatJson(evidence.signatures)],
   ];
-  for (const [id, png] of edition.drawings) listed.push([getDrawingPath(id), png]);
+  for (const [id, png] of source.drawings) listed.push([getDrawingPath(id), png]);
   const sums = listed.map(([name, content]) => `${sha256(content)}  ${name}\n`).join('');
   return createZip(
     [

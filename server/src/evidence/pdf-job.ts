@@ -14,28 +14,28 @@ import {
 import { pdfWords } from './lang/pdf';
 import { buildAuditTrailPage } from './audit-trail-page';
 
-export function buildPdfJob(edition: ExportSource): PdfJob {
-  const { record, version, language, madeAt, verifyUrl } = edition;
+export function buildPdfJob(source: ExportSource): PdfJob {
+  const { record, version, language, madeAt, verifyUrl } = source;
   const messages = pdfWords[language];
   const images: Uint8Array[] = [];
-  const blocks = listExportParties(edition).map(({ name, role, signature }): SignatureBlock => {
-    const png = signature && edition.drawings.get(signature.id);
+  const blocks = listExportParties(source).map(({ name, role, signature }): SignatureBlock => {
+    const png = signature && source.drawings.get(signature.id);
     return {
       name: signature?.declaredName ? toDirectionalText(signature.declaredName) : name,
       role: glossary[language].role[role],
-      note: signature ? messages.signedOn(formatUtcTime(edition, signature.signedAt)) : messages.notSigned,
+      note: signature ? messages.signedOn(formatUtcTime(source, signature.signedAt)) : messages.notSigned,
       drawing: png ? { index: images.push(png) - 1, alt: glossary[language].factor.drawn } : null,
     };
   });
   const content = {
     title: toDirectionalText(version.title),
-    subtitle: messages.frozen(version.number, formatUtcTime(edition, version.frozenAt)),
-    status: { completed: record.agreement.status === 'completed', text: formatExportStatus(edition) },
+    subtitle: messages.frozen(version.number, formatUtcTime(source, version.frozenAt)),
+    status: { completed: record.agreement.status === 'completed', text: formatExportStatus(source) },
     blocks: toBlocks(version.body),
     endOfText: messages.endOfText(version.number),
     signatures: { heading: messages.signatures, blocks },
     disclaimer: glossary[language].disclaimer,
-    certificate: buildAuditTrailPage(edition),
+    certificate: buildAuditTrailPage(source),
     footer: {
       hashLabel: messages.hashOf(version.number),
       hash: splitHashIntoGroups(version.sha256).join(' '),

@@ -18,8 +18,8 @@ function convertToPrintJpeg(png: Uint8Array): Promise<Uint8Array> {
   return sharp(png).flatten({ background: PAPER.sheet }).resize(PRINT_SIZE).jpeg({ quality: 80 }).toBuffer();
 }
 
-export async function renderPdf({ pdf }: Context, edition: ExportSource): Promise<Uint8Array> {
-  const job = buildPdfJob(edition);
+export async function renderPdf({ pdf }: Context, source: ExportSource): Promise<Uint8Array> {
+  const job = buildPdfJob(source);
   const images: Uint8Array[] = [];
   // Sequential, so that 50 drawings cannot fill the thread pool that also validates new signatures.
   for (const png of job.images) images.push(await convertToPrintJpeg(png));

@@ -38,9 +38,9 @@ function receiptFacts(signature: SignatureSummary, language: Language): Fact[] {
     { label: fact.signed, value: formatDate(signature.signedAt, 'full', language, 'UTC') },
     { label: fact.factors, value: signature.factors.map((passed) => factor[passed]).join(', ') },
     ...(skipped ? [{ label: fact.skipped, value: skipped }] : []),
-    { label: fact.versionHash, value: signature.versionSha256, mono: true },
-    { label: fact.chainHead(signature.headSeq), value: signature.headHash, mono: true },
-    { label: fact.seal, value: signature.sealFingerprint, mono: true },
+    { label: fact.versionHash, value: signature.versionSha256, format: 'hash' },
+    { label: fact.chainHead(signature.headSeq), value: signature.headHash, format: 'hash' },
+    { label: fact.seal, value: signature.sealFingerprint, format: 'hash' },
   ];
 }
 
@@ -51,17 +51,18 @@ function buildAgreementFacts(
   const { fact } = wording[language];
   const { agreement, owner, version } = state;
   const deadline = link && statusOf(agreement, now) === 'pending' && agreement.expiresAt;
-  return [
+  const facts: (Fact | false | '' | null)[] = [
     { label: fact.agreement, value: title },
     kind === 'invitation' && owner.legalName && { label: fact.from, value: owner.legalName },
     deadline && { label: fact.deadline, value: formatDate(deadline, 'full', language, 'UTC') },
     (kind === 'completed' || kind === 'receipt') && {
       label: fact.code,
       value: formatVerificationCode(agreement.verificationCode),
-      mono: true,
+      format: 'code',
     },
-    kind === 'completed' && version && { label: fact.versionHash, value: version.sha256, mono: true },
-  ].flatMap((shown) => shown || []);
+    kind === 'completed' && version && { label: fact.versionHash, value: version.sha256, format: 'hash' },
+  ];
+  return facts.flatMap((optionalFact) => optionalFact || []);
 }
 
 function getTurnStatus({ state, now, row }: MessageInput): 'now' | 'later' | 'none' {

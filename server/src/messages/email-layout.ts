@@ -1,3 +1,4 @@
+import { splitHashIntoGroups } from '@handfast/core/evidence/format-hash';
 import { palette } from '@handfast/core/palette';
 import escape from 'escape-html';
 import type { Fact, LabelledLink, MessageContent } from './message-content';
@@ -14,8 +15,16 @@ const DARK = `@media (prefers-color-scheme:dark){.page{background:${dark.backgro
 const renderMutedText = (html: string): string =>
   `<p class="muted" style="margin:8px 0 2px;font-size:13px;color:${light.muted}">${html}</p>`;
 
-function renderFact({ label, value, mono }: Fact): string {
-  return `${renderMutedText(escape(label))}<p style="margin:0 0 8px;font-weight:600;${mono ? `${MONO};font-size:13px` : ''}"><bdi>${escape(value)}</bdi></p>`;
+/** The gaps are margins, so that a copied hash has no spaces. */
+function renderHash(hash: string): string {
+  return splitHashIntoGroups(hash)
+    .map((group) => `<span style="display:inline-block;margin-right:7px">${escape(group)}</span>`)
+    .join('');
+}
+
+function renderFact({ label, value, format }: Fact): string {
+  const valueHtml = format === 'hash' ? renderHash(value) : escape(value);
+  return `${renderMutedText(escape(label))}<p style="margin:0 0 8px;font-weight:600;${format ? `${MONO};font-size:13px` : ''}"><bdi>${valueHtml}</bdi></p>`;
 }
 
 function renderButton({ label, url }: LabelledLink): string {

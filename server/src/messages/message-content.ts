@@ -4,7 +4,7 @@ import type { Language } from '@handfast/core/lang/language';
 export interface Fact {
   label: string;
   value: string;
-  mono?: boolean;
+  format?: 'code' | 'hash';
 }
 
 export interface LabelledLink {

@@ -9,29 +9,22 @@ export interface PdfRenderer {
   stop(): Promise<void>;
 }
 
-/** A queue this long takes about as long as starting a second process. */
-const LONG_QUEUE = 6;
-/** A process keeps the memory of its largest job, so the second one does not linger. */
-const SECOND_IDLE_TIMEOUT = 5_000;
+/** A process keeps the memory of its largest job, so the one for large jobs exits soon after its last. */
+const LARGE_JOB_IDLE_TIMEOUT_MS = 5_000;
 
 function isLarge({ versionJson, content, images }: PdfJob): boolean {
   return versionJson.length > 20_000 || content.blocks.length > 500 || images.length > 10;
 }
 
-/** Typst blocks and can run away with memory, so it works in child processes. Large jobs keep to the second. */
+/** Typst blocks its thread, so it runs in child processes. Large jobs have their own and cannot delay small ones. */
 export function createPdfRenderer({ worker, ...key }: SealKey & { worker: WorkerOptions }): PdfRenderer {
-  const [first, second] = [
-    createWorkerQueue(worker),
-    createWorkerQueue({ idleTimeout: SECOND_IDLE_TIMEOUT, ...worker }),
-  ];
-  const secondIsQuicker = (): boolean =>
-    first.pendingRequests.size >= second.pendingRequests.size + LONG_QUEUE &&
-    ![...second.pendingRequests].some(({ job }) => isLarge(job));
+  const smallJobQueue = createWorkerQueue(worker);
+  const largeJobQueue = createWorkerQueue({ idleTimeout: LARGE_JOB_IDLE_TIMEOUT_MS, ...worker });
   return {
-    warmUp: first.warmUp,
-    render: (job) => (isLarge(job) || secondIsQuicker() ? second : first).run({ job, ...key }),
+    warmUp: smallJobQueue.warmUp,
+    render: (job) => (isLarge(job) ? largeJobQueue : smallJobQueue).run({ job, ...key }),
     async stop() {
-      await Promise.all([first.stop(), second.stop()]);
+      await Promise.all([smallJobQueue.stop(), largeJobQueue.stop()]);
     },
   };
 }

@@ -111,12 +111,14 @@ export const TEMPLATE = `
 
 #pagebreak()
 #heading(level: 1, words.certificate.heading)
-#block(above: 12pt, par(text(size: 9pt, words.certificate.intro)))
-#show heading.where(level: 2): set text(size: 10.5pt)
+// Sized so that the certificate of two signers fits one page.
+#set text(size: 8pt)
+#block(above: 12pt, par(words.certificate.intro))
+#show heading.where(level: 2): set text(size: 10pt)
 #for section in words.certificate.sections {
-  block(above: 13pt, breakable: section.facts.any(fact => fact.lines.len() > 5), {
+  block(above: 8pt, breakable: section.facts.any(fact => fact.lines.len() > 5), {
     block(
-      fill: color("card"), radius: 7pt, inset: (x: 9pt, y: 7pt), below: 2pt, sticky: true,
+      fill: color("card"), radius: 7pt, inset: (x: 9pt, y: 6pt), below: 2pt, sticky: true,
       grid(
         columns: (1fr, auto), column-gutter: 8pt, align: horizon,
         written-heading(section.heading, 2),
@@ -124,7 +126,7 @@ export const TEMPLATE = `
       ),
     )
     grid(
-      columns: (128pt, 1fr), inset: (left: 9pt, y: 5pt),
+      columns: (120pt, 1fr), inset: (left: 9pt, y: 4pt),
       stroke: (_, y) => if y > 0 { (top: 0.4pt + color("line")) },
       ..section.facts.map(fact => {
         let lines = fact.lines.map(written).join()

@@ -13,8 +13,6 @@ export interface WorkerOptions {
 interface WorkerQueue {
   warmUp(): void;
   run(request: WorkerRequest): Promise<Uint8Array>;
-  /** The request under way and those behind it. */
-  pendingRequests: Set<WorkerRequest>;
   /** Finishes what was asked for, then ends the process. */
   stop(): Promise<void>;
 }
@@ -70,7 +68,6 @@ export function createWorkerQueue({
   }
 
   return {
-    pendingRequests,
     warmUp() {
       if (pendingRequests.size > 0) return;
       child ??= startWorker();

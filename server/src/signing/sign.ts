@@ -2,9 +2,11 @@ import type { Input } from '@handfast/core/api/requests';
 import { sign } from '@handfast/core/signing/sign';
 import { requireCanSign } from '@handfast/core/signing/steps';
 import { buildReceipt } from '@handfast/core/views/receipt';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { loadAgreementSnapshot } from '../agreements/store';
 import type { Context } from '../context';
+import { cachePerConnection } from '../db/database';
+import { buildInputTable } from '../db/json-rows';
 import { inviteTokens, signatures } from '../db/schema';
 import type { ApiRequest, Handlers } from '../http/handler';
 import { hmac, sha256 } from '../secrets';
@@ -12,6 +14,24 @@ import { changeAgreementInCeremony } from './ceremonies';
 import { decodeSignatureImage } from './image';
 
 const LONGEST_USER_AGENT = 300;
+
+const { drawnImagePng, ...jsonColumns } = getTableColumns(signatures);
+
+/** Inserts a signature and marks its link, if it has one, as used. */
+const getInsertStatement = cachePerConnection((db) => {
+  const markLinkUsed = db
+    .update(inviteTokens)
+    .set({ usedAt: sql`${sql.placeholder('now')}` })
+    .where(eq(inviteTokens.id, sql.placeholder('linkId')));
+  const values = Object.entries(getTableColumns(signatures)).map(([key, column]) =>
+    column === drawnImagePng ? sql.placeholder('png') : sql.identifier(key),
+  );
+  return db
+    .with(db.$with('used_link').as(markLinkUsed))
+    .insert(signatures)
+    .select(sql`select ${sql.join(values, sql`, `)} from ${buildInputTable(jsonColumns, 'rows')}`)
+    .prepare('insert_signature');
+});
 
 /** Done before the lock is taken. Someone who has signed, or may not, is told that before any fault in the request. */
 async function readRequest(
@@ -39,9 +59,12 @@ export const signHandlers = {
     };
     return changeAgreementInCeremony(context, call.caller, async (change, attempt, tx) => {
       const signature = sign(change, attempt, claim, observed);
-      await tx.insert(signatures).values({ ...signature, drawnImagePng: png });
-      if (linkId)
-        await tx.update(inviteTokens).set({ usedAt: change.now }).where(eq(inviteTokens.id, linkId));
+      await getInsertStatement(tx).execute({
+        rows: JSON.stringify([signature]),
+        png,
+        linkId,
+        now: change.now,
+      });
       return buildReceipt(change, signature);
     });
   },

@@ -39,22 +39,22 @@ function applyCeremonyStep(context: Context, current: Ceremony, step: Step): Pro
 }
 
 /** The challenge is the statement's hash, so the passkey signs this version, roster, role and consent. */
-function computePasskeyChallenge(moment: AgreementSnapshot, attempt: CeremonyContext): string {
-  return Buffer.from(hashStatement(sha256, passkeyStatement(moment, attempt)), 'hex').toString('base64url');
+function computePasskeyChallenge(snapshot: AgreementSnapshot, attempt: CeremonyContext): string {
+  return Buffer.from(hashStatement(sha256, passkeyStatement(snapshot, attempt)), 'hex').toString('base64url');
 }
 
 export const stepHandlers = {
   async getCeremony(context, { caller }) {
-    const moment = await loadAgreementSnapshot(context, caller.agreementId);
-    return ceremonyView(moment, await loadCeremonyContext(context.db, caller.id));
+    const snapshot = await loadAgreementSnapshot(context, caller.agreementId);
+    return ceremonyView(snapshot, await loadCeremonyContext(context.db, caller.id));
   },
 
   async challengePasskey(context, { caller }) {
-    const moment = await loadAgreementSnapshot(context, caller.agreementId);
+    const snapshot = await loadAgreementSnapshot(context, caller.agreementId);
     const attempt = await loadCeremonyContext(context.db, caller.id);
     return buildPasskeyRequestOptions({
       rpId: relyingPartyId(context),
-      challenge: computePasskeyChallenge(moment, attempt),
+      challenge: computePasskeyChallenge(snapshot, attempt),
       registered: attempt.passkeys,
     });
   },

@@ -1,11 +1,7 @@
 import type { AgreementSummary } from '@handfast/core/api/views';
-import { formatDate } from '@handfast/core/lang/dates';
 import type { Language } from '@handfast/core/lang/language';
-import { DAY, type Instant } from '@handfast/core/time';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
-import type { ReactNode } from 'react';
+import { DAY } from '@handfast/core/time';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/card';
 import { ParticipantPill, PhasePill, Pill } from '@/components/pill';
@@ -15,16 +11,7 @@ import { useLanguage, useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { shortNames } from '@/lang/format-names';
 import { layout } from '@/theme';
-import type { Entry } from './use-tabs';
-
-function lastUpdate(at: Instant, language: Language): string {
-  const words = agreementsWords[language];
-  const minutes = differenceInMinutes(Date.now(), at);
-  if (minutes < 1) return words.justNow;
-  if (minutes < 60) return words.minutesAgo(minutes);
-  if (isToday(at)) return words.hoursAgo(Math.floor(minutes / 60));
-  return isYesterday(at) ? words.yesterday : formatDate(at, 'day', language);
-}
+import type { ListEntry } from './use-tabs';
 
 const EXPIRY_WARNING_DAYS = 3;
 
@@ -57,12 +44,23 @@ function Badge({ summary }: { summary: AgreementSummary | null }): ReactNode {
   );
 }
 
-export function AgreementCard({ entry, onPress }: { entry: Entry; onPress(): void }): ReactNode {
+interface AgreementCardProps {
+  entry: ListEntry;
+  /** A prop, so that the memoized card shows the new relative time whenever the list renders. */
+  lastUpdate: string;
+  onOpen(entry: ListEntry): void;
+}
+
+export const AgreementCard = memo(function AgreementCard({
+  entry,
+  lastUpdate,
+  onOpen,
+}: AgreementCardProps): ReactNode {
   const words = useWords(agreementsWords);
   const language = useLanguage();
   const summary = 'phase' in entry ? entry : null;
   return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => pressed && layout.pressed}>
+    <Pressable role="button" onPress={() => onOpen(entry)} style={({ pressed }) => pressed && layout.pressed}>
       <Card>
         <View style={layout.spread}>
           <Text variant="heading" numberOfLines={3} style={layout.lead}>
@@ -78,10 +76,10 @@ export function AgreementCard({ entry, onPress }: { entry: Entry; onPress(): voi
             {summary ? formatStatusLine(summary, language) : words.onDevice}
           </Text>
           <Text variant="label" color="muted">
-            {lastUpdate(entry.updatedAt, language)}
+            {lastUpdate}
           </Text>
         </View>
       </Card>
     </Pressable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/button';
 import { RoundButton } from '@/components/round-button';
@@ -7,15 +7,17 @@ import { Screen } from '@/components/screen';
 import { columnContent } from '@/components/scroller';
 import { Segments } from '@/components/segments';
 import { EmptyState, Loading, Pending, StaleBanner } from '@/components/states';
-import { useWords } from '@/contexts/preferences';
+import { useLanguage, useWords } from '@/contexts/preferences';
 import { agreementsWords } from '@/lang/agreements';
 import { common } from '@/lang/common';
 import { useResumeCeremonyOnLaunch } from '@/navigation/use-resume-ceremony';
+import { usePrefetchAgreement } from '@/queries/agreement';
 import { useCreateDraft } from '@/queries/new-draft';
 import { AgreementCard } from './agreement-card';
-import { LIST_TABS, useTabs, type Entry } from './use-tabs';
+import { formatLastUpdate } from './format-last-update';
+import { LIST_TABS, useTabs, type ListEntry } from './use-tabs';
 
-function routeOf(entry: Entry): string {
+function getEntryRoute(entry: ListEntry): string {
   const participants = `/agreements/${entry.id}`;
   if (!('phase' in entry)) return `${participants}/edit`;
   if (entry.yourTurn && !entry.isOwner) return `${participants}/review`;
@@ -23,18 +25,24 @@ function routeOf(entry: Entry): string {
 }
 
 export function AgreementsScreen(): ReactNode {
+  const language = useLanguage();
   const messages = useWords(agreementsWords);
   const { tabs } = useWords(common);
   const { tab, list, entries, hasNoAgreements, selectTab, trackAgreement } = useTabs();
+  const prefetchAgreement = usePrefetchAgreement();
   const createMutation = useCreateDraft();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useResumeCeremonyOnLaunch();
 
   const createDraft = (): void => createMutation.mutate(undefined, { onSuccess: trackAgreement });
-  const openEntry = (entry: Entry): void => {
-    trackAgreement(entry.id);
-    router.push(routeOf(entry));
-  };
+  const openEntry = useCallback(
+    (entry: ListEntry): void => {
+      if ('phase' in entry) prefetchAgreement(entry.id);
+      trackAgreement(entry.id);
+      router.push(getEntryRoute(entry));
+    },
+    [prefetchAgreement, trackAgreement],
+  );
   const refreshList = (): void => {
     setIsRefreshing(true);
     void list.refetch().finally(() => setIsRefreshing(false));
@@ -66,7 +74,13 @@ export function AgreementsScreen(): ReactNode {
       <FlatList
         key={tab}
         data={entries}
-        renderItem={({ item }) => <AgreementCard entry={item} onPress={() => openEntry(item)} />}
+        renderItem={({ item }) => (
+          <AgreementCard
+            entry={item}
+            lastUpdate={formatLastUpdate(item.updatedAt, language)}
+            onOpen={openEntry}
+          />
+        )}
         contentContainerStyle={columnContent}
         refreshing={isRefreshing}
         onRefresh={refreshList}

@@ -1,6 +1,6 @@
 import { isDraftEmpty } from '@handfast/core/text/draft';
 import type { AgreementSummary } from '@handfast/core/api/views';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAgreementList, type AgreementList } from '@/queries/agreement-list';
 import { useDrafts, type SavedDraft } from '@/queries/drafts';
 
@@ -9,12 +9,12 @@ type Tab = (typeof LIST_TABS)[number];
 
 const BY_URGENCY: Tab[] = ['pending', 'draft', 'completed', 'cancelled'];
 
-export type Entry = AgreementSummary | SavedDraft;
+export type ListEntry = AgreementSummary | SavedDraft;
 
 interface ListTabs {
   tab: Tab;
   list: AgreementList;
-  entries: Entry[];
+  entries: ListEntry[];
   /** True only if every list has loaded and is empty. */
   hasNoAgreements: boolean;
   selectTab(tab: Tab): void;
@@ -33,7 +33,7 @@ export function useTabs(): ListTabs {
     useDrafts().data?.filter((draft) => draft.baseVersion === 0 && !isDraftEmpty(draft)) ?? [];
   const [selection, setSelection] = useState<{ tab?: Tab; agreementId?: string }>({});
 
-  function getEntries(tab: Tab): Entry[] {
+  function getEntries(tab: Tab): ListEntry[] {
     const summaries = lists[tab].data ?? [];
     if (tab !== 'draft') return summaries;
     const serverDrafts = summaries.filter(({ id }) => !localDrafts.some((draft) => draft.id === id));
@@ -52,6 +52,6 @@ export function useTabs(): ListTabs {
     entries: getEntries(tab),
     hasNoAgreements: defaultTab === undefined,
     selectTab: (selectedTab) => setSelection({ tab: selectedTab }),
-    trackAgreement: (agreementId) => setSelection({ tab, agreementId }),
+    trackAgreement: useCallback((agreementId) => setSelection({ tab, agreementId }), [tab]),
   };
 }

@@ -2,39 +2,40 @@ import { LOCALES } from '@handfast/core/lang/language';
 import { LIMITS } from '@handfast/core/limits';
 import type { Observable } from '@handfast/core/observable';
 import { countCharacters, normalizeText } from '@handfast/core/text/normalize';
-import { joinJurisdiction } from '@handfast/core/text/draft';
+import { joinJurisdiction, type DraftText } from '@handfast/core/text/draft';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
 import { editorWords } from '@/lang/editor';
 import { layout } from '@/theme';
-import type { DraftState } from './draft-state';
+import { useDraftSelector, type DraftState } from './draft-state';
 
 /** Long enough that the typed character is drawn before the text is counted. */
 const UPDATE_DELAY_MS = 80;
 
-function useDebouncedState(draftState: Observable<DraftState>): DraftState {
-  const [state, setState] = useState(draftState.getState);
+function useDebouncedDraft(draftState: Observable<DraftState>): DraftText {
+  const [draft, setDraft] = useState(draftState.getState().draft);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = draftState.subscribe((nextState) => {
       clearTimeout(timer);
-      timer = setTimeout(() => setState(nextState), UPDATE_DELAY_MS);
+      timer = setTimeout(() => setDraft(nextState.draft), UPDATE_DELAY_MS);
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
   }, [draftState]);
-  return state;
+  return draft;
 }
 
 export function DraftStatus({ draftState }: { draftState: Observable<DraftState> }): ReactNode {
   const language = useLanguage();
   const messages = useWords(editorWords);
   const numberFormat = useMemo(() => new Intl.NumberFormat(LOCALES[language]), [language]);
-  const { draft, saveState } = useDebouncedState(draftState);
+  const saveState = useDraftSelector(draftState, (state) => state.saveState);
+  const draft = useDebouncedDraft(draftState);
   const characterCount = useMemo(
     () => countCharacters(normalizeText(joinJurisdiction(draft, language))),
     [draft, language],

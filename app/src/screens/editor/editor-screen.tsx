@@ -1,7 +1,7 @@
 import type { AgreementView } from '@handfast/core/api/views';
 import { splitJurisdiction } from '@handfast/core/text/draft';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { EmptyState, Pending } from '@/components/states';
@@ -13,7 +13,7 @@ import { Editor } from './editor';
 
 // What the Editor starts from is settled once, when it opens: saving and freezing must not swap it for another.
 
-function NextVersion({ agreement, edits }: { agreement: AgreementView; edits?: Draft }): ReactNode {
+function NextVersionEditor({ agreement, edits }: { agreement: AgreementView; edits?: Draft }): ReactNode {
   const words = useWords(editorWords);
   const { id, title, currentVersion, actions } = agreement;
   const [editable, setEditable] = useState(false);
@@ -36,10 +36,10 @@ function NextVersion({ agreement, edits }: { agreement: AgreementView; edits?: D
   );
 }
 
-function FromServer({ agreementId, edits }: { agreementId: string; edits?: Draft }): ReactNode {
+function FrozenAgreementEditor({ agreementId, edits }: { agreementId: string; edits?: Draft }): ReactNode {
   const words = useWords(editorWords);
   const agreement = useAgreement(agreementId);
-  if (agreement.data) return <NextVersion agreement={agreement.data} edits={edits} />;
+  if (agreement.data) return <NextVersionEditor agreement={agreement.data} edits={edits} />;
   return (
     <Screen title={words.draft}>
       <Pending query={agreement} />
@@ -47,22 +47,33 @@ function FromServer({ agreementId, edits }: { agreementId: string; edits?: Draft
   );
 }
 
-function Opened({ agreementId, drafts }: { agreementId: string; drafts: Draft[] }): ReactNode {
-  const [draft] = useState(() => drafts.find(({ id }) => id === agreementId));
+/** Memoized, because each autosave updates the drafts query of `EditorScreen`. */
+const LoadedEditor = memo(function LoadedEditor({
+  agreementId,
+  draft,
+}: {
+  agreementId: string;
+  draft?: Draft;
+}): ReactNode {
   return draft?.baseVersion === 0 ? (
     <Editor agreement={null} initial={draft} />
   ) : (
-    <FromServer agreementId={agreementId} edits={draft} />
+    <FrozenAgreementEditor agreementId={agreementId} edits={draft} />
   );
-}
+});
 
 export function EditorScreen({ agreementId }: { agreementId: string }): ReactNode {
   const words = useWords(editorWords);
-  const drafts = useDrafts();
-  if (drafts.data) return <Opened agreementId={agreementId} drafts={drafts.data} />;
+  const draftsQuery = useDrafts();
+  const [initialDrafts, setInitialDrafts] = useState(draftsQuery.data);
+  if (!initialDrafts && draftsQuery.data) setInitialDrafts(draftsQuery.data);
+  if (initialDrafts)
+    return (
+      <LoadedEditor agreementId={agreementId} draft={initialDrafts.find(({ id }) => id === agreementId)} />
+    );
   return (
     <Screen title={words.draft}>
-      <Pending query={drafts} />
+      <Pending query={draftsQuery} />
     </Screen>
   );
 }

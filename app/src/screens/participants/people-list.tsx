@@ -66,7 +66,7 @@ export function PeopleList(props: PageProps): ReactNode {
     ...group,
     people: group.people
       .filter((person) => participants.indexOf(person) < rowCount)
-      .filter((person) => !hasSearch || matchesSearchText(searchText, person))
+      .filter((person) => !hasSearch || !searchText || matchesSearchText(searchText, person))
       .filter((person) => !hasStateFilter || matchesStateFilter(person, stateFilter)),
   }));
   const filterOptions = STATE_FILTERS.map((value) => {

@@ -7,10 +7,10 @@ function normalizeForSearch(text: string): string {
 
 /** Whether a person's name or contact holds what was typed, whatever its case, accents and spaces. */
 export function matchesSearchText(
-  typed: string,
+  searchText: string,
   { name, contact }: { name: string | null; contact: string | null },
 ): boolean {
   // A national number starts with a 0 that the stored one lacks.
-  const wanted = normalizeForSearch(typed).replace(/^0+/, '');
-  return [name, contact].some((text) => normalizeForSearch(text ?? '').includes(wanted));
+  const searchTerm = normalizeForSearch(searchText).replace(/^0+/, '');
+  return [name, contact].some((text) => normalizeForSearch(text ?? '').includes(searchTerm));
 }
