@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/preferences';
 import { layout, size, space } from '@/theme';
 import { Text } from './text';
+import { useNarrowWindow } from './use-narrow-window';
 
 interface SegmentsProps<T> {
   options: readonly { value: T; label: string }[];
@@ -13,6 +14,7 @@ interface SegmentsProps<T> {
 /** Pill-shaped tabs. They scroll sideways where they do not fit. */
 export function Segments<T extends string>({ options, value, onChange }: SegmentsProps<T>): ReactNode {
   const colors = useColors();
+  const isNarrow = useNarrowWindow();
   return (
     <View style={[styles.track, { backgroundColor: colors.card }]}>
       <ScrollView
@@ -33,6 +35,7 @@ export function Segments<T extends string>({ options, value, onChange }: Segment
               style={({ pressed }) => [
                 styles.segment,
                 selected && { backgroundColor: colors.primary },
+                selected && isNarrow && styles.narrowSelected,
                 pressed && layout.pressed,
               ]}
             >
@@ -57,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: size.target / 2,
   },
+  narrowSelected: { paddingHorizontal: 10 },
 });

@@ -41,7 +41,7 @@ export const agreementsWords = catalogue(
   {
     tabs: {
       draft: 'Brouillons',
-      pending: 'En cours de\nsignature',
+      pending: 'En cours',
       completed: 'Conclus',
       cancelled: 'Annulés',
     },

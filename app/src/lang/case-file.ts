@@ -8,6 +8,7 @@ export const caseFileWords = catalogue(
     qrCodeHint:
       'Anyone who scans this sees the title, the status and the signers’ initials, but never the text.',
     chainIntact: (events: string) => `${events}, chain intact`,
+    chainIntactShort: 'Chain intact',
     copyLink: 'Copy the verification link',
     linkCopied: 'Link copied',
     tabs: { timeline: 'Timeline', versions: 'Versions', signatures: 'Signatures' },
@@ -40,6 +41,7 @@ export const caseFileWords = catalogue(
     qrCodeHint:
       'Toute personne qui le scanne voit le titre, le statut et les initiales des signataires, mais jamais le texte.',
     chainIntact: (events) => `${events} intacts`,
+    chainIntactShort: 'Chaîne intacte',
     copyLink: 'Copier le lien de vérification',
     linkCopied: 'Lien copié',
     tabs: { timeline: 'Historique', versions: 'Versions', signatures: 'Signatures' },

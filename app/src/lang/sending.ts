@@ -74,7 +74,7 @@ export const sendingWords = catalogue(
     expiresOn: (date) => `Si tous n’ont pas signé, l’accord expire le ${date}.`,
     newVersion: {
       open: (number) => `Figer la version ${number}`,
-      title: (number) => `Figer et envoyer la version ${number}\u00a0?`,
+      title: (number) => `Figer et envoyer la version\u00a0${number}\u00a0?`,
       confirm: 'Figer et envoyer',
       voids: (names) => `Ces signatures ne compteront plus\u00a0: ${names}.`,
       done: (number) => `La version ${number} est figée et envoyée.`,

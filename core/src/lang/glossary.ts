@@ -89,7 +89,7 @@ export const glossary = catalogue<Glossary>(
     voided: (number) => `Signed version ${number}, no longer counts`,
   },
   {
-    tagline: 'Un accord par écrit. Une preuve pour plus tard.',
+    tagline: 'Un accord écrit. Une preuve pour plus\u00A0tard.',
     jurisdiction: 'Juridiction',
     disclaimer:
       'Pour les accords privés ordinaires. Handfast n’est ni un notaire ni une autorité de certification, et ne remplace ni acte authentique, ni registre, ni succession, ni aucune autre formalité exigée par la loi.',
@@ -152,7 +152,7 @@ export const glossary = catalogue<Glossary>(
       witness:
         'J’ai lu cette version et je la signe en tant que témoin, sans y être partie. Je choisis de signer électroniquement, en tant que personne majeure agissant en mon nom propre.',
     },
-    voided: (number) => `A signé la version ${number}, ne compte plus`,
+    voided: (number) => `Version ${number} signée, ne compte plus`,
   },
 );
 

@@ -8,6 +8,7 @@ import { Card, Labelled } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Sheet, SheetPage } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { useNarrowWindow } from '@/components/use-narrow-window';
 import { VerificationCode } from '@/components/verification-code';
 import { useWords } from '@/contexts/preferences';
 import { caseFileWords } from '@/lang/case-file';
@@ -42,7 +43,8 @@ function QrCodeImage({ url, width }: { url: string; width: number }): ReactNode 
 /** Shows the current Verify result, and opens it in full when pressed. */
 function IntegrityLink({ code, updatedAt }: Omit<VerificationCardProps, 'url'>): ReactNode {
   const words = useWords(verifyWords);
-  const { chainIntact } = useWords(caseFileWords);
+  const { chainIntact, chainIntactShort } = useWords(caseFileWords);
+  const isNarrow = useNarrowWindow();
   const { data: verification, isPending } = useVerification(code, updatedAt);
   return (
     <Pressable
@@ -54,7 +56,11 @@ function IntegrityLink({ code, updatedAt }: Omit<VerificationCardProps, 'url'>):
         <Pill tone="neutral" icon="shield-outline" label={isPending ? words.checking : words.title} />
       )}
       {verification?.result === 'match' && (
-        <Pill tone="success" icon="link" label={chainIntact(words.events(verification.eventCount))} />
+        <Pill
+          tone="success"
+          icon="link"
+          label={isNarrow ? chainIntactShort : chainIntact(words.events(verification.eventCount))}
+        />
       )}
       {verification && verification.result !== 'match' && (
         <Pill tone="danger" icon="warning" label={words.result[verification.result].title} />
@@ -103,7 +109,7 @@ export function VerificationCard({ code, url, updatedAt }: VerificationCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   quietZone: { borderRadius: radius.field, backgroundColor: PAPER.sheet },
   integrityLink: {
     minHeight: size.target,

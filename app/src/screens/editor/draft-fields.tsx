@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
 import { Button } from '@/components/button';
 import { Field, FieldError } from '@/components/field';
+import { useNarrowWindow } from '@/components/use-narrow-window';
 import { useColors, useWords } from '@/contexts/preferences';
 import { editorWords } from '@/lang/editor';
 import { MAX_FONT_SCALE, NO_OUTLINE, layout, size, space, typography } from '@/theme';
@@ -31,6 +32,7 @@ export function DraftFields({
 }: DraftFieldsProps): ReactNode {
   const messages = useWords(editorWords);
   const colors = useColors();
+  const isNarrow = useNarrowWindow();
   const title = useDraftSelector(draftState, ({ draft }) => draft.title);
   const jurisdiction = useDraftSelector(draftState, ({ draft }) => draft.jurisdiction);
   const bodyInput = useRef<BodyInputHandle>(null);
@@ -55,11 +57,11 @@ export function DraftFields({
           style={[styles.title, AUTO_HEIGHT, { color: colors.text }]}
         />
         <FieldError error={errors.title} />
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, Boolean(errors.title) && styles.belowError]}>
           <Button
             kind="tinted"
             small
-            icon="text"
+            icon={isNarrow ? undefined : 'text'}
             label={messages.heading}
             onPress={() => bodyInput.current?.toggleHeading()}
           />
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   toolbar: { ...layout.row, gap: space.sm },
+  belowError: { marginTop: space.sm },
   page: { flexGrow: 1, minHeight: 180, borderTopWidth: 1 },
 });

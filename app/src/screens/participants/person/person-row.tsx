@@ -1,12 +1,13 @@
 import { formatDate } from '@handfast/core/lang/dates';
 import { getDisplayName, glossary } from '@handfast/core/lang/glossary';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Avatar } from '@/components/disc';
 import { Icon } from '@/components/icon';
 import { getLabelStyle, ParticipantPill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useNarrowWindow } from '@/components/use-narrow-window';
 import { useColors, useLanguage, useWords } from '@/contexts/preferences';
 import { participantsWords } from '@/lang/participants';
 import { layout, radius, space } from '@/theme';
@@ -14,8 +15,6 @@ import { formatParticipantContact } from '../format-contact';
 import type { PersonPageProps } from '../sheet-page-types';
 import { CHANNEL_ICONS } from './icons';
 import { findFixAction, describeProblem } from './participant-problem';
-
-const MIN_WIDTH_FOR_AVATAR = 350;
 
 /** Shows why this participant cannot sign, with the action that resolves it. */
 function BlockedReason({ person, agreement, showPage }: PersonPageProps): ReactNode {
@@ -50,8 +49,7 @@ export const PersonRow = memo(function PersonRow(props: PersonPageProps): ReactN
   const { person, agreement, showPage } = props;
   const language = useLanguage();
   const messages = useWords(participantsWords);
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useNarrowWindow();
   const name = getDisplayName(person.name, language);
   const signatureStatus = person.signedAt
     ? messages.signedOn(formatDate(person.signedAt, 'short', language))

@@ -49,7 +49,7 @@ export function Invitees({
               key={person.id}
               leading={<Avatar name={person.name} size={36} />}
               label={getDisplayName(person.name, language)}
-              detail={`${words.asked[person.role]} · ${words.by[person.channel]} ${formatParticipantContact(person, agreement)}`}
+              detail={`${words.asked[person.role]} · ${words.by[person.channel]}\n${formatParticipantContact(person, agreement)}`}
             />
           ))}
       </RowGroup>
