@@ -38,6 +38,8 @@ interface RowProps extends AccessibilityProps {
   tone?: 'primary' | 'danger';
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A shorter row with a smaller `value`, for a list that is only read. */
+  compact?: boolean;
   busy?: boolean;
   onPress?(): void;
 }
@@ -50,6 +52,7 @@ export function Row({
   tone,
   leading,
   trailing,
+  compact,
   busy,
   onPress,
   ...access
@@ -69,7 +72,7 @@ export function Row({
           ) : null}
         </View>
         {value ? (
-          <Text variant="label" color="muted" style={layout.shrink}>
+          <Text variant={compact ? 'caption' : 'label'} color="muted" style={layout.shrink}>
             {value}
           </Text>
         ) : null}
@@ -78,7 +81,7 @@ export function Row({
       {trailing === undefined ? chevron : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, compact && styles.compact]}>{content}</View>;
   return (
     <Pressable
       role="button"
@@ -97,4 +100,5 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.xs, paddingTop: space.xs },
   group: { gap: 0, paddingVertical: 0 },
   row: { ...layout.row, minHeight: size.control, paddingVertical: space.md },
+  compact: { gap: space.sm, minHeight: size.target, paddingVertical: space.sm },
 });

@@ -46,13 +46,14 @@ export function ConfirmStep({ flow, state, errorMessage, view, agreement }: Prop
         <p class="hint">{messages.contactsShared}</p>
       </div>
       <FactorList factors={[...view.factors, 'drawn']} skips={view.skips} />
-      <Button look="plain" disabled={busy} onPress={flow.backToDrawing}>
-        {messages.redraw}
-      </Button>
       <div class="actions">
         <Notice text={errorMessage} />
         <Button busy={busy} disabled={state.isConfirmDisabled} onPress={flow.sign}>
           {isTransient(problem) ? messages.retry : messages.confirm}
+        </Button>
+        {/* This button takes the position of the previous step's Continue, so it must also ignore a double tap. */}
+        <Button look="plain" disabled={busy || state.isConfirmDisabled} onPress={flow.backToDrawing}>
+          {messages.redraw}
         </Button>
       </div>
     </>

@@ -21,7 +21,7 @@ export function ConfirmStep({ flow, state, view }: CeremonyProps & { view: Cerem
   const { haptics } = useServices();
   const query = useAgreement(view.agreementId);
   const participant = query.data && findOwnParticipant(query.data);
-  const { reviewed, busy } = state;
+  const { reviewed, busy, isConfirmDisabled } = state;
 
   async function submitSignature(): Promise<void> {
     if (await flow.sign()) haptics.success();
@@ -35,8 +35,22 @@ export function ConfirmStep({ flow, state, view }: CeremonyProps & { view: Cerem
     );
   }
   const parties = listParties(query.data).map((party) => nameAndRole(party, language));
+  // This button takes the position of the previous step's Continue, so it must also ignore a double tap.
+  const redrawButton = (
+    <Button
+      kind="plain"
+      label={messages.redraw}
+      disabled={busy || isConfirmDisabled}
+      onPress={flow.backToDrawing}
+    />
+  );
   return (
-    <StepScreen flow={flow} state={state} action={{ label: messages.confirm, onPress: submitSignature }}>
+    <StepScreen
+      flow={flow}
+      state={state}
+      action={{ label: messages.confirm, onPress: submitSignature }}
+      secondaryAction={redrawButton}
+    >
       <Heading center>{messages.confirmTitle(reviewed.number)}</Heading>
       {/* The button is always visible, so the consent sentence comes first. */}
       <Text center accessibilityLanguage={view.language}>
@@ -55,7 +69,6 @@ export function ConfirmStep({ flow, state, view }: CeremonyProps & { view: Cerem
         </Text>
       </Card>
       <FactorList factors={[...view.factors, 'drawn']} skips={view.skips} />
-      <Button kind="plain" label={messages.redraw} disabled={busy} onPress={flow.backToDrawing} />
     </StepScreen>
   );
 }

@@ -16,6 +16,7 @@ export function FactorList(progress: FactorProgress): ReactNode {
       {listFactorRows(progress, useLanguage()).map(({ icon, name, status, result, skipReason }) => (
         <Row
           key={name}
+          compact
           icon={icon}
           label={name}
           detail={skipReason}
