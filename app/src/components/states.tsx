@@ -66,16 +66,20 @@ function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): Re
   const messages = useWords(common);
   useAnnounce(message);
   return (
-    <View style={[styles.middle, styles.hero]}>
-      <Disc icon={isRefusal(error, 'offline') ? 'cloud-offline' : 'alert-circle'} tone="warning" />
-      <Text role="alert" center>
-        {message}
-      </Text>
-      {isRefusal(error, 'not_found') ? (
-        <Button kind="tinted" label={messages.home} onPress={() => router.dismissTo('/')} />
-      ) : (
-        <Button kind="tinted" icon="refresh" label={messages.retry} onPress={onRetry} />
-      )}
+    <View style={styles.middle}>
+      <View style={styles.hero}>
+        <Disc icon={isRefusal(error, 'offline') ? 'cloud-offline' : 'alert-circle'} tone="warning" />
+        <Text role="alert" variant="heading" center style={styles.words}>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        {isRefusal(error, 'not_found') ? (
+          <Button kind="tinted" label={messages.home} onPress={() => router.dismissTo('/')} />
+        ) : (
+          <Button kind="tinted" icon="refresh" label={messages.retry} onPress={onRetry} />
+        )}
+      </View>
     </View>
   );
 }
@@ -102,5 +106,5 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: space.sm, paddingTop: space.lg },
   words: { maxWidth: '100%' },
-  middle: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.xl },
 });

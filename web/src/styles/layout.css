@@ -62,6 +62,13 @@ main,
   gap: 8px;
   text-align: center;
   text-wrap: balance;
+  .card {
+    min-width: min(100%, 12.5rem);
+    margin-top: 12px;
+  }
+}
+.status-line {
+  font-size: 0.8125rem;
 }
 .disc {
   display: grid;
@@ -133,6 +140,7 @@ main,
   animation: rise 0.2s ease-out;
   h2 {
     font-size: 1.25rem;
+    text-wrap: balance;
   }
   &::backdrop {
     background: rgb(0 0 0 / 50%);
@@ -141,6 +149,12 @@ main,
 @keyframes rise {
   from {
     transform: translateY(40px);
+  }
+}
+/* A message with no content below it is centred between the header and the footer. */
+@media (max-width: 699px) {
+  .hero:first-child:has(+ .legal, + .actions) {
+    margin-top: auto;
   }
 }
 /* On a large screen the actions follow the content, where a thumb is no reason to keep them at the foot. */

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
-import { Hero } from '@/components/states';
+import { EmptyState } from '@/components/states';
 import { useLanguage } from '@/contexts/preferences';
 
 /** The agreement or the invitation changed during the ceremony. */
@@ -16,7 +16,7 @@ export function BlockedScreen({ reason, onLeave }: { reason: unknown; onLeave():
       leading={<CloseButton onPress={onLeave} />}
       footer={<Button label={words.backToAgreement} onPress={onLeave} />}
     >
-      <Hero
+      <EmptyState
         focus
         level={1}
         icon="alert-circle"

@@ -17,6 +17,7 @@ import { Screen } from '@/components/screen';
 import { Hero } from '@/components/states';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
+import { VerificationCode } from '@/components/verification-code';
 import { useLanguage } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 import { ceremonyWords } from '@/lang/ceremony';
@@ -48,7 +49,6 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
   const fields = [
     [messages.agreement, receipt.title],
     [messages.signedAt, formatDate(receipt.signedAt, 'full', language)],
-    [messages.verificationCode, formatVerificationCode(receipt.verificationCode)],
   ] as const;
   const hashes = [
     [review[language].hash, receipt.versionSha256],
@@ -62,7 +62,8 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
   ));
 
   async function copyReceipt(): Promise<void> {
-    const paragraphs = [...fields, ...hashes].map((field) => field.join('\n'));
+    const codeField = [messages.verificationCode, formatVerificationCode(receipt.verificationCode)];
+    const paragraphs = [...fields, codeField, ...hashes].map((field) => field.join('\n'));
     const isCopied = await clipboard.copy([title, ...paragraphs].join('\n\n'));
     toast({ message: isCopied ? messages.receiptCopied : messages.copyFailed });
   }
@@ -94,6 +95,9 @@ export function ReceiptScreen({ receipt, wasAlreadySigned }: ReceiptScreenProps)
             {value}
           </Labelled>
         ))}
+        <Labelled label={messages.verificationCode}>
+          <VerificationCode code={receipt.verificationCode} />
+        </Labelled>
         {versionHash}
       </Card>
       <FactorList factors={receipt.factors} skips={receipt.skips} />

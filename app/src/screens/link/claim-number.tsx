@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { ErrorNotice } from '@/components/notice';
 import { BackButton, CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
-import { Hero } from '@/components/states';
+import { EmptyState } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { useSession } from '@/contexts/session';
 import { ceremonyWords } from '@/lang/ceremony';
@@ -65,7 +65,13 @@ export function ClaimNumber({
   );
   return (
     <Screen leading={<CloseButton />} footer={footer}>
-      <Hero focus level={1} icon="call" title={words.claimTitle} message={words.claimText(maskedContact)} />
+      <EmptyState
+        focus
+        level={1}
+        icon="call"
+        title={words.claimTitle}
+        message={words.claimText(maskedContact)}
+      />
     </Screen>
   );
 }

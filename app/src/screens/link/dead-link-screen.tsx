@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { ErrorNotice } from '@/components/notice';
 import { CloseButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
-import { Hero } from '@/components/states';
+import { EmptyState } from '@/components/states';
 import { useWords } from '@/contexts/preferences';
 import { useServices } from '@/contexts/services';
 
@@ -24,7 +24,7 @@ export function DeadLinkScreen({ why, linkToken }: { why: DeadLink; linkToken: s
   return (
     <Screen leading={<CloseButton />} footer={footer}>
       {renewal.data ? (
-        <Hero
+        <EmptyState
           focus
           level={1}
           icon="mail-unread"
@@ -33,7 +33,7 @@ export function DeadLinkScreen({ why, linkToken }: { why: DeadLink; linkToken: s
           message={words.renewedText(renewal.data.maskedContact)}
         />
       ) : (
-        <Hero
+        <EmptyState
           focus
           level={1}
           icon={icon}
