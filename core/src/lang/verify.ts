@@ -40,6 +40,7 @@ interface VerifyWords {
   copy: {
     invite: string;
     action: string;
+    another: string;
     back: string;
     privacy: string;
     unreadable: string;
@@ -141,6 +142,7 @@ export const verifyWords = catalogue<VerifyWords>(
     copy: {
       invite: 'Have the PDF or the evidence package? Check that not one byte has changed.',
       action: 'Check my copy',
+      another: 'Check another copy',
       back: 'Back to the agreement',
       privacy: 'The file stays on this device. Only its hash is sent.',
       unreadable: 'That file could not be read. Choose it again.',
@@ -246,6 +248,7 @@ export const verifyWords = catalogue<VerifyWords>(
     copy: {
       invite: 'Vous avez le PDF ou le dossier de preuves\u00A0? Vérifiez qu’aucun octet n’a changé.',
       action: 'Vérifier ma copie',
+      another: 'Vérifier une autre copie',
       back: 'Revenir à l’accord',
       privacy: 'Le fichier reste sur cet appareil. Seule son empreinte est envoyée.',
       unreadable: 'Ce fichier n’a pas pu être lu. Choisissez-le de nouveau.',

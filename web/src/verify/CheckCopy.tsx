@@ -11,12 +11,13 @@ import { useAction } from '../ui/use-action';
 
 interface CheckCopyProps {
   code: string;
+  label: string;
   /** Called with null when a check starts, then with its result. */
   onResult: (result: CopyCheck | null) => void;
 }
 
 /** Hashes the selected file in the browser. The request contains only the hash. */
-export function CheckCopy({ code, onResult }: CheckCopyProps): VNode {
+export function CheckCopy({ code, label, onResult }: CheckCopyProps): VNode {
   const words = useWords(verifyWords).copy;
   const picker = useRef<HTMLInputElement>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -45,7 +46,7 @@ export function CheckCopy({ code, onResult }: CheckCopyProps): VNode {
         onChange={(event) => check.run(event.currentTarget)}
       />
       <Button look="tinted" icon="reader-outline" busy={check.busy} onPress={() => picker.current?.click()}>
-        {words.action}
+        {label}
       </Button>
     </>
   );

@@ -26,7 +26,7 @@ function RecordResult({ verification }: { verification: Verification }): VNode {
   return (
     <>
       <Hero icon={isMatch ? 'shield-checkmark' : 'alert-circle'} tone={tone} title={verification.title}>
-        <strong>{formatStatusLine(verification, language)}</strong>
+        <strong class="status-line">{formatStatusLine(verification, language)}</strong>
         <Pill tone={tone} text={words.result[verification.result].title} />
         <p class="hint">{words.result[verification.result].explanation}</p>
       </Hero>
@@ -47,7 +47,15 @@ function CopyResult({
   copyCheck: CopyCheck;
   verification: Verification;
 }): VNode {
-  return <Hero {...describeCopyCheck(copyCheck, verification, useLanguage())} />;
+  return (
+    <Hero {...describeCopyCheck(copyCheck, verification, useLanguage())}>
+      {copyCheck.file && (
+        <strong class="card" dir="auto">
+          {verification.title}
+        </strong>
+      )}
+    </Hero>
+  );
 }
 
 export function Result({ code, onAnother }: { code: string; onAnother: () => void }): VNode {
@@ -59,8 +67,9 @@ export function Result({ code, onAnother }: { code: string; onAnother: () => voi
     const { title, explanation } = words.result.no_document;
     return (
       <>
-        <Hero icon="alert-circle" tone="warning" title={title} text={explanation} />
-        <strong class="card mono centred">{formatVerificationCode(code)}</strong>
+        <Hero icon="alert-circle" tone="warning" title={title} text={explanation}>
+          <strong class="card mono">{formatVerificationCode(code)}</strong>
+        </Hero>
         <div class="actions">
           <Button onPress={onAnother}>{words.another}</Button>
         </div>
@@ -78,7 +87,11 @@ export function Result({ code, onAnother }: { code: string; onAnother: () => voi
         <RecordResult verification={verification} />
       )}
       <div class="actions">
-        <CheckCopy code={code} onResult={setCopyCheck} />
+        <CheckCopy
+          code={code}
+          label={copyCheck ? words.copy.another : words.copy.action}
+          onResult={setCopyCheck}
+        />
         <Button look="plain" onPress={copyCheck ? () => setCopyCheck(null) : onAnother}>
           {copyCheck ? words.copy.back : words.another}
         </Button>

@@ -31,7 +31,12 @@ export function CopyCheckResult({
   );
 }
 
-export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useCopyCheck> }): ReactNode {
+interface CopyCheckButtonProps {
+  label: string;
+  mutation: ReturnType<typeof useCopyCheck>;
+}
+
+export function CopyCheckButton({ label, mutation }: CopyCheckButtonProps): ReactNode {
   const words = useWords(verifyWords).copy;
   return (
     <>
@@ -42,7 +47,7 @@ export function CopyCheckButton({ mutation }: { mutation: ReturnType<typeof useC
       <Button
         kind="tinted"
         icon="document-attach-outline"
-        label={words.action}
+        label={label}
         busy={mutation.isPending}
         onPress={mutation.mutate}
       />

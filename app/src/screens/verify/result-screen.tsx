@@ -96,11 +96,13 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
       </Screen>
     );
   }
-  const footer = <CopyCheckButton mutation={copyCheck} />;
   // The file's result replaces the record's, so that "Match" is never shown beside a forged file.
   if (typeof copyCheck.data === 'object') {
     return (
-      <Screen leading={<BackButton onPress={copyCheck.reset} />} footer={footer}>
+      <Screen
+        leading={<BackButton onPress={copyCheck.reset} />}
+        footer={<CopyCheckButton label={words.copy.another} mutation={copyCheck} />}
+      >
         <CopyCheckResult outcome={copyCheck.data} verification={query.data} />
       </Screen>
     );
@@ -109,7 +111,7 @@ export function ResultScreen({ code }: { code: string }): ReactNode {
     <Screen
       leading={closeButton}
       trailing={service && <ShareLinkButton url={buildVerificationUrl(service.publicUrl, code)} />}
-      footer={footer}
+      footer={<CopyCheckButton label={words.copy.action} mutation={copyCheck} />}
     >
       <Result verification={query.data} />
     </Screen>
