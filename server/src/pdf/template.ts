@@ -98,7 +98,7 @@ export const TEMPLATE = `
     })
     rule
     strong(size: 10pt, written(it.name))
-    par(muted(size: 8pt, it.note))
+    par(muted(size: 8pt, it.note.replace(" UTC", sym.space.nobreak + "UTC")))
   },
 )
 #if words.signatures.blocks.len() > 0 {
@@ -111,28 +111,42 @@ export const TEMPLATE = `
 
 #pagebreak()
 #heading(level: 1, words.certificate.heading)
-// Sized so that the certificate of two signers fits one page.
+// Sized so that the certificate of two signers fits one page in each language.
 #set text(size: 8pt)
-#block(above: 12pt, par(words.certificate.intro))
+#set par(leading: 0.6em, spacing: 0.7em)
+#block(above: 12pt, below: 10pt, par(words.certificate.intro))
 #show heading.where(level: 2): set text(size: 10pt)
-#for section in words.certificate.sections {
-  block(above: 8pt, breakable: section.facts.any(fact => fact.lines.len() > 5), {
-    block(
-      fill: color("card"), radius: 7pt, inset: (x: 9pt, y: 6pt), below: 2pt, sticky: true,
-      grid(
-        columns: (1fr, auto), column-gutter: 8pt, align: horizon,
-        written-heading(section.heading, 2),
-        if section.tag != none { strong(fill: color("primary"), section.tag) },
-      ),
-    )
-    grid(
-      columns: (120pt, 1fr), inset: (left: 9pt, y: 4pt),
-      stroke: (_, y) => if y > 0 { (top: 0.4pt + color("line")) },
-      ..section.facts.map(fact => {
-        let lines = fact.lines.map(written).join()
-        (par(muted(fact.label)), if fact.at("mono", default: false) { mono(size: 7.7pt, lines) } else { lines })
-      }).flatten(),
-    )
-  })
+
+#let section-heading(section) = block(
+  fill: color("card"), radius: 7pt, inset: (x: 9pt, y: 6pt), below: 2pt, sticky: true,
+  grid(
+    columns: (1fr, auto), column-gutter: 8pt, align: horizon,
+    written-heading(section.heading, 2),
+    if section.tag != none { strong(fill: color("primary"), section.tag) },
+  ),
+)
+#let fact-table(facts) = grid(
+  columns: (120pt, 1fr), inset: (left: 9pt, y: 4pt),
+  stroke: (_, y) => if y > 0 { (top: 0.4pt + color("line")) },
+  ..facts.map(fact => {
+    let lines = fact.lines.map(written).join()
+    (par(muted(fact.label)), if fact.at("mono", default: false) { mono(size: 7.7pt, lines) } else { lines })
+  }).flatten(),
+)
+#let fact-paragraphs(facts) = block(above: 0pt, inset: (left: 9pt, top: 4pt), {
+  set text(size: 7.5pt)
+  set par(spacing: 1em)
+  for fact in facts { par(strong(fact.label + ". ") + fact.lines.map(it => it.text).join(" ")) }
+})
+
+#let (..tables, explanation) = words.certificate.sections
+#for (index, section) in tables.enumerate() {
+  block(
+    above: 8pt, below: 8pt, breakable: section.facts.any(fact => fact.lines.len() > 5),
+    // The last party and the hashes stay with the explanation, so the last page is never nearly empty.
+    sticky: index >= tables.len() - 2,
+    section-heading(section) + fact-table(section.facts),
+  )
 }
+#block(above: 8pt, breakable: false, section-heading(explanation) + fact-paragraphs(explanation.facts))
 `;
