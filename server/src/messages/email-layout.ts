@@ -12,6 +12,9 @@ const MONO = "font-family:'JetBrains Mono',Menlo,Consolas,monospace";
 const CARD = `margin:20px 0;padding:18px 20px;border-radius:20px;background:${light.card}`;
 const DARK = `@media (prefers-color-scheme:dark){.page{background:${dark.background}!important;color:${dark.text}!important}.card{background:${dark.card}!important}.muted{color:${dark.muted}!important}.button{background:${dark.primary}!important;color:${dark.onPrimary}!important}}`;
 
+/** The `max-width` of a hash wraps it into two lines of four groups. */
+const VALUE_STYLES = { code: MONO, hash: `${MONO};font-size:13px;max-width:300px` };
+
 const renderMutedText = (html: string): string =>
   `<p class="muted" style="margin:8px 0 2px;font-size:13px;color:${light.muted}">${html}</p>`;
 
@@ -24,7 +27,7 @@ function renderHash(hash: string): string {
 
 function renderFact({ label, value, format }: Fact): string {
   const valueHtml = format === 'hash' ? renderHash(value) : escape(value);
-  return `${renderMutedText(escape(label))}<p style="margin:0 0 8px;font-weight:600;${format ? `${MONO};font-size:13px` : ''}"><bdi>${valueHtml}</bdi></p>`;
+  return `${renderMutedText(escape(label))}<p style="margin:0 0 12px;font-weight:600;${format ? VALUE_STYLES[format] : ''}"><bdi>${valueHtml}</bdi></p>`;
 }
 
 function renderButton({ label, url }: LabelledLink): string {
@@ -47,7 +50,7 @@ export function emailHtml(letter: MessageContent, publicUrl: string): string {
     quote &&
       `<blockquote class="card" dir="auto" style="${CARD};font-style:italic;white-space:pre-wrap">${escape(quote)}</blockquote>`,
     facts.length > 0 &&
-      `<div class="card" style="${CARD};padding-top:10px;padding-bottom:10px">${facts.map(renderFact).join('')}</div>`,
+      `<div class="card" style="${CARD};padding-top:10px;padding-bottom:6px">${facts.map(renderFact).join('')}</div>`,
     action && renderButton(action),
     ...letter.footnotes.map((text) => renderMutedText(escape(text))),
     renderMutedText(`<a href="${privacy.url}" style="color:inherit">${escape(privacy.label)}</a>`),
