@@ -20,6 +20,10 @@ test('Participants of a draft', async ({ page, backend, owner, language }) => {
   await getVisibleText(page, messages.invitedBefore).waitFor();
   await captureScreenshots(page, 'app-participants-suggestions');
 
+  await clickButton(getSheet(page), messages.add.signer);
+  await page.getByRole('alert').first().waitFor();
+  await captureScreenshots(page, 'app-participants-add-errors');
+
   await addParticipant(owner, id, { ...owner, order: 1 });
   await addParticipant(owner, id, { ...jonas, order: 2 });
   await fillField(page, messages.name, 'Priya Raman');
@@ -67,8 +71,28 @@ test('Participants of a pending agreement', async ({ page, backend, owner, langu
 
   await owner.api.revise({ agreementId: agreement.id });
   await owner.api.setOrder({ agreementId: agreement.id, steps: null });
+  await getVisibleText(page, sendingWords[language].newVersion.open(2)).waitFor();
+  await captureScreenshots(page, 'app-participants-revising');
+
   await clickButton(page, sendingWords[language].newVersion.open(2));
   await captureScreenshots(page, 'app-participants-new-version');
+});
+
+test('Sheets of a pending agreement', async ({ page, backend, owner, language }) => {
+  const { agreement, jonas } = await createLoanInProgress(backend, owner);
+  await openApp(page, backend, owner, `/agreements/${agreement.id}`);
+  for (const action of ['correct_contact', 'resend', 'revoke'] as const) {
+    await getVisibleText(page, jonas.name).click();
+    await clickButton(getSheet(page), personWords[language].actions[action]);
+    await captureScreenshots(page, `app-participants-${action.replace('_', '-')}`);
+    await page.reload();
+  }
+  for (const action of ['revise', 'cancel'] as const) {
+    await clickButton(page, participantsWords[language].more);
+    await clickButton(getSheet(page), sendingWords[language][action].open);
+    await captureScreenshots(page, `app-participants-${action}`);
+    await page.reload();
+  }
 });
 
 test('Participants with 50 long names', async ({ page, backend, owner }) => {

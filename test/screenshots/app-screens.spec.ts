@@ -6,7 +6,7 @@ import { passkeyWords } from '../../app/src/lang/passkeys';
 import { signInWords } from '../../app/src/lang/sign-in';
 import { eligibility } from '@handfast/core/lang/eligibility';
 import { CAR_SALE, FLAT_SHARE, buildLoanBody } from '@handfast/dev/samples/texts';
-import { createSentAgreement } from '@handfast/dev/scenarios/agreements';
+import { createFrozenDraft, createSentAgreement } from '@handfast/dev/scenarios/agreements';
 import { signAsUser } from '@handfast/dev/scenarios/signing';
 import { createPerson } from '@handfast/dev/scenarios/users';
 import { clickButton, fillField, getSheet, getVisibleText, openApp } from '../browser/app-actions';
@@ -25,10 +25,20 @@ test('Sign-in and Eligibility', async ({ page, backend, language }) => {
   await fillField(page, common[language].code, '481');
   await captureScreenshots(page, 'app-sign-in-code');
 
-  await fillField(page, common[language].code, backend.mailbox.getLastCode(contact));
+  const code = backend.mailbox.getLastCode(contact);
+  await fillField(page, common[language].code, code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+  await captureScreenshots(page, 'app-sign-in-wrong-code');
+
+  await fillField(page, common[language].code, code);
   await fillField(page, eligibility[language].legalName, 'Marta Okafor');
   await page.getByRole('checkbox').first().click();
   await captureScreenshots(page, 'app-eligibility');
+
+  await fillField(page, eligibility[language].legalName, '');
+  await clickButton(page, eligibility[language].submit);
+  await page.getByRole('alert').first().waitFor();
+  await captureScreenshots(page, 'app-eligibility-errors');
 });
 
 test('Agreements list', async ({ page, backend, owner, language }) => {
@@ -70,6 +80,23 @@ test('Agreements list', async ({ page, backend, owner, language }) => {
   await captureScreenshots(page, 'app-list-offline');
 });
 
+test('Drafts, Completed and Cancelled tabs', async ({ page, backend, owner, language }) => {
+  const participants = [owner];
+  const agreements = {
+    draft: await createFrozenDraft(owner, { title: 'Dog sitting in March' }),
+    completed: await createSentAgreement(backend, owner, { title: 'Loan of €3,000', participants }),
+    cancelled: await createSentAgreement(backend, owner, { title: 'Sale of a 2016 hatchback', participants }),
+  };
+  await signAsUser(backend, owner, agreements.completed.id);
+  await owner.api.cancel({ agreementId: agreements.cancelled.id });
+  await openApp(page, backend, owner);
+  for (const tab of ['draft', 'completed', 'cancelled'] as const) {
+    await page.getByRole('tab', { name: agreementsWords[language].tabs[tab] }).click();
+    await getVisibleText(page, agreements[tab].title).waitFor();
+    await captureScreenshots(page, `app-list-${tab}`);
+  }
+});
+
 test('Editor', async ({ page, backend, owner, language }) => {
   const messages = editorWords[language];
   await openApp(page, backend, owner);
@@ -91,6 +118,18 @@ test('Editor', async ({ page, backend, owner, language }) => {
   await fillField(page, messages.title, 'Sharing the cost of the new roof at Mill Road');
   await fillField(page, messages.body, RIGHT_TO_LEFT_BODY);
   await captureScreenshots(page, 'app-editor-right-to-left');
+
+  await page.context().setOffline(true);
+  await clickButton(page, messages.freeze);
+  await page.getByRole('alert').waitFor();
+  await captureScreenshots(page, 'app-editor-offline');
+
+  await page.context().setOffline(false);
+  await getVisibleText(page, common[language].backOnline).waitFor();
+  await captureScreenshots(page, 'app-editor-back-online');
+
+  await clickButton(page, messages.deleteDraft.confirm);
+  await captureScreenshots(page, 'app-editor-delete');
 });
 
 test('Account', async ({ page, backend, owner, language }) => {
@@ -107,6 +146,7 @@ test('Account', async ({ page, backend, owner, language }) => {
 
   for (const [name, label] of [
     ['appearance', messages.appearance],
+    ['language', messages.language],
     ['sign-out', messages.signOut.title],
     ['deletion', messages.deletion.title],
   ]) {
@@ -114,6 +154,10 @@ test('Account', async ({ page, backend, owner, language }) => {
     await captureScreenshots(page, `app-account-${name}`);
     await page.keyboard.press('Escape');
   }
+
+  await clickButton(page, new RegExp(passkeyWords[language].remove('.+')));
+  await captureScreenshots(page, 'app-account-remove-passkey');
+  await page.keyboard.press('Escape');
 
   await clickButton(page, messages.notices);
   await page.getByRole('heading', { level: 2 }).first().waitFor();

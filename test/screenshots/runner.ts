@@ -20,15 +20,24 @@ export const test = appTest.extend<{ language: Language }>({
   },
 });
 
+/** Returns screenshots/LANGUAGE for the running test. */
+export function getOutputDirectory() {
+  return join(OUTPUT_DIRECTORY, test.info().project.name);
+}
+
 /** Saves the current state as screenshots/LANGUAGE/NAME-WIDTH-SCHEME.png, for each viewport and color scheme. */
-export async function captureScreenshots(page: Page, name: string) {
-  const directory = join(OUTPUT_DIRECTORY, test.info().project.name);
+export async function captureScreenshots(page: Page, name: string, { fullPage = false } = {}) {
+  // Clears the hover state that the last click left.
+  await page.mouse.move(0, 0);
+  // The app can miss a color scheme change that arrives while it is still mounting.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })));
   for (const colorScheme of ['dark', 'light'] as const) {
     await setColorScheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.evaluate(() => new Promise(requestAnimationFrame));
-      await page.screenshot({ path: join(directory, `${name}-${viewport.width}-${colorScheme}.png`) });
+      const path = join(getOutputDirectory(), `${name}-${viewport.width}-${colorScheme}.png`);
+      await page.screenshot({ path, fullPage, animations: 'disabled' });
     }
   }
 }
