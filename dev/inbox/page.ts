@@ -28,7 +28,7 @@ list.onclick = async ({ target }) => {
 };
 let shown;
 setInterval(async () => {
-  const html = await (await fetch('/list')).text();
+  const html = await fetch('/list').then((response) => response.text(), () => '<p>The dev server has stopped.</p>');
   if (html !== shown) list.innerHTML = shown = html;
 }, 1000);`;
 

@@ -62,12 +62,19 @@ test('closing a form with unsaved input asks for confirmation', async ({ page })
 test("the browser's Back button does not discard unsaved input", async ({ page, backend }) => {
   await page.goto(backend.appUrl);
   await getVisibleText(page, 'Loan of a ladder').click();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Loan of a ladder/);
   await clickButton(page, 'Add a participant');
   await fillField(page, 'Full name', 'Sam');
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await clickButton(page, 'Keep editing');
   await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Sam');
   await expect(page).toHaveURL(/\/agreements\//);
+});
+
+test('a double click on "Send invitations" leaves its sheet open', async ({ page }) => {
+  await page.getByRole('button', { name: 'Send invitations' }).dblclick({ delay: 60 });
+  await expect(page.getByRole('button', { name: 'Send now' })).toBeVisible();
 });
 
 test('a double click on "Send now" sends one request', async ({ page }) => {

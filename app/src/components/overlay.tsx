@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -16,11 +16,15 @@ export interface OverlayProps {
 
 export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  // The second tap of a double tap lands on the backdrop while the sheet is still sliding in.
+  const [isOpening, setIsOpening] = useState(false);
   const frame = useSafeAreaFrame();
   return (
     <Modal
       isVisible={visible}
       onBackButtonPress={onDismiss}
+      onModalWillShow={() => setIsOpening(true)}
+      onModalShow={() => setIsOpening(false)}
       onModalHide={onHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -31,6 +35,7 @@ export function Overlay({ visible, onDismiss, onHidden, children }: OverlayProps
           accessible={false}
           focusable={false}
           testID="backdrop"
+          disabled={isOpening}
           onPress={onDismiss}
           style={styles.backdrop}
         />

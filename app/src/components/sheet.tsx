@@ -4,7 +4,8 @@ import { useColors, useWords } from '@/contexts/preferences';
 import { useRequired } from '@/contexts/required';
 import { common } from '@/lang/common';
 import { useWindowInsets } from '@/navigation/insets';
-import { useLeaveListener } from '@/navigation/use-leave-listener';
+import { useBlurListener } from '@/navigation/use-blur-listener';
+import { useNavigationBlocker } from '@/navigation/use-navigation-blocker';
 import { layout, radius, size, space } from '@/theme';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -52,7 +53,8 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   };
-  useLeaveListener(() => isOpen && dismiss(), isOpen && isDirty);
+  useBlurListener(() => isOpen && dismiss());
+  useNavigationBlocker(isOpen && isDirty, dismiss);
   const discardPrompt = isConfirmingDiscard && (
     <>
       <Notice alert tone="warning" icon="warning" message={messages.discardQuestion} />

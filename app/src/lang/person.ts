@@ -42,6 +42,8 @@ export const personWords = catalogue(
       message: 'Their link stops working, they lose access, and they are told.',
       confirm: 'Revoke',
     }),
+    removalNeedsNewVersion:
+      'You can then no longer resume, even if you add them again: it takes a new version, which everyone signs anew.',
     stillNeeded:
       'Their signature is still needed. To complete without them, revise the agreement and remove them.',
     remove: (name: string) => ({
@@ -91,6 +93,8 @@ export const personWords = catalogue(
       message: 'Son lien cesse de fonctionner. Cette personne perd l’accès et en est prévenue.',
       confirm: 'Révoquer',
     }),
+    removalNeedsNewVersion:
+      'Vous ne pourrez plus reprendre la signature, même en rajoutant cette personne\u00a0: il faudra une nouvelle version, que tout le monde signera.',
     stillNeeded:
       'Sa signature reste nécessaire. Pour conclure sans elle, révisez l’accord et retirez cette personne.',
     remove: (name) => ({

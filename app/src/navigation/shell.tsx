@@ -8,12 +8,14 @@ import { useColors, usePreferences } from '@/contexts/preferences';
 import { useLanguageSync } from '@/queries/language-sync';
 import { applySystemAppearance } from './frame';
 import { Stack } from './stack';
+import { useDoubleClickGuard } from './use-double-click-guard';
 
 export function Shell(): ReactNode {
   const preferences = usePreferences();
   const { background } = useColors();
   const base = preferences.scheme === 'dark' ? DarkTheme : DefaultTheme;
   useLanguageSync();
+  useDoubleClickGuard();
   useEffect(() => applySystemAppearance(preferences), [preferences]);
   useEffect(() => void hide(), []);
   return (

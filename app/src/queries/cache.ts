@@ -1,6 +1,6 @@
 import { isRefusal } from '@handfast/core/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -75,11 +75,19 @@ export async function restoreCache(storage: Store): Promise<QueryClient> {
   await queryClient.invalidateQueries();
 
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  function saveCache(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    void persistQueryClientSave(persistOptions);
+  }
+  focusManager.subscribe((isFocused) => {
+    if (!isFocused && saveTimer) saveCache();
+  });
   queryClient.getQueryCache().subscribe((event) => {
     const hasSettled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
     if (!isPersisted(event.query) || !(hasSettled || event.type === 'removed')) return;
     clearTimeout(saveTimer);
-    saveTimer = setTimeout(() => persistQueryClientSave(persistOptions), SAVE_DELAY_MS);
+    saveTimer = setTimeout(saveCache, SAVE_DELAY_MS);
   });
   return queryClient;
 }

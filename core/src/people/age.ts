@@ -11,6 +11,7 @@ function calculateAge(birthDate: string, today: string): number {
 
 /** Whether the person is an adult today. Refuses a day that does not exist or is yet to come. */
 export function isAdult(birthDate: string, today: string): boolean {
+  if (!birthDate) refuse('required', { field: 'birthDate' });
   const exists = new Date(`${birthDate}T00:00:00Z`).toJSON()?.slice(0, 10) === birthDate;
   if (!exists || birthDate < EARLIEST_BIRTH_DATE || birthDate > today) {
     refuse('invalid_birth_date', { field: 'birthDate' });

@@ -30,7 +30,7 @@ const getDrizzleInstance = memoize((client: pg.Pool | pg.PoolClient): Db =>
 export function openDatabase(url: string, onLostConnection: (error: Error) => void): Database {
   const pool = new pg.Pool({
     connectionString: url,
-    max: 16,
+    max: 12,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     // A server that vanishes mid-transaction must not keep an agreement locked.

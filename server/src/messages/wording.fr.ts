@@ -119,7 +119,7 @@ export const wordingFr: typeof wordingEn = {
     deadline: 'Échéance',
     signed: 'Signé le',
     factors: 'Facteurs',
-    skipped: 'Étapes passées',
+    skipped: 'Étapes ignorées',
     versionHash: 'Empreinte de la version',
     chainHead: (seq) => `Empreinte du journal, à l’événement ${seq}`,
     seal: 'Empreinte du sceau',

@@ -18,12 +18,12 @@ const EXPIRY_WARNING_DAYS = 3;
 /** Returns the most urgent of: a near deadline, the people whose turn it is, and the version number. */
 function formatStatusDetail(summary: AgreementSummary, language: Language): string | null {
   const messages = agreementsWords[language];
-  const { phase, expiresAt, versionNumber, waitingFor, yourTurn, trouble } = summary;
+  const { phase, expiresAt, versionNumber, waitingFor, yourTurn, isOwner, trouble } = summary;
   if (phase === 'pending' && expiresAt) {
     const remainingDays = Math.ceil((Date.parse(expiresAt) - Date.now()) / DAY);
     if (remainingDays <= EXPIRY_WARNING_DAYS) return messages.expiresIn(remainingDays);
   }
-  if (!yourTurn && !trouble && waitingFor.length > 0)
+  if (!yourTurn && !(isOwner && trouble) && waitingFor.length > 0)
     return messages.waitingFor(shortNames(waitingFor, language));
   return versionNumber ? messages.version(versionNumber) : null;
 }
@@ -37,7 +37,7 @@ function formatStatusLine(summary: AgreementSummary, language: Language): string
 function Badge({ summary }: { summary: AgreementSummary | null }): ReactNode {
   const words = useWords(agreementsWords);
   if (summary?.yourTurn) return <Pill tone="warning" icon="create" label={words.yourTurn} />;
-  return summary?.trouble ? (
+  return summary?.isOwner && summary.trouble ? (
     <ParticipantPill label={summary.trouble} />
   ) : (
     <PhasePill phase={summary?.phase ?? 'draft'} />

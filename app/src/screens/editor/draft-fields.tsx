@@ -41,6 +41,7 @@ export function DraftFields({
       <View style={layout.tight}>
         <TextInput
           readOnly={readOnly}
+          autoFocus={!title}
           aria-label={messages.title}
           aria-invalid={Boolean(errors.title)}
           placeholder={messages.title}

@@ -14,13 +14,15 @@ import { useDraftSelector, type DraftState } from './draft-state';
 /** Long enough that the typed character is drawn before the text is counted. */
 const UPDATE_DELAY_MS = 80;
 
-function useDebouncedDraft(draftState: Observable<DraftState>): DraftText {
+function useThrottledDraft(draftState: Observable<DraftState>): DraftText {
   const [draft, setDraft] = useState(draftState.getState().draft);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = draftState.subscribe((nextState) => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setDraft(nextState.draft), UPDATE_DELAY_MS);
+    const unsubscribe = draftState.subscribe(() => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setDraft(draftState.getState().draft);
+      }, UPDATE_DELAY_MS);
     });
     return () => {
       unsubscribe();
@@ -35,7 +37,7 @@ export function DraftStatus({ draftState }: { draftState: Observable<DraftState>
   const messages = useWords(editorWords);
   const numberFormat = useMemo(() => new Intl.NumberFormat(LOCALES[language]), [language]);
   const saveState = useDraftSelector(draftState, (state) => state.saveState);
-  const draft = useDebouncedDraft(draftState);
+  const draft = useThrottledDraft(draftState);
   const characterCount = useMemo(
     () => countCharacters(normalizeText(joinJurisdiction(draft, language))),
     [draft, language],

@@ -3,6 +3,7 @@ import { createObservable, type Observable } from '@handfast/core/observable';
 import { isDraftEmpty, matchesVersionText, type DraftText } from '@handfast/core/text/draft';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { subscribeToExternalWrites } from '@/device/storage-events';
 import { useDraftStore, type Draft } from '@/queries/drafts';
 import type { DraftState } from './draft-state';
 
@@ -42,15 +43,15 @@ export function useAutosave(initialDraft: Draft, frozenVersion: VersionView | nu
   }, [frozenVersion, getState, store, updateState]);
 
   useEffect(() => {
-    // Another browser tab may have saved this draft while this one was hidden.
     async function reloadDraft(): Promise<void> {
       const storedDraft = (await store.readAll()).find(({ id }) => id === getState().draft.id);
       if (storedDraft && getState().saveState === 'saved') updateState({ draft: storedDraft });
     }
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void reloadDraft();
-      else saveDraft();
-    });
+    return subscribeToExternalWrites(reloadDraft);
+  }, [getState, store, updateState]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', saveDraft);
     return () => {
       subscription.remove();
       clearTimeout(saveTimer.current);

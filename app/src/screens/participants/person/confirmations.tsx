@@ -49,5 +49,11 @@ export function RevokePage(props: PersonPageProps): ReactNode {
 
 export function RemovePage(props: PersonPageProps): ReactNode {
   const name = getDisplayName(props.person.name, useLanguage());
-  return <ConfirmPage {...useWords(personWords).remove(name)} danger action={useRemove(props)} />;
+  const words = useWords(personWords);
+  const preventsResume = props.person.role !== 'viewer' && props.agreement.actions.includes('resume');
+  return (
+    <ConfirmPage {...words.remove(name)} danger action={useRemove(props)}>
+      {preventsResume && <Notice tone="warning" message={words.removalNeedsNewVersion} />}
+    </ConfirmPage>
+  );
 }

@@ -28,7 +28,8 @@ interface ContactFieldsProps {
   values: PersonValues;
   error?: string;
   locked: boolean;
-  onChange(some: Partial<PersonValues>): void;
+  onChange(changes: Partial<PersonValues>): void;
+  onSubmit(): void;
 }
 
 export function ContactFields({
@@ -36,6 +37,7 @@ export function ContactFields({
   error,
   locked,
   onChange,
+  onSubmit,
 }: ContactFieldsProps): ReactNode {
   const language = useLanguage();
   const words = useWords(personWords);
@@ -74,6 +76,7 @@ export function ContactFields({
         onChangeText={(typed) =>
           onChange({ contact: typed, name: name || (splitPastedContact(typed).name ?? '') })
         }
+        onSubmitEditing={onSubmit}
         inputMode={channel === 'email' ? 'email' : 'tel'}
         autoCapitalize="none"
         autoComplete="off"

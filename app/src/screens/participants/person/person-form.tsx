@@ -111,6 +111,7 @@ export function PersonForm({
         error={errors.byField.contact}
         locked={person?.actions.includes('correct_contact') === false}
         onChange={updateValues}
+        onSubmit={() => saveMutation.isPending || saveMutation.mutate()}
       />
       {person && person.inviteState !== 'not_sent' && person.actions.includes('correct_contact') && (
         <Notice message={messages.oldLinkDies} />
