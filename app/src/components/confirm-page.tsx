@@ -15,6 +15,8 @@ interface ConfirmPageProps {
   decline?: string;
   icon?: IconName;
   danger?: boolean;
+  /** Whether `children` hold unsaved input. */
+  dirty?: boolean;
   /** A mutation fits as it is. */
   action: { mutate(): void; isPending?: boolean; error?: unknown };
   children?: ReactNode;
@@ -28,6 +30,7 @@ export function ConfirmPage({
   decline,
   icon,
   danger,
+  dirty,
   action,
   children,
 }: ConfirmPageProps): ReactNode {
@@ -40,7 +43,7 @@ export function ConfirmPage({
     </>
   );
   return (
-    <SheetPage title={title} footer={footer}>
+    <SheetPage title={title} footer={footer} dirty={dirty}>
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
     </SheetPage>

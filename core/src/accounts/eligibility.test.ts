@@ -14,7 +14,13 @@ test.each([
   expect(parseEligibility({ ...ANSWERS, birthDate, timeZone }, now) !== null).toBe(expected);
 });
 
-test.each(['1990-02-30', '1899-12-31', '2030-01-01', '03/04/1990', ''])(
+test('an empty birth date is reported as missing', () => {
+  expect(() => parseEligibility({ ...ANSWERS, birthDate: ' ' }, '2027-06-15T00:00:00.000Z')).toThrow(
+    'required',
+  );
+});
+
+test.each(['1990-02-30', '1899-12-31', '2030-01-01', '03/04/1990'])(
   'birth date %j is invalid',
   (birthDate) => {
     expect(() => parseEligibility({ ...ANSWERS, birthDate }, '2027-06-15T00:00:00.000Z')).toThrow(

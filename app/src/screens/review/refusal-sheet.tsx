@@ -47,6 +47,11 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
     await cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
   }
 
+  function discardAndClose(): void {
+    setNote('');
+    onClose();
+  }
+
   const pages = {
     disown: <NotMePage disown={disown} />,
     decline: (
@@ -55,11 +60,12 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
         title={words.declineTitle}
         message={words.declineText}
         confirm={words.decline}
+        dirty={note !== ''}
         action={decline}
       >
         <Field label={words.declineNote} value={note} onChangeText={setNote} multiline />
       </ConfirmPage>
     ),
   };
-  return <Sheet onClose={onClose}>{kind && pages[kind]}</Sheet>;
+  return <Sheet onClose={discardAndClose}>{kind && pages[kind]}</Sheet>;
 }
