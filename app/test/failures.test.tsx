@@ -45,6 +45,19 @@ test('a 401 returns to Sign-in, and the draft is restored afterwards', async () 
   expect(await screen.findByDisplayValue('The ladder comes back by Friday.')).toBeOnTheScreen();
 });
 
+test('a 401 for a deleted account erases its drafts from the device', async () => {
+  const getStoredText = () => [...services.storage.items.values()].join();
+  await writeDraft();
+  await advanceTimers(1_000);
+  expect(getStoredText()).toContain(TITLE);
+  await owner.api.deleteMe();
+
+  await pressButton('Freeze version');
+
+  await expectText(/^Your account is closed/);
+  expect(getStoredText()).not.toContain(TITLE);
+});
+
 test('a 409 shows its reason and refetches the agreement', async () => {
   const { id: agreementId } = await createSentAgreement(backend, owner, { participants: [jonas] });
   await launchApp(`/agreements/${agreementId}`, owner);

@@ -28,6 +28,8 @@ export const LIFETIME = {
   defaultDeadline: 30 * DAY,
   longestDeadline: 366 * DAY,
   reminderLead: 3 * DAY,
+  /** Longer than all delivery attempts of a message take. */
+  queuedMessage: 240 * MINUTE,
   call: 15_000,
   /** For the body of an exported file, once the response headers have arrived. */
   download: 3 * MINUTE,

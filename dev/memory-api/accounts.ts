@@ -3,7 +3,7 @@ import { buildPasskeyCreationOptions, parsePasskeyLabel } from '@handfast/core/a
 import {
   detachDeletedAccount,
   eraseDeletedParticipants,
-  areAllPartiesErased,
+  shouldDeleteAgreement,
 } from '@handfast/core/agreement/erasure';
 import { refuse } from '@handfast/core/errors';
 import { parseEmail } from '@handfast/core/people/email';
@@ -58,7 +58,7 @@ export const accountHandlers = {
         detachDeletedAccount(change, account);
         eraseDeletedParticipants(change);
       });
-      if (areAllPartiesErased(store.getAgreement(id).state)) store.agreements.delete(id);
+      if (shouldDeleteAgreement(store.beginChange(id))) store.agreements.delete(id);
     }
     return {};
   },

@@ -1,6 +1,7 @@
 import { createFrozenDraft, createSentAgreement, sendNextVersion } from '@handfast/dev/scenarios/agreements';
 import { signAsGuest, signAsUser, startGuestCeremony } from '@handfast/dev/scenarios/signing';
 import { buildAdultEligibility, createPerson, signIn, signUp } from '@handfast/dev/scenarios/users';
+import { LIFETIME } from '@handfast/core/limits';
 import { MINUTE } from '@handfast/core/time';
 import { describe, expect, test } from 'vitest';
 import { registerPasskey } from '../support/authenticator';
@@ -178,12 +179,30 @@ test('a signed-out session is not reported as a deleted account', async () => {
   await expect(api.getMe()).rejects.not.toHaveProperty('details.accountDeleted');
 });
 
-test('a viewer is told of the cancellation when the only signer, its owner, deletes their account', async () => {
-  const [owner, viewer] = [await signUp(server, createPerson('Marta')), createPerson('Theo')];
-  await createSentAgreement(server, owner, { participants: [owner, { ...viewer, role: 'viewer' }] });
-  await owner.api.deleteMe();
-  await server.waitForJobs();
-  expect(server.mailbox.getMessagesTo(viewer.contact).at(-1)?.subject).toContain('cancelled');
+describe('when an owner who is the only signer deletes their account', () => {
+  async function setUpDeletedOwner() {
+    const [owner, viewer] = [await signUp(server, createPerson('Marta')), createPerson('Theo')];
+    const { id } = await createSentAgreement(server, owner, {
+      participants: [owner, { ...viewer, role: 'viewer' }],
+    });
+    await owner.api.deleteMe();
+    await server.waitForJobs();
+    return { viewer, agreementId: id };
+  }
+
+  test('a viewer is told of the cancellation', async () => {
+    const { viewer } = await setUpDeletedOwner();
+    expect(server.mailbox.getMessagesTo(viewer.contact).map(({ subject }) => subject)).toContainEqual(
+      expect.stringContaining('cancelled'),
+    );
+  });
+
+  test('the agreement is deleted after the delivery period', async () => {
+    const { agreementId } = await setUpDeletedOwner();
+    await server.advanceClock(LIFETIME.queuedMessage);
+    await server.retryJobs();
+    expect(await findTablesContaining(server, agreementId)).toEqual([]);
+  });
 });
 
 describe('when the holder of a wrong contact deletes their account', async () => {
@@ -212,4 +231,17 @@ describe('when the holder of a wrong contact deletes their account', async () =>
       inviteState: 'sent',
     });
   });
+});
+
+test('an erased wrong contact does not exempt its replacement from Verify', async () => {
+  const stranger = await signUp(server, createPerson('Stranger'));
+  const { owner, agreementId, getParticipantKey, getVerification } = await setUpAgreement(server, [stranger]);
+  await stranger.api.disown({ agreementId });
+  await stranger.api.deleteMe();
+  await owner.api.updateParticipant({ ...getParticipantKey(stranger), contact: 'right@example.org' });
+  await server.queryRows(
+    'update participants set contact = null, contact_salt = null where agreement_id = $1',
+    [agreementId],
+  );
+  expect((await getVerification()).result).toBe('integrity_error');
 });

@@ -129,6 +129,12 @@ test('one reminder goes only to a live party whose turn it is', async () => {
   expect(people.map((person) => findMessages(person, /Reminder/).length)).toEqual([0, 0, 0, 1, 0]);
 });
 
+test('expiry notifies an owner who is not a participant', async () => {
+  const { owner } = await setUpAgreement(server, [createPerson('Ana')]);
+  await server.advanceClock(30 * DAY);
+  expect(findMessages(owner, /has expired/)).toHaveLength(1);
+});
+
 test('expiry notifies every invited participant', async () => {
   const people = ['Ana', 'Ben'].map(createPerson);
   await setUpAgreement(server, people);

@@ -34,7 +34,7 @@ const KEY = 'sign-in';
 /** The iOS keychain outlives the app and plain storage does not, so a fresh install lacks this. */
 const INSTALLED = 'installed';
 
-/** Each account gets a cache and a storage compartment of its own, so that none can see another's. */
+/** Each account gets a cache and a storage key prefix of its own, so that none can see another's. */
 export function createSignInStore(
   { api, secrets, storage, files }: Services,
   onChange: (state: SignInState) => void,

@@ -1,7 +1,10 @@
+import { LIFETIME } from '../limits';
+import { addMilliseconds } from '../time';
 import { belongsTo, hasAccess, getNextEpochs } from './access';
 import type { Change } from './change';
 import type { ErasedPart, EventPayloads } from './events';
 import { voidSignatures } from './freeze';
+import type { AgreementSnapshot } from './guards';
 import { cancel } from './lifecycle';
 import type { AccountCaller, AgreementState, Participant, RosterEntry, Signature } from './model';
 import { phaseOf, sealedRoster, statusOf } from './progress';
@@ -103,12 +106,16 @@ export function eraseDeletedParticipants(change: Change): void {
   }
 }
 
-/**
- * An agreement stays while its owner or any signer or witness remains, guests included.
- * A cancelled one also stays for its viewers, whose cancellation notice is composed from it.
- */
-export function areAllPartiesErased(state: AgreementState): boolean {
-  if (state.agreement.status === 'cancelled' && state.participants.some(hasAccess)) return false;
-  const erased = (id: string): boolean => state.participants.some((row) => row.id === id && row.erasedAt);
-  return state.owner.email === null && sealedRoster(state).every(({ id }) => erased(id));
+/** Cancellation notices are composed from the agreement when they are delivered. */
+function mayHaveQueuedNotices({ state: { agreement, participants }, now }: AgreementSnapshot): boolean {
+  const isRecent = addMilliseconds(agreement.closedAt ?? now, LIFETIME.queuedMessage) > now;
+  return agreement.status === 'cancelled' && isRecent && participants.some(hasAccess);
+}
+
+/** An agreement stays while its owner or any signer or witness remains, guests included. */
+export function shouldDeleteAgreement(snapshot: AgreementSnapshot): boolean {
+  const { state } = snapshot;
+  const isErased = (id: string): boolean => state.participants.some((row) => row.id === id && row.erasedAt);
+  const hasParty = state.owner.email !== null || sealedRoster(state).some(({ id }) => !isErased(id));
+  return !hasParty && !mayHaveQueuedNotices(snapshot);
 }

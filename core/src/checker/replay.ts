@@ -51,6 +51,8 @@ function applyAgreementEvent(replayed: ReplayedState, event: AgreementEvent): un
       return signatures.set(payload.signatureId, { event, voidedAt: null });
     case 'signature_voided':
       return assignFields(signatures.get(payload.signatureId), { voidedAt: at });
+    case 'contact_corrected':
+      return erased.delete(payload.participantId);
     case 'person_erased':
       return erased.set(payload.participantId, payload.parts);
   }

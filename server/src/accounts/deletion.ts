@@ -4,7 +4,7 @@ import {
   isErasurePending,
   detachDeletedAccount,
   eraseDeletedParticipants,
-  areAllPartiesErased,
+  shouldDeleteAgreement,
 } from '@handfast/core/agreement/erasure';
 import type { AccountCaller } from '@handfast/core/agreement/model';
 import { eq } from 'drizzle-orm';
@@ -30,7 +30,7 @@ async function eraseFromAgreement(
   if (!stored) return;
   const change = beginChange(context, stored.state);
   first?.(change);
-  if (areAllPartiesErased(change.state))
+  if (shouldDeleteAgreement(change))
     return void (await tx.delete(agreements).where(eq(agreements.id, agreementId)));
   if (change.state.participants.some(isErasurePending)) {
     const filesToCome =
@@ -41,7 +41,7 @@ async function eraseFromAgreement(
   await saveChange(context, tx, stored, change, 'keep_broken');
 }
 
-/** Erases whoever deleted their account between an agreement's completion and the sealing of its files. */
+/** Completes an erasure that had to wait for the sealed files or for the cancellation notices. */
 export function finishErasure(context: Context, agreementId: string): Promise<void> {
   return context.transaction((tx) => eraseFromAgreement(context, tx, agreementId));
 }

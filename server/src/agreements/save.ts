@@ -1,6 +1,8 @@
 import type { Change } from '@handfast/core/agreement/change';
 import type { AgreementState } from '@handfast/core/agreement/model';
 import { refuse } from '@handfast/core/errors';
+import { LIFETIME } from '@handfast/core/limits';
+import { addMilliseconds, MINUTE } from '@handfast/core/time';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
 import { getChangedFields } from '../db/changed-fields';
@@ -13,6 +15,9 @@ import { renewSeal } from './renew-seal';
 import { beginChange } from './rule-context';
 import { lockAgreement, type StoredAgreement } from './store';
 import { writeChangeRows } from './write-change';
+
+/** The margin allows for a difference between the clocks of the database and the server. */
+const ERASE_DELAY_MS = LIFETIME.queuedMessage + 10 * MINUTE;
 
 async function saveVersion(
   tx: Db,
@@ -46,12 +51,13 @@ async function markVoidedSignatures(tx: Db, { events, now }: Change): Promise<vo
   await tx.update(signatures).set({ voidedAt: now }).where(inArray(signatures.id, signatureIds));
 }
 
-function buildJobs({ events, messages }: Change): Job[] {
-  const completions = events.filter(({ type }) => type === 'agreement_completed');
-  return [
-    ...completions.map(({ agreementId }): Job => ({ identifier: 'seal', payload: { agreementId } })),
-    ...messages.map((payload): Job => ({ identifier: 'deliver', payload })),
-  ];
+function buildJobs({ events, messages, now }: Change): Job[] {
+  const eventJobs = events.flatMap(({ type, agreementId }): Job[] => {
+    if (type === 'agreement_completed') return [{ identifier: 'seal', payload: { agreementId } }];
+    if (type !== 'owner_erased') return [];
+    return [{ identifier: 'erase', payload: { agreementId }, run_at: addMilliseconds(now, ERASE_DELAY_MS) }];
+  });
+  return [...eventJobs, ...messages.map((payload): Job => ({ identifier: 'deliver', payload }))];
 }
 
 /** Stores the state, events, seal, jobs and quota uses of `change` in the transaction `tx`. */

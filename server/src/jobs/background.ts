@@ -20,6 +20,7 @@ const RUNNER_RESTART_DELAY_MS = 1_000;
 function createTasks(context: Context): Tasks {
   return {
     deliver: (message, attempt) => deliverMessage(context, message, attempt),
+    erase: ({ agreementId }) => finishErasure(context, agreementId),
     async seal({ agreementId }) {
       if (!(await findAgreement(context.db, agreementId))) return;
       await getOrCreateSealedFiles(context, agreementId);

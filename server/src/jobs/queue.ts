@@ -1,13 +1,17 @@
 import type { Message } from '@handfast/core/agreement/messages';
+import type { Instant } from '@handfast/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 
 interface Payloads {
   deliver: Message;
   seal: { agreementId: string };
+  erase: { agreementId: string };
 }
 
-export type Job = { [T in keyof Payloads]: { identifier: T; payload: Payloads[T] } }[keyof Payloads];
+export type Job = {
+  [T in keyof Payloads]: { identifier: T; payload: Payloads[T]; run_at?: Instant };
+}[keyof Payloads];
 /** A task that throws is retried with exponential backoff, up to 25 attempts over several days. */
 export type Tasks = { [T in keyof Payloads]: (payload: Payloads[T], attempt: number) => Promise<void> };
 

@@ -35,16 +35,16 @@ function renderButton({ label, url }: LabelledLink): string {
   return `<a class="button" href="${escape(url)}" style="${style}">${escape(label)}</a>`;
 }
 
-export function emailHtml(letter: MessageContent, publicUrl: string): string {
-  const { code, quote, facts, action, privacy } = letter;
+export function emailHtml(content: MessageContent, publicUrl: string): string {
+  const { code, quote, facts, action, privacy } = content;
   return [
-    `<!doctype html><html lang="${letter.language}"><head><meta charset="utf-8"><title>${escape(letter.subject)}</title>`,
+    `<!doctype html><html lang="${content.language}"><head><meta charset="utf-8"><title>${escape(content.subject)}</title>`,
     `<meta name="viewport" content="width=device-width,initial-scale=1"><meta name="color-scheme" content="light dark"><style>${DARK}</style></head>`,
     `<body class="page" style="margin:0;background:${light.background};color:${light.text}">`,
     `<div style="max-width:520px;margin:0 auto;padding:32px 20px;${SANS};font-size:16px;line-height:1.5;overflow-wrap:anywhere">`,
     `<p style="margin:0 0 28px;font-size:20px;font-weight:700"><img src="${publicUrl}${LOGO_PATH}" alt="" width="36" height="36" style="margin-right:10px;border-radius:9px;background:${light.primary};vertical-align:middle">Handfast</p>`,
-    `<h1 style="margin:0 0 12px;font-size:22px;line-height:1.3">${escape(letter.heading ?? letter.subject)}</h1>`,
-    ...letter.paragraphs.map((text) => `<p style="margin:0 0 12px">${escape(text)}</p>`),
+    `<h1 style="margin:0 0 12px;font-size:22px;line-height:1.3">${escape(content.heading ?? content.subject)}</h1>`,
+    ...content.paragraphs.map((text) => `<p style="margin:0 0 12px">${escape(text)}</p>`),
     code &&
       `<p class="card" style="${CARD};${MONO};font-size:32px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>`,
     quote &&
@@ -52,7 +52,7 @@ export function emailHtml(letter: MessageContent, publicUrl: string): string {
     facts.length > 0 &&
       `<div class="card" style="${CARD};padding-top:10px;padding-bottom:6px">${facts.map(renderFact).join('')}</div>`,
     action && renderButton(action),
-    ...letter.footnotes.map((text) => renderMutedText(escape(text))),
+    ...content.footnotes.map((text) => renderMutedText(escape(text))),
     renderMutedText(`<a href="${privacy.url}" style="color:inherit">${escape(privacy.label)}</a>`),
     '</div></body></html>',
   ]
@@ -60,17 +60,17 @@ export function emailHtml(letter: MessageContent, publicUrl: string): string {
     .join('\n');
 }
 
-export function emailText(letter: MessageContent): string {
+export function emailText(content: MessageContent): string {
   const link = ({ label, url }: LabelledLink): string => `${label}\n${url}`;
   return [
-    letter.heading ?? letter.subject,
-    ...letter.paragraphs,
-    letter.code,
-    letter.quote?.replace(/^/gm, '> '),
-    ...letter.facts.map(({ label, value }) => `${label}\n${value}`),
-    letter.action && link(letter.action),
-    ...letter.footnotes,
-    link(letter.privacy),
+    content.heading ?? content.subject,
+    ...content.paragraphs,
+    content.code,
+    content.quote?.replace(/^/gm, '> '),
+    ...content.facts.map(({ label, value }) => `${label}\n${value}`),
+    content.action && link(content.action),
+    ...content.footnotes,
+    link(content.privacy),
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -4,23 +4,23 @@ import { emailHtml, emailText } from './email-layout';
 import type { MessageContent } from './message-content';
 import { DeliveryError } from './delivery-error';
 
-/** Sends a letter by the contact's channel. Gives the reason if it was not taken. */
+/** Sends `content` to `contact` by `channel`. Returns the failure, or null if the message was accepted. */
 export async function sendMessage(
   { mail, sms, settings, logger }: Services,
   { channel, contact }: { channel: Channel; contact: string },
-  letter: MessageContent,
+  content: MessageContent,
 ): Promise<DeliveryFailure | null> {
   try {
     if (channel === 'email') {
-      const { subject, attachments } = letter;
+      const { subject, attachments } = content;
       await mail.send({
         to: contact,
         subject,
         attachments,
-        text: emailText(letter),
-        html: emailHtml(letter, settings.publicUrl),
+        text: emailText(content),
+        html: emailHtml(content, settings.publicUrl),
       });
-    } else if (sms) await sms.send(contact, letter.smsText);
+    } else if (sms) await sms.send(contact, content.smsText);
     else return 'unreachable';
     return null;
   } catch (error) {

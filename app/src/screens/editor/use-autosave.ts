@@ -60,7 +60,7 @@ export function useAutosave(initialDraft: Draft, frozenVersion: VersionView | nu
       if (isDraftEmpty(draft)) void store.remove(draft.id);
       else saveDraft();
     };
-  }, [getState, saveDraft, store, updateState]);
+  }, [getState, saveDraft, store]);
 
   return {
     draftState,

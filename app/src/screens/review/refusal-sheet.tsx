@@ -37,7 +37,11 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
   const words = useWords(review);
   const { api, cache } = useSession();
   const [note, setNote] = useState('');
-  const decline = useAgreementChange(agreementId, (client) => client.decline({ agreementId, note }), onClose);
+  const decline = useAgreementChange(
+    agreementId,
+    (client) => client.decline({ agreementId, note }),
+    clearNoteAndClose,
+  );
 
   async function disown(): Promise<void> {
     await api.disown({ agreementId });
@@ -47,7 +51,7 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
     await cache.invalidateQueries({ queryKey: AGREEMENT_LISTS_KEY });
   }
 
-  function discardAndClose(): void {
+  function clearNoteAndClose(): void {
     setNote('');
     onClose();
   }
@@ -67,5 +71,5 @@ export function RefusalSheet({ agreementId, kind, onClose }: RefusalSheetProps):
       </ConfirmPage>
     ),
   };
-  return <Sheet onClose={discardAndClose}>{kind && pages[kind]}</Sheet>;
+  return <Sheet onClose={clearNoteAndClose}>{kind && pages[kind]}</Sheet>;
 }

@@ -5,6 +5,7 @@ import { glossary } from '@handfast/core/lang/glossary';
 import { parseContact, formatContact } from '@handfast/core/people/contact';
 import { splitPastedContact } from '@handfast/core/people/email';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Field } from '@/components/field';
 import { PickerField } from '@/components/picker-field';
 import { useLanguage, useWords } from '@/contexts/preferences';
@@ -76,7 +77,8 @@ export function ContactFields({
         onChangeText={(typed) =>
           onChange({ contact: typed, name: name || (splitPastedContact(typed).name ?? '') })
         }
-        onSubmitEditing={onSubmit}
+        // On a phone, Return only closes the keyboard, which covers the rest of the form.
+        onSubmitEditing={Platform.select({ web: onSubmit })}
         inputMode={channel === 'email' ? 'email' : 'tel'}
         autoCapitalize="none"
         autoComplete="off"
