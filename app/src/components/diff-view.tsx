@@ -9,7 +9,7 @@ import { AgreementLine } from './agreement-line';
 import { Card, Labelled } from './card';
 import { Text } from './text';
 
-const BATCH_SIZE = 30;
+const BATCH_SIZE = 16;
 
 const CHANGE_STYLES = {
   added: { color: 'success', background: 'successTint', decoration: 'underline', role: 'insertion' },
