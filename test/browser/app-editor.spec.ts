@@ -80,3 +80,12 @@ test('a deleted local draft leaves the list empty', async ({ page }) => {
   await submitSheet(page, 'Delete draft');
   await expect(page.getByRole('heading', { name: 'No agreements yet' })).toBeVisible();
 });
+
+test('the preview keeps the scroll position of the text', async ({ page }) => {
+  await writeDraft(page, 'Long terms', 'A clause.\n'.repeat(200));
+  const bodyInput = page.getByLabel('Text of the agreement');
+  await bodyInput.evaluate((element) => element.scrollTo(0, 1_000));
+  await clickButton(page, 'Preview');
+  await clickButton(page, 'Back to editing');
+  await expect(bodyInput).toHaveJSProperty('scrollTop', 1_000);
+});

@@ -4,7 +4,7 @@ import { matchesVersionText, parseDraft, type DraftText } from '@handfast/core/t
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmPage } from '@/components/confirm-page';
 import { Notice, ErrorNotice } from '@/components/notice';
@@ -18,6 +18,7 @@ import { common } from '@/lang/common';
 import { editorWords } from '@/lang/editor';
 import { goBack } from '@/navigation/go-back';
 import type { Draft } from '@/queries/drafts';
+import { space } from '@/theme';
 import { NewVersionPage } from '../participants/sending/new-version-page';
 import { DraftFields } from './draft-fields';
 import { DraftPreview } from './draft-preview';
@@ -117,9 +118,9 @@ export function Editor({
       {frozenVersion && isBaseOutdated && (
         <Notice tone="warning" message={messages.overtaken(getDraft().baseVersion, frozenVersion.number)} />
       )}
-      {isPreviewing ? (
-        <DraftPreview draftState={draftState} />
-      ) : (
+      {isPreviewing && <DraftPreview draftState={draftState} />}
+      {/* The fields stay mounted during the preview, to keep the caret and the scroll position. */}
+      <View style={isPreviewing ? styles.hidden : styles.fields}>
         <DraftFields
           draftState={draftState}
           errors={errors.byField}
@@ -133,7 +134,7 @@ export function Editor({
             onPress={() => setSheet('discard')}
           />
         </DraftFields>
-      )}
+      </View>
       {!isKeyboardShown && !isDisclaimerFixed && disclaimer}
       <Sheet onClose={() => setSheet(null)}>
         {sheet === 'discard' ? (
@@ -156,3 +157,8 @@ export function Editor({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: space.md },
+  hidden: { display: 'none' },
+});
