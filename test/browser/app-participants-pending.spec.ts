@@ -154,7 +154,7 @@ test('saving an unchanged wrong contact explains how to invite it again', async 
   const { id } = await createSentAgreement(backend, owner, { participants: [jonas] });
   await backend.api.disownLink({ linkToken: getLinkToken(backend, jonas) });
   await openApp(page, backend, owner, `/agreements/${id}`);
-  await clickButton(page, 'Correct the address');
+  await clickButton(page, 'Fix address');
   await clickButton(getSheet(page), 'Save and invite');
   await expect(getSheet(page).getByRole('alert')).toContainText('remove the person and add them again');
 });

@@ -40,7 +40,7 @@ test('a car sale to a phone number that is mistyped, then corrected', async ({
 
   await test.step('the owner corrects the number', async () => {
     await getParticipantRow(page, BUYER).click();
-    await clickButton(page, 'Correct the contact');
+    await clickButton(page.getByRole('dialog'), 'Fix number');
     await fillField(page, 'Mobile number', '0044 7700 900-456');
     await expect(getSheet(page)).toContainText('The link and the codes go to +44 7700 900456.');
     await expectNoAxeViolations(page);

@@ -81,9 +81,13 @@ test('Participants of a pending agreement', async ({ page, backend, owner, langu
 test('Sheets of a pending agreement', async ({ page, backend, owner, language }) => {
   const { agreement, jonas } = await createLoanInProgress(backend, owner);
   await openApp(page, backend, owner, `/agreements/${agreement.id}`);
+  const labels = {
+    ...personWords[language].actions,
+    correct_contact: participantsWords[language].fix.correct_contact.email,
+  };
   for (const action of ['correct_contact', 'resend', 'revoke'] as const) {
     await getVisibleText(page, jonas.name).click();
-    await clickButton(getSheet(page), personWords[language].actions[action]);
+    await clickButton(getSheet(page), labels[action]);
     await captureScreenshots(page, `app-participants-${action.replace('_', '-')}`);
     await page.reload();
   }

@@ -1,9 +1,10 @@
 import { parseCodeInput } from '@handfast/core/ceremony/code-input';
+import { formatCodeCountdown } from '@handfast/core/lang/code-countdown';
 import { CODE_LENGTH } from '@handfast/core/people/one-time-code';
 import type { Instant } from '@handfast/core/time';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useWords } from '@/contexts/preferences';
+import { useLanguage, useWords } from '@/contexts/preferences';
 import { common } from '@/lang/common';
 import { layout, space } from '@/theme';
 import { FieldError, useFieldBox } from './field';
@@ -67,17 +68,15 @@ export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps
 }
 
 export function CodeCountdown({ expiresAt }: { expiresAt: Instant }): ReactNode {
-  const words = useWords(common);
+  const language = useLanguage();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1_000);
     return () => clearInterval(timer);
   }, []);
-  const seconds = Math.floor((Date.parse(expiresAt) - now) / 1_000);
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Text variant="label" color="muted" center>
-      {seconds > 0 ? words.validFor(time) : words.codeExpired}
+      {formatCodeCountdown(Date.parse(expiresAt) - now, language)}
     </Text>
   );
 }

@@ -16,8 +16,6 @@ export const common = catalogue(
     discard: 'Discard',
     keepEditing: 'Keep editing',
     code: 'Six-digit code',
-    validFor: (time: string) => `Valid for ${time}`,
-    codeExpired: 'This code has expired.',
     newCode: 'Send a new code',
     notFound: { title: 'There is no such page', message: 'The address may be mistyped, or out of date.' },
     crash: { title: 'This screen stopped working', message: 'Your agreements and saved drafts are safe.' },
@@ -37,8 +35,6 @@ export const common = catalogue(
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
     code: 'Code à six chiffres',
-    validFor: (time) => `Valable encore ${time}`,
-    codeExpired: 'Ce code a expiré.',
     newCode: 'Envoyer un nouveau code',
     notFound: { title: 'Cette page n’existe pas', message: 'L’adresse est peut-être erronée ou périmée.' },
     crash: {

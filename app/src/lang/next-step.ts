@@ -35,7 +35,6 @@ export const nextStepWords = catalogue(
     reviewAndSign: 'Review and sign',
     read: 'Read the agreement',
     resendTo: (name: string) => `Resend to ${name}`,
-    correct: { email: 'Correct the address', phone: 'Correct the number' },
     openCaseFile: 'Open case file',
   },
   {
@@ -71,7 +70,6 @@ export const nextStepWords = catalogue(
     reviewAndSign: 'Relire et signer',
     read: 'Lire l’accord',
     resendTo: (name) => `Renvoyer à ${name}`,
-    correct: { email: 'Corriger son adresse', phone: 'Corriger son numéro' },
     openCaseFile: 'Ouvrir le dossier',
   },
 );

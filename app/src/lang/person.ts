@@ -27,7 +27,6 @@ export const personWords = catalogue(
     step: (number: number, total: number) => `Step ${number} of ${total}`,
     actions: {
       edit: 'Edit',
-      correct_contact: 'Correct the contact',
       resend: 'Resend the invitation',
       revoke: 'Revoke the invitation',
       remove: 'Remove',
@@ -78,7 +77,6 @@ export const personWords = catalogue(
     step: (number, total) => `Étape ${number} sur ${total}`,
     actions: {
       edit: 'Modifier',
-      correct_contact: 'Corriger le contact',
       resend: 'Renvoyer l’invitation',
       revoke: 'Révoquer l’invitation',
       remove: 'Retirer',

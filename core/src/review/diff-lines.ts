@@ -1,5 +1,6 @@
 import type { DiffSpan, VersionDiff, VersionView } from '../api/views';
 import { toBlock, type Block } from '../text/blocks';
+import { formatCodePoint } from '../text/hex';
 
 export interface DiffLine extends Omit<Block, 'text'> {
   spans: DiffSpan[];
@@ -23,8 +24,7 @@ export function diffMatchesVersion(
 /** Gives a change that has nothing to see, such as a space or an invisible mark, a sign that shows. */
 export function revealInvisibleCharacters(span: DiffSpan): DiffSpan {
   if (span.change === 'same' || VISIBLE_CHARACTER.test(span.text)) return span;
-  const sign = (mark: string): string =>
-    SIGNS[mark] ?? `[U+${mark.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`;
+  const sign = (mark: string): string => SIGNS[mark] ?? formatCodePoint(mark);
   return { ...span, text: [...span.text].map(sign).join('') };
 }
 

@@ -1,3 +1,4 @@
+import { formatCodePoint } from '@handfast/core/text/hex';
 import type { Face } from './fonts';
 import { insertBreaksAtSpaces, joinWithBreakOpportunities, LONGEST_WORD } from './line-breaks';
 
@@ -20,20 +21,19 @@ const BIDI_INITIATOR = /[\u202A\u202B\u2066-\u2068]/g;
 const MAX_BIDI_INITIATORS = 60;
 const PLAIN = /^[ -~\n]+$/;
 
-function formatCodePoint(character: string): string {
-  const hex = character.codePointAt(0)?.toString(16) ?? '';
-  return `[U+${hex.toUpperCase().padStart(4, '0')}]\u200B`;
+function formatBreakableCodePoint(character: string): string {
+  return `${formatCodePoint(character)}\u200B`;
 }
 
 function replaceInvisibleCharacters(text: string): string {
   let initiatorCount = 0;
   return text
     .replace(BIDI_INITIATOR, (initiator) =>
-      ++initiatorCount > MAX_BIDI_INITIATORS ? formatCodePoint(initiator) : initiator,
+      ++initiatorCount > MAX_BIDI_INITIATORS ? formatBreakableCodePoint(initiator) : initiator,
     )
     .replaceAll('\t', '    ')
     .replace(/[\u2028\u2029]/g, '\n')
-    .replace(LONG_INVISIBLE_RUN, (run) => [...run].map(formatCodePoint).join(' '))
+    .replace(LONG_INVISIBLE_RUN, (run) => [...run].map(formatBreakableCodePoint).join(' '))
     .replace(LONG_SPACE_RUN, '$&\n');
 }
 
@@ -60,7 +60,7 @@ export function createTextSanitizer(faces: Face[]): TextSanitizer {
   function printCluster(cluster: string): string {
     if (canRender(cluster)) return cluster;
     return [...cluster]
-      .map((part, index) => (index === 0 && canRender(part) ? part : formatCodePoint(part)))
+      .map((part, index) => (index === 0 && canRender(part) ? part : formatBreakableCodePoint(part)))
       .join('');
   }
 

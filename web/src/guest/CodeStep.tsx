@@ -3,6 +3,7 @@ import { parseCodeInput } from '@handfast/core/ceremony/code-input';
 import type { CeremonyState } from '@handfast/core/ceremony/state';
 import { needsNewCode } from '@handfast/core/ceremony/describe-ceremony';
 import { isRefusal } from '@handfast/core/errors';
+import { formatCodeCountdown } from '@handfast/core/lang/code-countdown';
 import { review } from '@handfast/core/lang/review';
 import { signing } from '@handfast/core/lang/signing';
 import { CODE_LENGTH } from '@handfast/core/people/one-time-code';
@@ -11,21 +12,18 @@ import { useEffect, useRef, useState } from 'preact/hooks';
 import { guest } from '../lang/guest';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Heading';
-import { useWords } from '../ui/language';
+import { useLanguage, useWords } from '../ui/language';
 import { Notice } from '../ui/Notice';
 import type { StepProps } from './step-props';
 
 function Countdown({ deadline }: { deadline: number }): VNode {
-  const messages = useWords(guest);
+  const language = useLanguage();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const remainingTime = new Date(deadline - now).toISOString().slice(14, 19).replace(/^0/, '');
-  return (
-    <p class="hint centred">{now < deadline ? messages.validFor(remainingTime) : messages.codeRanOut}</p>
-  );
+  return <p class="hint centred">{formatCodeCountdown(deadline - now, language)}</p>;
 }
 
 /** Chrome on Android reads a code from an SMS only through the WebOTP API. Safari uses `autocomplete`. */

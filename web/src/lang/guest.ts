@@ -5,8 +5,6 @@ export const guest = catalogue(
     journey: { code: 'Get a code', read: 'Read', sign: 'Sign' },
     noAccount: 'You need no app and no account.',
     code: 'Six-digit code',
-    validFor: (time: string) => `Valid for ${time}`,
-    codeRanOut: 'This code has run out.',
     underAgeTitle: 'Are you under 18?',
     underAgeText: (date: string) =>
       `You gave ${date} as your date of birth. Handfast is for adults, so confirming it closes this invitation for good.`,
@@ -21,8 +19,6 @@ export const guest = catalogue(
     journey: { code: 'Recevoir un code', read: 'Lire', sign: 'Signer' },
     noAccount: 'Il ne faut ni application ni compte.',
     code: 'Code à six chiffres',
-    validFor: (time) => `Valable encore ${time}`,
-    codeRanOut: 'Ce code n’est plus valable.',
     underAgeTitle: 'Avez-vous moins de 18 ans\u00a0?',
     underAgeText: (date) =>
       `Vous avez indiqué le ${date} comme date de naissance. Handfast est réservé aux majeurs\u00a0: confirmer clôt définitivement cette invitation.`,

@@ -40,7 +40,7 @@ function getParticipantNextStep(
     case 'correct_contact':
       return {
         ...step,
-        label: words.correct[person?.channel ?? 'email'],
+        label: participantsWords[language].fix.correct_contact[person?.channel ?? 'email'],
         icon: 'create-outline',
         to: { name: remedy, participantId },
       };

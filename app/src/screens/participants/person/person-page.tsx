@@ -9,6 +9,7 @@ import { Row, RowGroup } from '@/components/rows';
 import { SheetPage } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useLanguage, useWords } from '@/contexts/preferences';
+import { participantsWords } from '@/lang/participants';
 import { personWords } from '@/lang/person';
 import { layout } from '@/theme';
 import { formatParticipantContact } from '../format-contact';
@@ -70,7 +71,11 @@ export function PersonPage(props: PersonPageProps): ReactNode {
           <Row
             key={action}
             {...ACTION_LOOKS[action]}
-            label={words.actions[action]}
+            label={
+              action === 'correct_contact'
+                ? participantsWords[language].fix.correct_contact[person.channel]
+                : words.actions[action]
+            }
             busy={action === 'remove' && removing.isPending}
             onPress={() => run(action)}
           />
